@@ -1,0 +1,25 @@
+import type { Unsubscribe } from '../utils/emitter';
+
+export interface Clock {
+  now(): Date;
+  /** Calls `listener` at each minute boundary while the app is running. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export interface Lifecycle {
+  subscribeToForeground(listener: () => void): Unsubscribe;
+}
+
+export interface Haptics {
+  playSuccess(): void;
+}
+
+export interface ShareSheet {
+  /** Resolves when the sheet closes, whether or not anything was sent. */
+  shareText(text: string): Promise<void>;
+}
+
+export interface Links {
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+}

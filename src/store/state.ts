@@ -1,0 +1,33 @@
+import type { IsoDate } from '../types/dates';
+import type { Adult, Child, Holiday, School } from '../types/family';
+import type { Item, SeriesSummary } from '../types/items';
+import type { Settings } from '../types/settings';
+import type { CalendarState } from './calendar';
+import type { ImportsState } from './imports';
+import type { PurchasesState } from './purchases';
+import type { RemindersState } from './reminders';
+
+export interface AppState {
+  today: IsoDate;
+  /** Incremented after each commit, so that screens can repeat their queries. */
+  revision: number;
+  children: Child[];
+  adults: Adult[];
+  schools: School[];
+  holidays: Holiday[];
+  series: SeriesSummary[];
+  settings: Settings;
+  /** The Monday of the week in view. */
+  weekStart: IsoDate;
+  childFilterId: string | null;
+  /** All children's stored and projected items in that week, less overdue. */
+  weekItems: Item[];
+  /** All children's overdue items, oldest first. */
+  overdueItems: Item[];
+  /** The first open item after that week that matches the child filter. */
+  nextItem: Item | null;
+  imports: ImportsState;
+  calendar: CalendarState;
+  reminders: RemindersState;
+  purchases: PurchasesState;
+}

@@ -1,0 +1,19 @@
+export type Unsubscribe = () => void;
+
+export interface Emitter {
+  subscribe(listener: () => void): Unsubscribe;
+  emit(): void;
+}
+
+export function createEmitter(): Emitter {
+  const listeners = new Set<() => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: () => listeners.forEach(listener => listener()),
+  };
+}
