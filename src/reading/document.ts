@@ -18,3 +18,8 @@ export interface LetterDocument {
   /** An email's sender, as "Name <address>". */
   sender: string | null;
 }
+
+/** Returns the text of `block` on one line, with " | " between table cells. */
+export function getBlockText(block: Block): string {
+  return block.type === 'tableRow' ? block.cells.join(' | ') : block.text;
+}

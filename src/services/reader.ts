@@ -16,8 +16,9 @@ export interface TextPage {
 
 /**
  * On-device PDF text, text recognition and the language model. File methods
- * reject with an error whose `code` is "locked" for a password-protected PDF;
- * any other rejection means that the file cannot be decoded.
+ * reject with an error whose `code` is "locked" for a password-protected PDF or
+ * "tooLarge" for an image with too many pixels to decode; any other rejection
+ * means that the file is corrupt.
  */
 export interface Reader {
   countPdfPages(path: string): Promise<number>;
