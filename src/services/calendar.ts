@@ -16,6 +16,17 @@ export interface CalendarEvent {
   startTime: TimeOfDay | null;
 }
 
+/**
+ * Matches an event whose notes contain `token`, and that has `eventId` or
+ * starts on `startDate`. An id alone is not proof of ownership: a full sync or
+ * a transfer to a new phone can reassign ids.
+ */
+export interface EventQuery {
+  token: string;
+  eventId: string | null;
+  startDate: IsoDate;
+}
+
 export interface DeviceCalendar {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
@@ -25,7 +36,6 @@ export interface DeviceCalendar {
   createEvent(calendarId: string, event: CalendarEvent): Promise<string>;
   updateEvent(eventId: string, event: CalendarEvent): Promise<void>;
   deleteEvent(eventId: string): Promise<void>;
-  hasEvent(eventId: string): Promise<boolean>;
-  /** Returns the id of an event on `date` whose notes contain `token`. */
-  findEventId(token: string, date: IsoDate): Promise<string | null>;
+  /** Resolves to `null` only if the event is gone. Rejects on any failure. */
+  findEventId(query: EventQuery): Promise<string | null>;
 }

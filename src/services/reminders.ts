@@ -18,4 +18,11 @@ export interface Reminders {
   scheduleReminder(reminder: Reminder): Promise<void>;
   /** Cancels a scheduled or displayed reminder. */
   cancelReminder(reminderId: string): Promise<void>;
+  /**
+   * Calls `completeItem` for each "Done" press that native code has queued.
+   * A press stays in the queue until its call resolves.
+   */
+  drainDoneQueue(
+    completeItem: (itemId: string) => Promise<unknown>,
+  ): Promise<void>;
 }
