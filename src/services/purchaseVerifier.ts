@@ -1,11 +1,33 @@
-import type { IsoDateTime } from '../types/dates';
+import { z } from 'zod';
+import { PRODUCT_TYPES } from '../constants/products';
 import type { StorePurchase } from './billing';
 
-export interface VerifiedPurchase {
-  active: boolean;
-  productType: 'weekly' | 'lifetime' | 'none';
-  expiresAt: IsoDateTime | null;
-}
+/** The request body of the verify call. */
+export const storePurchaseSchema = z.object({
+  platform: z.enum(['ios', 'android']),
+  productId: z.string().min(1),
+  receipt: z.string().min(1),
+}) satisfies z.ZodType<StorePurchase>;
+
+/** The response body of the verify call. */
+export const verifiedPurchaseSchema = z.object({
+  active: z.boolean(),
+  productType: z.enum([...PRODUCT_TYPES, 'none']),
+  expiresAt: z.iso.datetime().nullable(),
+});
+export type VerifiedPurchase = z.infer<typeof verifiedPurchaseSchema>;
+
+export const REFUSED_PURCHASE: VerifiedPurchase = {
+  active: false,
+  productType: 'none',
+  expiresAt: null,
+};
+
+export const LIFETIME_PURCHASE: VerifiedPurchase = {
+  active: true,
+  productType: 'lifetime',
+  expiresAt: null,
+};
 
 export interface PurchaseVerifier {
   /**
