@@ -1,0 +1,5 @@
+export function translateValidationError(
+  error: { message?: string } | undefined,
+): string | undefined {
+  return error?.message;
+}
