@@ -10,7 +10,9 @@ export type AsyncValue<Value> =
  * called. The previous value stays available while the next one loads.
  */
 export function useAsyncValue<Value>(load: () => Promise<Value>, revision = 0) {
-  const [result, setResult] = useState<AsyncValue<Value>>({ status: 'loading' });
+  const [result, setResult] = useState<AsyncValue<Value>>({
+    status: 'loading',
+  });
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {

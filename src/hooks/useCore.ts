@@ -11,7 +11,9 @@ export function useCore(): Core {
 }
 
 /** `selector` must return a primitive or an existing reference. */
-export function useAppState<Selected>(selector: (state: AppState) => Selected): Selected {
+export function useAppState<Selected>(
+  selector: (state: AppState) => Selected,
+): Selected {
   return useStore(useCore().store, selector);
 }
 

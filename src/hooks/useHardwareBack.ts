@@ -9,10 +9,13 @@ export function useHardwareBack(onBack: () => void, isEnabled = true): void {
     if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
+      },
+    );
     return () => subscription.remove();
   }, [isEnabled]);
 }

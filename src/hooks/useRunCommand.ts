@@ -34,7 +34,10 @@ export function useRunCommand() {
     }
 
     /** As `runCommand`, then shows `message` with an Undo button. */
-    async function runUndoableCommand<Value extends Undoable>(command: () => Promise<Value>, message: string) {
+    async function runUndoableCommand<Value extends Undoable>(
+      command: () => Promise<Value>,
+      message: string,
+    ) {
       const result = await runCommand(command);
       if (result.ok) {
         const onPress = () => runCommand(() => result.value.undo());

@@ -19,7 +19,9 @@ export function usePalette(): Palette {
 }
 
 /** Calls `createStyles` once for each palette, shared by every instance. */
-export function useThemedStyles<Styles>(createStyles: StyleFactory<Styles>): Styles {
+export function useThemedStyles<Styles>(
+  createStyles: StyleFactory<Styles>,
+): Styles {
   const palette = usePalette();
   const cache = palette.isDark ? darkStyles : lightStyles;
   if (!cache.has(createStyles)) {

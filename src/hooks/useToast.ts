@@ -6,7 +6,9 @@ export interface ToastOptions {
   action?: { label: string; onPress(): void };
 }
 
-export const ToastContext = createContext<((toast: ToastOptions | null) => void) | null>(null);
+export const ToastContext = createContext<
+  ((toast: ToastOptions | null) => void) | null
+>(null);
 export const ToastHeightContext = createContext(0);
 
 /** Returns a function that replaces the current toast; `null` hides it. */

@@ -1,7 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { type Palette, RADIUS, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
 
@@ -14,11 +19,19 @@ export function LoadingCards({ cardCount = 3 }: LoadingCardsProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true)), [opacity]);
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true)),
+    [opacity],
+  );
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.list, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.list, pulseStyle]}
+    >
       {Array.from({ length: cardCount }, (_, index) => (
         <View key={index} style={styles.card} />
       ))}
@@ -29,5 +42,9 @@ export function LoadingCards({ cardCount = 3 }: LoadingCardsProps) {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     list: { gap: SPACING.md },
-    card: { height: 76, borderRadius: RADIUS.card, backgroundColor: palette.line },
+    card: {
+      height: 76,
+      borderRadius: RADIUS.card,
+      backgroundColor: palette.line,
+    },
   });

@@ -9,10 +9,19 @@ interface AppTextProps extends TextProps {
   colour?: ForegroundColour;
 }
 
-export function AppText({ variant = 'body', colour = 'text', style, ...props }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  colour = 'text',
+  style,
+  ...props
+}: AppTextProps) {
   const palette = usePalette();
   return (
-    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} style={[styles[variant], { color: palette[colour] }, style]} />
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[styles[variant], { color: palette[colour] }, style]}
+    />
   );
 }
 

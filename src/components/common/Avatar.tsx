@@ -22,5 +22,12 @@ export function Avatar({ name }: AvatarProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    avatar: { minWidth: 30, minHeight: 30, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.avatar },
+    avatar: {
+      minWidth: 30,
+      minHeight: 30,
+      borderRadius: RADIUS.pill,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: palette.avatar,
+    },
   });

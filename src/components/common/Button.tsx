@@ -1,5 +1,15 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { DISABLED_OPACITY, type Palette, RADIUS, SPACING } from '../../constants/theme';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import {
+  DISABLED_OPACITY,
+  type Palette,
+  RADIUS,
+  SPACING,
+} from '../../constants/theme';
 import { usePalette, useThemedStyles } from '../../hooks/useTheme';
 import { SpringPressable } from '../animations/SpringPressable';
 import { AppText } from './AppText';
@@ -25,7 +35,15 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isDisabled = false, isBusy = false, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+  style,
+}: ButtonProps) {
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
   const colour = COLOUR_BY_VARIANT[variant];
@@ -37,7 +55,12 @@ export function Button({ label, onPress, variant = 'primary', icon, isDisabled =
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[colour]} />}
       {!isBusy && icon && <Icon name={icon} size={20} colour={colour} />}
@@ -50,7 +73,16 @@ export function Button({ label, onPress, variant = 'primary', icon, isDisabled =
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    button: { minHeight: 52, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderRadius: RADIUS.card },
+    button: {
+      minHeight: 52,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.sm,
+      borderRadius: RADIUS.card,
+    },
     label: { flexShrink: 1, textAlign: 'center' },
     disabled: { opacity: DISABLED_OPACITY },
     primary: { backgroundColor: palette.primary },

@@ -32,7 +32,13 @@ export function Divider() {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    card: { borderRadius: RADIUS.card, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.card, boxShadow: palette.cardShadow },
+    card: {
+      borderRadius: RADIUS.card,
+      borderWidth: 1,
+      borderColor: palette.line,
+      backgroundColor: palette.card,
+      boxShadow: palette.cardShadow,
+    },
     padded: { padding: SPACING.lg, gap: SPACING.sm },
     clipped: { overflow: 'hidden' },
     divider: { height: 1, backgroundColor: palette.line },

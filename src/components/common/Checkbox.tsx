@@ -19,7 +19,13 @@ interface CheckboxProps extends CheckMarkProps {
 export function CheckMark({ isChecked, shape }: CheckMarkProps) {
   const styles = useThemedStyles(createStyles);
   return (
-    <View style={[styles.box, styles[shape], isChecked && styles[`${shape}Checked`]]}>
+    <View
+      style={[
+        styles.box,
+        styles[shape],
+        isChecked && styles[`${shape}Checked`],
+      ]}
+    >
       {isChecked && <Icon name="checkmark-sharp" size={18} colour="onFill" />}
     </View>
   );
@@ -28,7 +34,13 @@ export function CheckMark({ isChecked, shape }: CheckMarkProps) {
 export function Checkbox({ label, onToggle, isChecked, shape }: CheckboxProps) {
   const styles = useThemedStyles(createStyles);
   return (
-    <Touchable role="checkbox" aria-checked={isChecked} aria-label={label} onPress={onToggle} style={styles.target}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={label}
+      onPress={onToggle}
+      style={styles.target}
+    >
       <CheckMark isChecked={isChecked} shape={shape} />
     </Touchable>
   );
@@ -37,9 +49,22 @@ export function Checkbox({ label, onToggle, isChecked, shape }: CheckboxProps) {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     target: { alignItems: 'center' },
-    box: { width: 28, height: 28, borderWidth: 2, borderColor: palette.outline, alignItems: 'center', justifyContent: 'center' },
+    box: {
+      width: 28,
+      height: 28,
+      borderWidth: 2,
+      borderColor: palette.outline,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
     circle: { borderRadius: RADIUS.pill },
     square: { borderRadius: 8 },
-    circleChecked: { borderColor: palette.success, backgroundColor: palette.success },
-    squareChecked: { borderColor: palette.primary, backgroundColor: palette.primary },
+    circleChecked: {
+      borderColor: palette.success,
+      backgroundColor: palette.success,
+    },
+    squareChecked: {
+      borderColor: palette.primary,
+      backgroundColor: palette.primary,
+    },
   });

@@ -7,7 +7,14 @@ interface ChildDotProps {
 }
 
 export function ChildDot({ colour, size = 8 }: ChildDotProps) {
-  return <View style={[styles.dot, { width: size, height: size, backgroundColor: colour }]} />;
+  return (
+    <View
+      style={[
+        styles.dot,
+        { width: size, height: size, backgroundColor: colour },
+      ]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ dot: { borderRadius: RADIUS.pill } });

@@ -15,12 +15,30 @@ interface ChipProps {
   leading?: ReactNode;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio', accessibilityLabel = label, leading }: ChipProps) {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  accessibilityLabel = label,
+  leading,
+}: ChipProps) {
   const styles = useThemedStyles(createStyles);
   return (
-    <Touchable role={role} aria-checked={isSelected} aria-label={accessibilityLabel} onPress={onPress} style={[styles.chip, isSelected && styles.selected]}>
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
       {leading}
-      <AppText variant="label" colour={isSelected ? 'onFill' : 'text'} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="label"
+        colour={isSelected ? 'onFill' : 'text'}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -35,8 +53,21 @@ export function ChipGroup({ style, ...props }: ViewProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    chip: { maxWidth: 260, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.pill, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
-    selected: { borderColor: palette.primary, backgroundColor: palette.primary },
+    chip: {
+      maxWidth: 260,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: SPACING.lg,
+      borderRadius: RADIUS.pill,
+      borderWidth: 1,
+      borderColor: palette.line,
+      backgroundColor: palette.card,
+    },
+    selected: {
+      borderColor: palette.primary,
+      backgroundColor: palette.primary,
+    },
     label: { flexShrink: 1 },
     group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   });

@@ -14,15 +14,28 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
   const styles = useThemedStyles(createStyles);
   return (
     <FadeUp style={styles.container}>
       <View style={styles.tile}>
         <Icon name={icon} size={34} colour="primary" />
       </View>
-      {title !== undefined && <AppText role="heading" variant="heading" style={styles.text}>{title}</AppText>}
-      {message !== undefined && <AppText colour="textSecondary" style={styles.text}>{message}</AppText>}
+      {title !== undefined && (
+        <AppText role="heading" variant="heading" style={styles.text}>
+          {title}
+        </AppText>
+      )}
+      {message !== undefined && (
+        <AppText colour="textSecondary" style={styles.text}>
+          {message}
+        </AppText>
+      )}
       <View style={styles.actions}>{children}</View>
     </FadeUp>
   );
@@ -30,8 +43,21 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    container: { gap: SPACING.sm, paddingVertical: SPACING.xxl, paddingHorizontal: SPACING.lg },
-    tile: { width: 72, height: 72, marginBottom: SPACING.sm, borderRadius: RADIUS.hero, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', backgroundColor: palette.primaryTint },
+    container: {
+      gap: SPACING.sm,
+      paddingVertical: SPACING.xxl,
+      paddingHorizontal: SPACING.lg,
+    },
+    tile: {
+      width: 72,
+      height: 72,
+      marginBottom: SPACING.sm,
+      borderRadius: RADIUS.hero,
+      alignSelf: 'center',
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: palette.primaryTint,
+    },
     text: { textAlign: 'center' },
     actions: { gap: SPACING.sm, marginTop: SPACING.md },
   });

@@ -21,7 +21,12 @@ export function FloatingButton({ label, onPress }: FloatingButtonProps) {
   const toastHeight = useToastHeight();
   const bottom = toastHeight > 0 ? toastHeight + SPACING.xxl : SPACING.lg;
   return (
-    <SpringPressable role="button" aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>
+    <SpringPressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, { bottom }]}
+    >
       <Icon name="add" size={30} colour="onFill" />
     </SpringPressable>
   );
@@ -29,5 +34,15 @@ export function FloatingButton({ label, onPress }: FloatingButtonProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    button: { position: 'absolute', right: SPACING.lg, width: BUTTON_SIZE, height: BUTTON_SIZE, borderRadius: 20, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.primary, boxShadow: palette.floatingShadow },
+    button: {
+      position: 'absolute',
+      right: SPACING.lg,
+      width: BUTTON_SIZE,
+      height: BUTTON_SIZE,
+      borderRadius: 20,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: palette.primary,
+      boxShadow: palette.floatingShadow,
+    },
   });

@@ -8,9 +8,17 @@ export function GradientCard({ style, children, ...props }: ViewProps) {
   const palette = usePalette();
   const gradientId = useId();
   return (
-    <View {...props} style={[styles.card, { backgroundColor: palette.heroEnd }, style]}>
+    <View
+      {...props}
+      style={[styles.card, { backgroundColor: palette.heroEnd }, style]}
+    >
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 1 1"
+          preserveAspectRatio="none"
+        >
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
               <Stop offset="0" stopColor={palette.heroStart} />

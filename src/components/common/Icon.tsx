@@ -1,4 +1,7 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
 import type { ForegroundColour } from '../../constants/theme';
 import { usePalette } from '../../hooks/useTheme';
 
@@ -13,5 +16,7 @@ interface IconProps {
 /** A decorative icon. The control that contains it carries the label. */
 export function Icon({ name, size = 22, colour = 'text' }: IconProps) {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={palette[colour]} />;
+  return (
+    <Ionicons aria-hidden name={name} size={size} color={palette[colour]} />
+  );
 }

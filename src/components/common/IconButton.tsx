@@ -12,9 +12,20 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, onPress, colour, size, style }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  colour,
+  size,
+  style,
+}: IconButtonProps) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.button, style]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, style]}
+    >
       <Icon name={icon} colour={colour} size={size} />
     </Touchable>
   );

@@ -20,7 +20,9 @@ interface KindIconProps {
 
 export function KindIcon({ kind, size = 16 }: KindIconProps) {
   const { icon } = usePalette().kinds[kind];
-  return <Ionicons aria-hidden name={ICON_BY_KIND[kind]} size={size} color={icon} />;
+  return (
+    <Ionicons aria-hidden name={ICON_BY_KIND[kind]} size={size} color={icon} />
+  );
 }
 
 /** The kind's icon on its tinted tile. */
@@ -34,5 +36,11 @@ export function KindTile({ kind }: Pick<KindIconProps, 'kind'>) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 40, height: 40, borderRadius: RADIUS.field, alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    width: 40,
+    height: 40,
+    borderRadius: RADIUS.field,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

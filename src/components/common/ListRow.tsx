@@ -5,7 +5,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+export interface ListRowProps
+  extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
   /** Short text at the trailing edge, such as a setting's current value. */
@@ -18,18 +19,41 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   onPress?(): void;
 }
 
-export function ListRow({ title, subtitle, value, colour, icon, leading, trailing, hasChevron = false, onPress, ...accessibilityProps }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  colour,
+  icon,
+  leading,
+  trailing,
+  hasChevron = false,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps) {
   const content = (
     <>
       {icon && <Icon name={icon} colour={colour} />}
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" colour={colour}>{title}</AppText>
-        {Boolean(subtitle) && <AppText variant="detail" colour="textSecondary">{subtitle}</AppText>}
+        <AppText variant="bodyStrong" colour={colour}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="detail" colour="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
       </View>
-      {Boolean(value) && <AppText colour="textSecondary" style={styles.value}>{value}</AppText>}
+      {Boolean(value) && (
+        <AppText colour="textSecondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={18} colour="textSecondary" />}
+      {hasChevron && (
+        <Icon name="chevron-forward" size={18} colour="textSecondary" />
+      )}
     </>
   );
 
@@ -37,14 +61,26 @@ export function ListRow({ title, subtitle, value, colour, icon, leading, trailin
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable aria-label={[title, subtitle, value].filter(Boolean).join(', ')} {...accessibilityProps} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      {...accessibilityProps}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   text: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

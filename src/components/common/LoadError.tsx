@@ -11,7 +11,11 @@ interface LoadErrorProps {
 export function LoadError({ title, message, onRetry }: LoadErrorProps) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="alert-circle-outline" title={title ?? t('common.loadFailed')} message={message}>
+    <EmptyState
+      icon="alert-circle-outline"
+      title={title ?? t('common.loadFailed')}
+      message={message}
+    >
       <Button label={t('common.tryAgain')} onPress={onRetry} />
     </EmptyState>
   );

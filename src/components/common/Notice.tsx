@@ -13,17 +13,26 @@ interface NoticeProps {
 }
 
 /** An inline banner with an optional action. */
-export function Notice({ message, tone = 'warning', icon = 'alert-circle-outline', action }: NoticeProps) {
+export function Notice({
+  message,
+  tone = 'warning',
+  icon = 'alert-circle-outline',
+  action,
+}: NoticeProps) {
   const styles = useThemedStyles(createStyles);
   return (
     <View style={[styles.notice, styles[tone]]}>
       <View style={styles.body}>
         <Icon name={icon} size={18} colour={tone} />
-        <AppText variant="label" colour={tone} style={styles.message}>{message}</AppText>
+        <AppText variant="label" colour={tone} style={styles.message}>
+          {message}
+        </AppText>
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" colour={tone} style={styles.actionLabel}>{action.label}</AppText>
+          <AppText variant="label" colour={tone} style={styles.actionLabel}>
+            {action.label}
+          </AppText>
         </Touchable>
       )}
     </View>
@@ -32,12 +41,37 @@ export function Notice({ message, tone = 'warning', icon = 'alert-circle-outline
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    notice: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.md, paddingHorizontal: SPACING.md, borderRadius: RADIUS.field, borderWidth: 1 },
-    body: { flexGrow: 1, flexShrink: 1, flexBasis: 180, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+    notice: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      columnGap: SPACING.md,
+      paddingHorizontal: SPACING.md,
+      borderRadius: RADIUS.field,
+      borderWidth: 1,
+    },
+    body: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 180,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.sm,
+      paddingVertical: SPACING.sm,
+    },
     message: { flex: 1 },
     action: { flexShrink: 1 },
     actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
-    primary: { borderColor: palette.primaryTint, backgroundColor: palette.primaryTint },
-    warning: { borderColor: palette.warningLine, backgroundColor: palette.warningTint },
-    danger: { borderColor: palette.dangerLine, backgroundColor: palette.dangerTint },
+    primary: {
+      borderColor: palette.primaryTint,
+      backgroundColor: palette.primaryTint,
+    },
+    warning: {
+      borderColor: palette.warningLine,
+      backgroundColor: palette.warningTint,
+    },
+    danger: {
+      borderColor: palette.dangerLine,
+      backgroundColor: palette.dangerTint,
+    },
   });

@@ -10,16 +10,32 @@ interface SegmentedControlProps<Value extends string> {
   onSelect(value: Value): void;
 }
 
-export function SegmentedControl<Value extends string>({ options, selectedValue, onSelect }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+}: SegmentedControlProps<Value>) {
   const styles = useThemedStyles(createStyles);
   return (
     <View role="tablist" style={styles.track}>
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          <Touchable key={value} role="tab" aria-selected={isSelected} onPress={() => onSelect(value)} style={styles.target}>
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(value)}
+            style={styles.target}
+          >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText variant="label" colour={isSelected ? 'onFill' : 'textSecondary'} style={styles.label}>{label}</AppText>
+              <AppText
+                variant="label"
+                colour={isSelected ? 'onFill' : 'textSecondary'}
+                style={styles.label}
+              >
+                {label}
+              </AppText>
             </View>
           </Touchable>
         );
@@ -30,9 +46,17 @@ export function SegmentedControl<Value extends string>({ options, selectedValue,
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    track: { flexDirection: 'row', borderRadius: RADIUS.field, backgroundColor: palette.primaryTint },
+    track: {
+      flexDirection: 'row',
+      borderRadius: RADIUS.field,
+      backgroundColor: palette.primaryTint,
+    },
     target: { flex: 1, padding: SPACING.xs },
-    segment: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.field - SPACING.xs },
+    segment: {
+      flexGrow: 1,
+      justifyContent: 'center',
+      borderRadius: RADIUS.field - SPACING.xs,
+    },
     selected: { backgroundColor: palette.primary },
     label: { textAlign: 'center' },
   });

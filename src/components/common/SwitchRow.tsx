@@ -2,7 +2,8 @@ import { Switch } from 'react-native';
 import { usePalette } from '../../hooks/useTheme';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+interface SwitchRowProps
+  extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   isOn: boolean;
   onChange(isOn: boolean): void;
 }

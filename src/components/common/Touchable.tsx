@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from '../../constants/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -19,6 +25,10 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
   pressed: { opacity: PRESSED_OPACITY },
 });

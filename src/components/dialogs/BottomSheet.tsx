@@ -1,10 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_SIZE, type Palette, RADIUS, SPACING } from '../../constants/theme';
+import {
+  MIN_TOUCH_SIZE,
+  type Palette,
+  RADIUS,
+  SPACING,
+} from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useThemedStyles } from '../../hooks/useTheme';
 import { FadeUp } from '../animations/FadeUp';
@@ -27,7 +38,14 @@ interface BottomSheetProps extends SheetText {
 }
 
 /** The frame of a sheet. Mount it through `useOverlay`. */
-export function BottomSheet({ title, message, header, footer, onClose, children }: BottomSheetProps) {
+export function BottomSheet({
+  title,
+  message,
+  header,
+  footer,
+  onClose,
+  children,
+}: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -38,18 +56,42 @@ export function BottomSheet({ title, message, header, footer, onClose, children 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.layer}>
       <FadeUp distance={0} style={styles.scrim} />
-      <Pressable role="button" aria-label={t('common.close')} onPress={closeSheet} style={[styles.backdrop, { minHeight: insets.top + MIN_TOUCH_SIZE }]} />
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={closeSheet}
+        style={[styles.backdrop, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
+      />
       <FadeUp distance={120} style={styles.shrink}>
-        <Animated.View role="dialog" aria-label={title} onAccessibilityEscape={closeSheet} style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }, dragStyle]}>
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={closeSheet}
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom + SPACING.lg },
+            dragStyle,
+          ]}
+        >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.dragArea}>
               <View style={styles.handle} />
             </View>
           </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} tabIndex={0}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            tabIndex={0}
+          >
             <View style={styles.header}>
-              {header ?? <AppText role="heading" variant="heading">{title}</AppText>}
-              {message !== undefined && <AppText colour="textSecondary">{message}</AppText>}
+              {header ?? (
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+              )}
+              {message !== undefined && (
+                <AppText colour="textSecondary">{message}</AppText>
+              )}
             </View>
             {children}
           </ScrollView>
@@ -66,9 +108,28 @@ const createStyles = (palette: Palette) =>
     scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
     backdrop: { flexGrow: 1 },
     shrink: { flexShrink: 1 },
-    sheet: { flexShrink: 1, paddingHorizontal: SPACING.sm, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: palette.card },
+    sheet: {
+      flexShrink: 1,
+      paddingHorizontal: SPACING.sm,
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      backgroundColor: palette.card,
+    },
     dragArea: { height: 32, alignItems: 'center', justifyContent: 'center' },
-    handle: { width: 40, height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.outline },
-    header: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-    footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+    handle: {
+      width: 40,
+      height: 4,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.outline,
+    },
+    header: {
+      gap: SPACING.xs,
+      paddingHorizontal: SPACING.lg,
+      paddingBottom: SPACING.sm,
+    },
+    footer: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingTop: SPACING.md,
+    },
   });

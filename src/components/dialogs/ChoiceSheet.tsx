@@ -2,7 +2,11 @@ import { Icon } from '../common/Icon';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 import { BottomSheet, type SheetText } from './BottomSheet';
 
-export interface ChoiceOption<Value> extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'colour'> {
+export interface ChoiceOption<Value>
+  extends Pick<
+    ListRowProps,
+    'title' | 'subtitle' | 'icon' | 'leading' | 'colour'
+  > {
   value: Value;
 }
 
@@ -16,7 +20,12 @@ interface ChoiceSheetProps<Value> extends ChoiceRequest<Value> {
   onClose(value?: Value): void;
 }
 
-export function ChoiceSheet<Value>({ options, selectedValue, onClose, ...text }: ChoiceSheetProps<Value>) {
+export function ChoiceSheet<Value>({
+  options,
+  selectedValue,
+  onClose,
+  ...text
+}: ChoiceSheetProps<Value>) {
   const hasSelection = selectedValue !== undefined;
   return (
     <BottomSheet {...text} onClose={onClose}>
@@ -26,7 +35,11 @@ export function ChoiceSheet<Value>({ options, selectedValue, onClose, ...text }:
           {...rowProps}
           role={hasSelection ? 'radio' : 'button'}
           aria-checked={hasSelection ? value === selectedValue : undefined}
-          trailing={value === selectedValue && <Icon name="checkmark" colour="primary" />}
+          trailing={
+            value === selectedValue && (
+              <Icon name="checkmark" colour="primary" />
+            )
+          }
           onPress={() => onClose(value)}
         />
       ))}

@@ -12,7 +12,13 @@ interface ConfirmSheetProps extends ConfirmRequest {
   onClose(isConfirmed?: true): void;
 }
 
-export function ConfirmSheet({ confirmLabel, cancelLabel, isDestructive = false, onClose, ...text }: ConfirmSheetProps) {
+export function ConfirmSheet({
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onClose,
+  ...text
+}: ConfirmSheetProps) {
   const { t } = useTranslation();
   return (
     <BottomSheet
@@ -20,8 +26,16 @@ export function ConfirmSheet({ confirmLabel, cancelLabel, isDestructive = false,
       onClose={onClose}
       footer={
         <>
-          <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => onClose(true)} />
-          <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={onClose} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onClose(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="neutral"
+            onPress={onClose}
+          />
         </>
       }
     />

@@ -16,14 +16,24 @@ interface MultiChoiceSheetProps<Value> extends MultiChoiceRequest<Value> {
   onClose(values?: Value[]): void;
 }
 
-export function MultiChoiceSheet<Value>({ options, initialValues, confirmLabel, onClose, ...text }: MultiChoiceSheetProps<Value>) {
+export function MultiChoiceSheet<Value>({
+  options,
+  initialValues,
+  confirmLabel,
+  onClose,
+  ...text
+}: MultiChoiceSheetProps<Value>) {
   const [selectedValues, setSelectedValues] = useState([...initialValues]);
 
   function toggleValue(toggledValue: Value) {
     setSelectedValues(current =>
       options
         .map(option => option.value)
-        .filter(value => (value === toggledValue ? !current.includes(value) : current.includes(value))),
+        .filter(value =>
+          value === toggledValue
+            ? !current.includes(value)
+            : current.includes(value),
+        ),
     );
   }
 
@@ -31,7 +41,13 @@ export function MultiChoiceSheet<Value>({ options, initialValues, confirmLabel, 
     <BottomSheet
       {...text}
       onClose={onClose}
-      footer={<Button label={confirmLabel} isDisabled={selectedValues.length === 0} onPress={() => onClose(selectedValues)} />}
+      footer={
+        <Button
+          label={confirmLabel}
+          isDisabled={selectedValues.length === 0}
+          onPress={() => onClose(selectedValues)}
+        />
+      }
     >
       {options.map(({ value, ...rowProps }, index) => (
         <ListRow
@@ -39,7 +55,12 @@ export function MultiChoiceSheet<Value>({ options, initialValues, confirmLabel, 
           {...rowProps}
           role="checkbox"
           aria-checked={selectedValues.includes(value)}
-          trailing={<CheckMark shape="square" isChecked={selectedValues.includes(value)} />}
+          trailing={
+            <CheckMark
+              shape="square"
+              isChecked={selectedValues.includes(value)}
+            />
+          }
           onPress={() => toggleValue(value)}
         />
       ))}

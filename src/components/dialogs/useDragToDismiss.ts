@@ -1,5 +1,9 @@
 import { usePanGesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const DISMISS_DISTANCE = 80;
@@ -16,14 +20,19 @@ export function useDragToDismiss(onDismiss: () => void) {
     },
     onDeactivate: event => {
       'worklet';
-      if (offset.get() > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
+      if (
+        offset.get() > DISMISS_DISTANCE ||
+        event.velocityY > DISMISS_VELOCITY
+      ) {
         scheduleOnRN(onDismiss);
       } else {
         offset.set(withSpring(0));
       }
     },
   });
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
 
   return { dragGesture, dragStyle };
 }

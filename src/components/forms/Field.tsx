@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type Palette, RADIUS, SPACING } from '../../constants/theme';
+import { type Palette, RADIUS } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 
 export interface FieldProps {
@@ -12,7 +12,13 @@ export interface FieldProps {
 }
 
 /** A form control with its label above and its hint or error below. */
-export function Field({ label, isOptional, hint, error, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  label,
+  isOptional,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }) {
   const { t } = useTranslation();
   return (
     <View style={styles.field}>
@@ -20,8 +26,21 @@ export function Field({ label, isOptional, hint, error, children }: FieldProps &
         {isOptional ? t('common.optionalLabel', { label }) : label}
       </AppText>
       {children}
-      {error !== undefined && <AppText role="alert" aria-live="polite" variant="detail" colour="danger">{error}</AppText>}
-      {error === undefined && hint !== undefined && <AppText variant="detail" colour="textSecondary">{hint}</AppText>}
+      {error !== undefined && (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="detail"
+          colour="danger"
+        >
+          {error}
+        </AppText>
+      )}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="detail" colour="textSecondary">
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -31,6 +50,12 @@ const styles = StyleSheet.create({ field: { gap: 6 } });
 /** The outlined box that text and select fields share. */
 export const createFieldBoxStyles = (palette: Palette) =>
   StyleSheet.create({
-    box: { minHeight: 48, borderRadius: RADIUS.field, borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.card },
+    box: {
+      minHeight: 48,
+      borderRadius: RADIUS.field,
+      borderWidth: 1,
+      borderColor: palette.outline,
+      backgroundColor: palette.card,
+    },
     invalid: { borderColor: palette.danger },
   });

@@ -19,19 +19,47 @@ interface SelectFieldProps extends FieldProps {
 }
 
 /** A field whose value is chosen in a picker or a sheet. */
-export function SelectField({ icon, value, placeholder = '', onPress, onClear, ...fieldProps }: SelectFieldProps) {
+export function SelectField({
+  icon,
+  value,
+  placeholder = '',
+  onPress,
+  onClear,
+  ...fieldProps
+}: SelectFieldProps) {
   const { t } = useTranslation();
   const boxStyles = useThemedStyles(createFieldBoxStyles);
   const { label, error } = fieldProps;
   return (
     <Field {...fieldProps}>
-      <View style={[boxStyles.box, styles.row, error !== undefined && boxStyles.invalid]}>
-        <Touchable aria-label={`${label}, ${value ?? placeholder}`} onPress={onPress} style={styles.trigger}>
+      <View
+        style={[
+          boxStyles.box,
+          styles.row,
+          error !== undefined && boxStyles.invalid,
+        ]}
+      >
+        <Touchable
+          aria-label={`${label}, ${value ?? placeholder}`}
+          onPress={onPress}
+          style={styles.trigger}
+        >
           <Icon name={icon} size={20} colour="textSecondary" />
-          <AppText colour={value === null ? 'textSecondary' : 'text'} style={styles.value}>{value ?? placeholder}</AppText>
+          <AppText
+            colour={value === null ? 'textSecondary' : 'text'}
+            style={styles.value}
+          >
+            {value ?? placeholder}
+          </AppText>
         </Touchable>
         {onClear && value !== null && (
-          <IconButton icon="close-circle" size={20} colour="textSecondary" label={t('common.clear', { label })} onPress={onClear} />
+          <IconButton
+            icon="close-circle"
+            size={20}
+            colour="textSecondary"
+            label={t('common.clear', { label })}
+            onPress={onClear}
+          />
         )}
       </View>
     </Field>
@@ -40,6 +68,12 @@ export function SelectField({ icon, value, placeholder = '', onPress, onClear, .
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  trigger: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+  trigger: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+  },
   value: { flex: 1 },
 });

@@ -9,7 +9,14 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function TextField({ label, isOptional, hint, error, style, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  isOptional,
+  hint,
+  error,
+  style,
+  ...inputProps
+}: TextFieldProps) {
   const palette = usePalette();
   const boxStyles = useThemedStyles(createFieldBoxStyles);
   return (
@@ -19,7 +26,14 @@ export function TextField({ label, isOptional, hint, error, style, ...inputProps
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.textSecondary}
         {...inputProps}
-        style={[boxStyles.box, styles.input, { color: palette.text }, inputProps.multiline && styles.multiline, error !== undefined && boxStyles.invalid, style]}
+        style={[
+          boxStyles.box,
+          styles.input,
+          { color: palette.text },
+          inputProps.multiline && styles.multiline,
+          error !== undefined && boxStyles.invalid,
+          style,
+        ]}
       />
     </Field>
   );

@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlayContext, type ShowOverlay } from '../../hooks/useOverlay';
 import { useToast } from '../../hooks/useToast';
@@ -39,11 +45,20 @@ export function OverlayProvider({ children }: OverlayProviderProps) {
 
   return (
     <OverlayContext value={showOverlay}>
-      <View aria-hidden={overlays.length > 0} collapsable={false} style={styles.content}>
+      <View
+        aria-hidden={overlays.length > 0}
+        collapsable={false}
+        style={styles.content}
+      >
         {children}
       </View>
       {overlays.map(({ id, element }, index) => (
-        <View key={id} aria-hidden={index < overlays.length - 1} collapsable={false} style={StyleSheet.absoluteFill}>
+        <View
+          key={id}
+          aria-hidden={index < overlays.length - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
           {element}
         </View>
       ))}

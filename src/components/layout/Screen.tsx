@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Palette, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
@@ -17,7 +22,13 @@ interface ScreenFrameProps {
 }
 
 /** A screen's frame: safe areas, scrolling and keyboard avoidance. */
-export function Screen({ header, footer, isScrollable = true, isTab = false, children }: ScreenFrameProps) {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  isTab = false,
+  children,
+}: ScreenFrameProps) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const safeArea = {
@@ -29,11 +40,19 @@ export function Screen({ header, footer, isScrollable = true, isTab = false, chi
 
   return (
     // Android draws edge to edge, so its window does not resize for the keyboard.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-safeArea.paddingBottom} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeArea.paddingBottom}
+      style={styles.screen}
+    >
       <View style={[styles.fill, safeArea]}>
         {header}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} tabIndex={0}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            tabIndex={0}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -49,6 +68,18 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.background },
     fill: { flex: 1 },
-    content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
-    footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderTopWidth: 1, borderTopColor: palette.line },
+    content: {
+      flexGrow: 1,
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.lg,
+      paddingTop: SPACING.xs,
+      paddingBottom: SPACING.xl,
+    },
+    footer: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.md,
+      borderTopWidth: 1,
+      borderTopColor: palette.line,
+    },
   });

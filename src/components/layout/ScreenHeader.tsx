@@ -15,7 +15,11 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({ title, leadingAction = 'back', trailing }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  leadingAction = 'back',
+  trailing,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -30,7 +34,14 @@ export function ScreenHeader({ title, leadingAction = 'back', trailing }: Screen
           style={styles.leadingButton}
         />
       )}
-      <AppText role="heading" variant="title" colour="primary" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        colour="primary"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {trailing}
@@ -39,7 +50,14 @@ export function ScreenHeader({ title, leadingAction = 'back', trailing }: Screen
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, flexDirection: 'row', alignItems: 'center', paddingLeft: 20, paddingRight: SPACING.md, paddingVertical: SPACING.sm },
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 20,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   leadingButton: { marginLeft: -SPACING.lg },
   title: { flex: 1 },
 });

@@ -1,9 +1,18 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Palette, RADIUS, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
-import { ToastContext, ToastHeightContext, type ToastOptions } from '../../hooks/useToast';
+import {
+  ToastContext,
+  ToastHeightContext,
+  type ToastOptions,
+} from '../../hooks/useToast';
 import { FadeUp } from '../animations/FadeUp';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -38,15 +47,29 @@ export function ToastProvider({ children }: ToastProviderProps) {
 
   return (
     <ToastContext value={setToast}>
-      <ToastHeightContext value={toast ? height : 0}>{children}</ToastHeightContext>
+      <ToastHeightContext value={toast ? height : 0}>
+        {children}
+      </ToastHeightContext>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         {toast && (
-          <View style={{ marginBottom }} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+          <View
+            style={{ marginBottom }}
+            onLayout={event => setHeight(event.nativeEvent.layout.height)}
+          >
             <FadeUp role="status" style={styles.toast}>
-              <AppText variant="detail" colour="toastText" numberOfLines={4} style={styles.message}>{toast.message}</AppText>
+              <AppText
+                variant="detail"
+                colour="toastText"
+                numberOfLines={4}
+                style={styles.message}
+              >
+                {toast.message}
+              </AppText>
               {toast.action && (
                 <Touchable onPress={handleActionPress}>
-                  <AppText variant="subheading" colour="toastAction">{toast.action.label}</AppText>
+                  <AppText variant="subheading" colour="toastAction">
+                    {toast.action.label}
+                  </AppText>
                 </Touchable>
               )}
             </FadeUp>
@@ -59,7 +82,22 @@ export function ToastProvider({ children }: ToastProviderProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
-    toast: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 2, borderRadius: RADIUS.card, backgroundColor: palette.toast, boxShadow: palette.floatingShadow },
+    layer: {
+      position: 'absolute',
+      inset: 0,
+      justifyContent: 'flex-end',
+      paddingHorizontal: SPACING.lg,
+      pointerEvents: 'box-none',
+    },
+    toast: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: 2,
+      borderRadius: RADIUS.card,
+      backgroundColor: palette.toast,
+      boxShadow: palette.floatingShadow,
+    },
     message: { flex: 1, paddingVertical: SPACING.md },
   });
