@@ -43,6 +43,14 @@ export const common = {
     termTime: '{{rule}} in term time',
     until: '{{rule}} until {{date}}',
   },
+  tabs: {
+    Week: 'Week',
+    Inbox: 'Inbox',
+    Family: 'Family',
+    Settings: 'Settings',
+    overdueBadge: '{{count}} overdue',
+    waitingBadge: '{{count}} waiting for review',
+  },
   startup: {
     failedTitle: 'Your list couldn’t be opened',
     failedMessage:

@@ -1,0 +1,3 @@
+export function AdultEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function YearGroupsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function IncomingShareListener() {
+  return null;
+}
