@@ -1,0 +1,144 @@
+import { createServer } from '../../server/createServer';
+import {
+  LIFETIME_PURCHASE,
+  REFUSED_PURCHASE,
+} from '../../src/services/purchaseVerifier';
+
+const PURCHASE = {
+  platform: 'ios',
+  productId: 'app.coatpeg.lifetime',
+  receipt: 'secret/receipt',
+};
+
+async function createTestServer(options = {}) {
+  const logLines = [];
+  const ios = { verifyReceipt: jest.fn().mockResolvedValue(LIFETIME_PURCHASE) };
+  const android = {
+    verifyReceipt: jest.fn().mockResolvedValue(REFUSED_PURCHASE),
+  };
+  const server = await createServer({
+    verifiers: { ios, android },
+    requestsPerMinute: 60,
+    logger: { level: 'trace', stream: { write: line => logLines.push(line) } },
+    ...options,
+  });
+  const postPayload = (payload, headers = {}) =>
+    server.inject({
+      method: 'POST',
+      url: '/purchases/verify',
+      headers: { 'content-type': 'application/json', ...headers },
+      payload,
+    });
+  return { postPayload, ios, logLines };
+}
+
+test('responds with the result of the store for the platform', async () => {
+  const { postPayload, ios } = await createTestServer();
+  const response = await postPayload(PURCHASE);
+  expect(response.json()).toEqual(LIFETIME_PURCHASE);
+  expect(ios.verifyReceipt).toHaveBeenCalledWith(PURCHASE.receipt, 'lifetime');
+});
+
+test.each([
+  ['a receipt that the store refuses', { platform: 'android' }],
+  ['an unknown product', { productId: 'app.other' }],
+])('responds 200 with active false to %s', async (_name, fields) => {
+  const { postPayload } = await createTestServer();
+  const response = await postPayload({ ...PURCHASE, ...fields });
+  expect(response.statusCode).toBe(200);
+  expect(response.json()).toEqual({
+    active: false,
+    productType: 'none',
+    expiresAt: null,
+  });
+});
+
+test.each([
+  ['platform', { platform: 'web' }],
+  ['receipt', { receipt: '' }],
+  ['receipt', { receipt: 12 }],
+  ['productId', { productId: undefined }],
+])('responds 400 and names an invalid %s', async (fieldName, fields) => {
+  const { postPayload } = await createTestServer();
+  const response = await postPayload({ ...PURCHASE, ...fields });
+  expect(response.statusCode).toBe(400);
+  expect(response.json().message).toContain(fieldName);
+});
+
+test.each(['', '{', 'null', '[]'])(
+  'responds 400 to the body %j',
+  async body => {
+    const { postPayload } = await createTestServer();
+    expect((await postPayload(body)).statusCode).toBe(400);
+  },
+);
+
+test('responds 413 to a body over 32 KiB', async () => {
+  const { postPayload } = await createTestServer();
+  const response = await postPayload({
+    ...PURCHASE,
+    receipt: 'a'.repeat(32 * 1024),
+  });
+  expect(response.statusCode).toBe(413);
+});
+
+test('responds 503 when the store fails', async () => {
+  const { postPayload, ios } = await createTestServer();
+  ios.verifyReceipt.mockRejectedValue(
+    Object.assign(new Error('failed'), { status: 400 }),
+  );
+  expect((await postPayload(PURCHASE)).statusCode).toBe(503);
+});
+
+test('responds 503 when the store times out', async () => {
+  const { postPayload, ios } = await createTestServer({ storeTimeoutMs: 20 });
+  ios.verifyReceipt.mockReturnValue(new Promise(() => {}));
+  expect((await postPayload(PURCHASE)).statusCode).toBe(503);
+});
+
+describe('the rate limit', () => {
+  async function getStatusesForTwoClients(options) {
+    const { postPayload } = await createTestServer({
+      requestsPerMinute: 1,
+      ...options,
+    });
+    const first = await postPayload(PURCHASE, {
+      'x-forwarded-for': '192.0.2.1',
+    });
+    const second = await postPayload(PURCHASE, {
+      'x-forwarded-for': '192.0.2.2',
+    });
+    return [first.statusCode, second.statusCode];
+  }
+
+  test('counts by connection address by default', async () => {
+    expect(await getStatusesForTwoClients({})).toEqual([200, 429]);
+  });
+
+  test('counts by forwarded address behind a trusted proxy', async () => {
+    expect(
+      await getStatusesForTwoClients({ trustedProxies: 'loopback' }),
+    ).toEqual([200, 200]);
+  });
+});
+
+describe('the log', () => {
+  test('is empty after a valid and an invalid request', async () => {
+    const { postPayload, logLines } = await createTestServer();
+    await postPayload(PURCHASE);
+    await postPayload(`{"receipt": ${PURCHASE.receipt}`);
+    expect(logLines).toEqual([]);
+  });
+
+  test('has the cause of a store failure without the receipt', async () => {
+    const { postPayload, ios, logLines } = await createTestServer();
+    ios.verifyReceipt.mockRejectedValue(
+      new Error(
+        'ECONNRESET at https://store.invalid/secret%2Freceipt for secret/receipt',
+      ),
+    );
+    await postPayload(PURCHASE);
+    expect(logLines.join()).toContain('ECONNRESET');
+    expect(logLines.join()).not.toContain('secret');
+  });
+});
