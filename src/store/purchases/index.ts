@@ -1,14 +1,174 @@
+import { PRODUCT_IDS, type ProductType } from '../../constants/products';
+import {
+  getAccessStatus,
+  getIntroductionEnd,
+  isEntitlementStale,
+  isReadOnlyStatus,
+  type AccessStatus,
+} from '../../planner/access';
+import type { StorePurchase } from '../../services/billing';
+import type { IsoDateTime } from '../../types/dates';
+import type { Unsubscribe } from '../../utils/emitter';
 import type { CoreContext, Feature } from '../feature';
+import {
+  EMPTY_ACCESS_CACHE,
+  loadAccessCache,
+  saveAccessCache,
+  type AccessCache,
+} from './accessCache';
+import { loadPrices, type Prices } from './loadPrices';
+import {
+  applyVerifications,
+  getVerificationOutcome,
+  verifyPurchases,
+  type VerificationOutcome,
+} from './verifyPurchases';
 
 export interface PurchasesState {
   isReadOnly: boolean;
+  status: AccessStatus;
+  /** The end of the subscription period last verified, while it is ahead. */
+  paidUntil: IsoDateTime | null;
 }
-export type PurchasesCommands = Record<string, never>;
 
-export const initialPurchasesState: PurchasesState = { isReadOnly: false };
+export type PurchaseOutcome = VerificationOutcome | 'pending' | 'cancelled';
 
-export function createPurchasesFeature(
-  _context: CoreContext,
-): Feature<PurchasesCommands> {
-  return { commands: {} };
+/** Each command rejects on a store error, but not on a verification failure. */
+export interface PurchasesCommands {
+  loadPrices(): Promise<Prices>;
+  purchaseProduct(productType: ProductType): Promise<PurchaseOutcome>;
+  /** May prompt the user to sign in to the store. */
+  restorePurchases(): Promise<VerificationOutcome>;
+  /** Verifies the current purchases again, with no prompt. */
+  refreshPurchases(): Promise<VerificationOutcome>;
+}
+
+export const initialPurchasesState: PurchasesState = {
+  isReadOnly: false,
+  status: 'introduction',
+  paidUntil: null,
+};
+
+export function createPurchasesFeature({
+  services,
+  store,
+}: CoreContext): Feature<PurchasesCommands> {
+  const { billing, clock, keyValueStore, purchaseVerifier } = services;
+  let cache = EMPTY_ACCESS_CACHE;
+  let hasUnfinishedPurchase = false;
+  let subscriptions: Unsubscribe[] = [];
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function publishAccess() {
+    const { settings, purchases } = store.getState();
+    const now = clock.now();
+    const status = getAccessStatus(cache, settings.firstLaunchAt, now);
+    const expiresAt = cache.entitlement?.expiresAt;
+    const paidUntil = expiresAt && new Date(expiresAt) > now ? expiresAt : null;
+    if (status !== purchases.status || paidUntil !== purchases.paidUntil) {
+      store.setState({
+        purchases: { status, paidUntil, isReadOnly: isReadOnlyStatus(status) },
+      });
+    }
+  }
+
+  /** Applies `nextCache` even if it cannot be saved, and returns whether it was. */
+  function updateCache(nextCache: AccessCache): Promise<boolean> {
+    cache = nextCache;
+    publishAccess();
+    return isFulfilled(saveAccessCache(keyValueStore, cache));
+  }
+
+  async function applyCurrentTime() {
+    const introductionEnd = getIntroductionEnd(
+      store.getState().settings.firstLaunchAt,
+    );
+    publishAccess();
+    if (!cache.hasIntroductionEnded && clock.now() >= introductionEnd) {
+      await updateCache({ ...cache, hasIntroductionEnded: true });
+    }
+  }
+
+  async function verifyAndFinish(storePurchases: StorePurchase[]) {
+    const verifications = await verifyPurchases(
+      purchaseVerifier,
+      storePurchases,
+      cache.purchase,
+    );
+    const isSaved = await updateCache(
+      applyVerifications(cache, verifications, clock.now().toISOString()),
+    );
+    // Only once access is saved: the store redelivers an unfinished purchase.
+    const activePurchases = verifications
+      .filter(
+        ({ purchase, result }) =>
+          result?.active && storePurchases.includes(purchase),
+      )
+      .map(({ purchase }) => purchase);
+    hasUnfinishedPurchase = !(
+      isSaved &&
+      (await isFulfilled(
+        Promise.all(
+          activePurchases.map(purchase => billing.finishPurchase(purchase)),
+        ),
+      ))
+    );
+    return getVerificationOutcome(verifications);
+  }
+
+  /** Serialized, so that an old response cannot overwrite a newer one. */
+  function processPurchases(storePurchases: StorePurchase[]) {
+    const outcome = queue.then(() => verifyAndFinish(storePurchases));
+    queue = isFulfilled(outcome);
+    return outcome;
+  }
+
+  async function refreshPurchases() {
+    // The cached receipt can be verified while the store is unavailable.
+    return processPurchases(await billing.currentPurchases().catch(() => []));
+  }
+
+  async function handleClockChange() {
+    await applyCurrentTime();
+    const { entitlement, failedAt } = cache;
+    const isStale =
+      entitlement?.active && isEntitlementStale(entitlement, clock.now());
+    if (isStale || failedAt !== null || hasUnfinishedPurchase) {
+      await refreshPurchases();
+    }
+  }
+
+  return {
+    commands: {
+      loadPrices: () => loadPrices(billing),
+      async purchaseProduct(productType) {
+        const result = await billing.purchase(PRODUCT_IDS[productType]);
+        return result.status === 'purchased'
+          ? processPurchases([result.purchase])
+          : result.status;
+      },
+      restorePurchases: async () => processPurchases(await billing.restore()),
+      refreshPurchases,
+    },
+    async initialize() {
+      cache = await loadAccessCache(keyValueStore);
+      await applyCurrentTime();
+      subscriptions = [
+        clock.subscribe(handleClockChange),
+        billing.subscribe(refreshPurchases),
+      ];
+    },
+    async handleForeground() {
+      await applyCurrentTime();
+      await refreshPurchases();
+    },
+    dispose: () => subscriptions.forEach(unsubscribe => unsubscribe()),
+  };
+}
+
+function isFulfilled(promise: Promise<unknown>): Promise<boolean> {
+  return promise.then(
+    () => true,
+    () => false,
+  );
 }
