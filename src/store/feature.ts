@@ -1,10 +1,32 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { Database } from '../database/schema';
 import type { Services } from '../services';
+import type { CommandQueue } from './commandQueue';
+import type { ItemCommands, SettingsCommands } from './commandTypes';
 import type { AppState } from './state';
 
-export interface CoreContext {
+export type FeatureName =
+  | 'imports'
+  | 'calendar'
+  | 'reminders'
+  | 'widget'
+  | 'purchases';
+
+export interface CoreContext
+  extends Pick<CommandQueue, 'runCommand' | 'runQuery'> {
   services: Services;
   store: StoreApi<AppState>;
+  /**
+   * Writes made here do not refresh the store or start reconcilers. Inside
+   * `runCommand` it would deadlock: use the transaction's `database` there.
+   */
+  database: Database;
+  items: ItemCommands;
+  settings: SettingsCommands;
+  /** Settles with a `reconcile` pass of the feature that starts after this call. */
+  requestReconcile(featureName: FeatureName): Promise<void>;
+  /** Makes `waitUntilIdle` wait for `task`, and ignores its rejection. */
+  runInBackground(task: Promise<unknown>): void;
 }
 
 /** A part of the core that owns a slice of state or an external service. */

@@ -7,16 +7,15 @@ import type { ImportsState } from './imports';
 import type { PurchasesState } from './purchases';
 import type { RemindersState } from './reminders';
 
-export interface AppState {
+/** The part of the state that is read from the database after each command. */
+export interface DataState {
   today: IsoDate;
-  /** Incremented after each commit, so that screens can repeat their queries. */
-  revision: number;
   children: Child[];
   adults: Adult[];
+  /** The schools that a child attends. */
   schools: School[];
   holidays: Holiday[];
   series: SeriesSummary[];
-  settings: Settings;
   /** The Monday of the week in view. */
   weekStart: IsoDate;
   childFilterId: string | null;
@@ -26,6 +25,12 @@ export interface AppState {
   overdueItems: Item[];
   /** The first open item after that week that matches the child filter. */
   nextItem: Item | null;
+}
+
+export interface AppState extends DataState {
+  /** Incremented after each commit, so that screens can repeat their queries. */
+  revision: number;
+  settings: Settings;
   imports: ImportsState;
   calendar: CalendarState;
   reminders: RemindersState;

@@ -1,0 +1,57 @@
+import type { IsoDate, IsoDateTime } from '../../types/dates';
+import type { ItemFields, ItemTemplate } from '../../types/items';
+import type { ItemRecord } from '../../types/records';
+import { addDaysToDate, countDaysBetween } from '../../utils/dates';
+import { isDeepEqual } from '../../utils/equality';
+
+export function pickTemplate(fields: ItemTemplate): ItemTemplate {
+  const { childId, title, kind, dueTime, amount, notes, assigneeId } = fields;
+  return { childId, title, kind, dueTime, amount, notes, assigneeId };
+}
+
+export function pickFields(fields: ItemFields): ItemFields {
+  const { dueDate, endDate } = fields;
+  return { ...pickTemplate(fields), dueDate, endDate };
+}
+
+/** Returns the date that the rule gave an occurrence, or a one-off's due date. */
+export function getOccurrenceDate(record: ItemRecord): IsoDate {
+  return record.occurrence?.date ?? record.dueDate;
+}
+
+/** Marks an occurrence as modified if `changes` alters it. */
+export function editRecord(
+  record: ItemRecord,
+  changes: Partial<ItemFields>,
+): ItemRecord {
+  const edited = { ...record, ...changes };
+  return isDeepEqual(edited, record)
+    ? record
+    : { ...edited, isModified: record.occurrence !== null };
+}
+
+/** A multi-day event keeps its length. */
+export function moveRecord(record: ItemRecord, dueDate: IsoDate): ItemRecord {
+  const dayCount = countDaysBetween(record.dueDate, dueDate);
+  const endDate = record.endDate && addDaysToDate(record.endDate, dayCount);
+  return editRecord(record, { dueDate, endDate });
+}
+
+export function setRecordDone(
+  record: ItemRecord,
+  isDone: boolean,
+  now: IsoDateTime,
+): ItemRecord {
+  return isDone
+    ? { ...record, status: 'done', doneAt: record.doneAt ?? now }
+    : { ...record, status: 'open', doneAt: null };
+}
+
+/** Returns the hidden row of an occurrence, or `null` for a one-off item. */
+export function deleteRecord(record: ItemRecord): ItemRecord | null {
+  return record.occurrence && { ...record, status: 'deleted' };
+}
+
+export function detachRecord(record: ItemRecord): ItemRecord {
+  return { ...record, occurrence: null, isModified: false };
+}

@@ -1,0 +1,144 @@
+import type { IsoDate } from '../../types/dates';
+import type { Adult, Child } from '../../types/family';
+import type { ItemTemplate } from '../../types/items';
+import type {
+  Change,
+  ChangeSet,
+  ItemRecord,
+  Series,
+} from '../../types/records';
+import { indexById } from '../../utils/collections';
+import { isDeepEqual } from '../../utils/equality';
+import { applyCurrentSchools } from '../recurrence/versions';
+import { pickFields } from './recordEdits';
+
+/** The present state of everything that a change set refers to. */
+interface UndoContext {
+  today: IsoDate;
+  records: ItemRecord[];
+  series: Series[];
+  children: Child[];
+  adults: Adult[];
+}
+
+/** The fields in a group are valid only together, so they are restored together. */
+const FIELD_GROUPS: (keyof ItemRecord)[][] = [
+  ['childId'],
+  ['title'],
+  ['kind'],
+  ['dueTime'],
+  ['amount'],
+  ['notes'],
+  ['assigneeId'],
+  ['dueDate', 'endDate'],
+  ['status', 'doneAt'],
+  ['occurrence'],
+];
+
+function hasChild(
+  { children }: UndoContext,
+  { childId }: ItemTemplate,
+): boolean {
+  return children.some(child => child.id === childId);
+}
+
+function clearDeletedAssignee<Template extends ItemTemplate>(
+  { adults }: UndoContext,
+  template: Template,
+): Template {
+  const hasAssignee = adults.some(adult => adult.id === template.assigneeId);
+  return hasAssignee ? template : { ...template, assigneeId: null };
+}
+
+function restoreFields(
+  before: ItemRecord,
+  after: ItemRecord,
+  current: ItemRecord,
+): ItemRecord {
+  const restoredKeys = FIELD_GROUPS.filter(keys =>
+    keys.every(key => isDeepEqual(current[key], after[key])),
+  ).flat();
+  const restored: ItemRecord = {
+    ...current,
+    ...Object.fromEntries(restoredKeys.map(key => [key, before[key]])),
+  };
+  const hasLaterEdits = !isDeepEqual(pickFields(restored), pickFields(before));
+  return {
+    ...restored,
+    isModified: (hasLaterEdits ? current : before).isModified,
+  };
+}
+
+function restoreRecord(
+  { before, after }: Change<ItemRecord>,
+  current: ItemRecord | null,
+  context: UndoContext,
+): ItemRecord | null {
+  if (!before) {
+    return null;
+  }
+  if (!after) {
+    const isUnchanged =
+      !current || (current.status === 'open' && !current.isModified);
+    return isUnchanged ? before : current;
+  }
+  if (current) {
+    return restoreFields(before, after, current);
+  }
+  // Reopening an occurrence that its series no longer generates removes its row.
+  const wasReopened = before.status === 'done' && after.status === 'open';
+  const hasSeries = context.series.some(
+    ({ id }) => id === before.occurrence?.seriesId,
+  );
+  return wasReopened && hasSeries ? before : null;
+}
+
+function restoreSeries(before: Series, context: UndoContext): Series {
+  const versions = before.versions.map(version => ({
+    ...version,
+    template: clearDeletedAssignee(context, version.template),
+  }));
+  return applyCurrentSchools(
+    { ...before, versions },
+    context.children,
+    context.today,
+  );
+}
+
+/**
+ * Plans the reversal of `changeSet`. An item's fields are restored where they
+ * still hold what it wrote. If one of its series has changed since, nothing is.
+ */
+export function planUndo(
+  changeSet: ChangeSet,
+  context: UndoContext,
+): ChangeSet {
+  const recordById = indexById(context.records);
+  const seriesById = indexById(context.series);
+  const canRestoreSeries = changeSet.series.every(
+    ({ id, before, after }) =>
+      isDeepEqual(seriesById.get(id)?.versions, after?.versions) &&
+      (before?.versions ?? []).every(({ template }) =>
+        hasChild(context, template),
+      ),
+  );
+  if (!canRestoreSeries) {
+    return { items: [], series: [] };
+  }
+  return {
+    series: changeSet.series.map(({ id, before, after }) => ({
+      id,
+      before: after,
+      after: before && restoreSeries(before, context),
+    })),
+    items: changeSet.items.flatMap(change => {
+      const current = recordById.get(change.id) ?? null;
+      const restored = restoreRecord(change, current, context);
+      if (restored && !hasChild(context, restored)) {
+        return [];
+      }
+      const after = restored && clearDeletedAssignee(context, restored);
+      return { id: change.id, before: current, after };
+    }),
+  };
+}
