@@ -37,7 +37,6 @@ export async function createServer({
   const server = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    handlerTimeout: storeTimeoutMs,
     trustProxy: trustedProxies,
     logger,
     // Request logs would record the IP address of every buyer.
@@ -59,7 +58,11 @@ export async function createServer({
       return REFUSED_PURCHASE;
     }
     try {
-      return await verifiers[platform].verifyReceipt(receipt, productType);
+      // Fastify's handlerTimeout is cancelled once a request body has been read.
+      return await rejectAfterTimeout(
+        verifiers[platform].verifyReceipt(receipt, productType),
+        storeTimeoutMs,
+      );
     } catch (error) {
       request.log.error(
         { platform, cause: redactReceipt(String(error), receipt) },
@@ -70,6 +73,19 @@ export async function createServer({
   });
 
   return server;
+}
+
+function rejectAfterTimeout<Value>(
+  promise: Promise<Value>,
+  timeoutMs: number,
+): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No response within ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
 /** A network error can quote Google's request URL, which holds the token. */

@@ -10,32 +10,36 @@ const PURCHASE = {
   receipt: 'secret/receipt',
 };
 
-async function createTestServer(options = {}) {
+let server;
+afterEach(() => server.close());
+
+async function startTestServer(options = {}) {
   const logLines = [];
   const ios = { verifyReceipt: jest.fn().mockResolvedValue(LIFETIME_PURCHASE) };
   const android = {
     verifyReceipt: jest.fn().mockResolvedValue(REFUSED_PURCHASE),
   };
-  const server = await createServer({
+  server = await createServer({
     verifiers: { ios, android },
     requestsPerMinute: 60,
     logger: { level: 'trace', stream: { write: line => logLines.push(line) } },
     ...options,
   });
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  logLines.length = 0;
   const postPayload = (payload, headers = {}) =>
-    server.inject({
+    fetch(`${url}/purchases/verify`, {
       method: 'POST',
-      url: '/purchases/verify',
       headers: { 'content-type': 'application/json', ...headers },
-      payload,
+      body: typeof payload === 'string' ? payload : JSON.stringify(payload),
     });
   return { postPayload, ios, logLines };
 }
 
 test('responds with the result of the store for the platform', async () => {
-  const { postPayload, ios } = await createTestServer();
+  const { postPayload, ios } = await startTestServer();
   const response = await postPayload(PURCHASE);
-  expect(response.json()).toEqual(LIFETIME_PURCHASE);
+  expect(await response.json()).toEqual(LIFETIME_PURCHASE);
   expect(ios.verifyReceipt).toHaveBeenCalledWith(PURCHASE.receipt, 'lifetime');
 });
 
@@ -43,10 +47,10 @@ test.each([
   ['a receipt that the store refuses', { platform: 'android' }],
   ['an unknown product', { productId: 'app.other' }],
 ])('responds 200 with active false to %s', async (_name, fields) => {
-  const { postPayload } = await createTestServer();
+  const { postPayload } = await startTestServer();
   const response = await postPayload({ ...PURCHASE, ...fields });
   expect(response.statusCode).toBe(200);
-  expect(response.json()).toEqual({
+  expect(await response.json()).toEqual({
     active: false,
     productType: 'none',
     expiresAt: null,
@@ -59,22 +63,22 @@ test.each([
   ['receipt', { receipt: 12 }],
   ['productId', { productId: undefined }],
 ])('responds 400 and names an invalid %s', async (fieldName, fields) => {
-  const { postPayload } = await createTestServer();
+  const { postPayload } = await startTestServer();
   const response = await postPayload({ ...PURCHASE, ...fields });
   expect(response.statusCode).toBe(400);
-  expect(response.json().message).toContain(fieldName);
+  expect((await response.json()).message).toContain(fieldName);
 });
 
 test.each(['', '{', 'null', '[]'])(
   'responds 400 to the body %j',
   async body => {
-    const { postPayload } = await createTestServer();
+    const { postPayload } = await startTestServer();
     expect((await postPayload(body)).statusCode).toBe(400);
   },
 );
 
 test('responds 413 to a body over 32 KiB', async () => {
-  const { postPayload } = await createTestServer();
+  const { postPayload } = await startTestServer();
   const response = await postPayload({
     ...PURCHASE,
     receipt: 'a'.repeat(32 * 1024),
@@ -83,7 +87,7 @@ test('responds 413 to a body over 32 KiB', async () => {
 });
 
 test('responds 503 when the store fails', async () => {
-  const { postPayload, ios } = await createTestServer();
+  const { postPayload, ios } = await startTestServer();
   ios.verifyReceipt.mockRejectedValue(
     Object.assign(new Error('failed'), { status: 400 }),
   );
@@ -91,14 +95,14 @@ test('responds 503 when the store fails', async () => {
 });
 
 test('responds 503 when the store times out', async () => {
-  const { postPayload, ios } = await createTestServer({ storeTimeoutMs: 20 });
+  const { postPayload, ios } = await startTestServer({ storeTimeoutMs: 20 });
   ios.verifyReceipt.mockReturnValue(new Promise(() => {}));
   expect((await postPayload(PURCHASE)).statusCode).toBe(503);
 });
 
 describe('the rate limit', () => {
   async function getStatusesForTwoClients(options) {
-    const { postPayload } = await createTestServer({
+    const { postPayload } = await startTestServer({
       requestsPerMinute: 1,
       ...options,
     });
@@ -124,14 +128,14 @@ describe('the rate limit', () => {
 
 describe('the log', () => {
   test('is empty after a valid and an invalid request', async () => {
-    const { postPayload, logLines } = await createTestServer();
+    const { postPayload, logLines } = await startTestServer();
     await postPayload(PURCHASE);
     await postPayload(`{"receipt": ${PURCHASE.receipt}`);
     expect(logLines).toEqual([]);
   });
 
   test('has the cause of a store failure without the receipt', async () => {
-    const { postPayload, ios, logLines } = await createTestServer();
+    const { postPayload, ios, logLines } = await startTestServer();
     ios.verifyReceipt.mockRejectedValue(
       new Error(
         'ECONNRESET at https://store.invalid/secret%2Freceipt for secret/receipt',
