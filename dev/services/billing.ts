@@ -22,7 +22,13 @@ const PRICES: Record<ProductType, string> = {
   lifetime: '£24.99',
 };
 
-export type StoreOutcome = 'success' | 'cancel' | 'pending' | 'error';
+export const STORE_OUTCOMES = [
+  'success',
+  'cancel',
+  'pending',
+  'error',
+] as const;
+export type StoreOutcome = (typeof STORE_OUTCOMES)[number];
 
 interface Order {
   productType: ProductType;

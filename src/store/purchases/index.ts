@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { PRODUCT_IDS, type ProductType } from '../../constants/products';
 import {
   getAccessStatus,
@@ -29,16 +30,23 @@ export interface PurchasesState {
   status: AccessStatus;
   /** The end of the subscription period last verified, while it is ahead. */
   paidUntil: IsoDateTime | null;
+  /** The last attempt to verify a purchase got no answer from the server. */
+  hasUnverifiedPurchase: boolean;
 }
 
-export type PurchaseOutcome = VerificationOutcome | 'pending' | 'cancelled';
+export type RestoreOutcome = VerificationOutcome | 'storeUnavailable';
+export type PurchaseOutcome =
+  | RestoreOutcome
+  | 'pending'
+  | 'cancelled'
+  | 'purchaseFailed';
 
-/** Each command rejects on a store error, but not on a verification failure. */
 export interface PurchasesCommands {
+  /** Rejects on a store error. The other commands resolve with an outcome. */
   loadPrices(): Promise<Prices>;
   purchaseProduct(productType: ProductType): Promise<PurchaseOutcome>;
   /** May prompt the user to sign in to the store. */
-  restorePurchases(): Promise<VerificationOutcome>;
+  restorePurchases(): Promise<RestoreOutcome>;
   /** Verifies the current purchases again, with no prompt. */
   refreshPurchases(): Promise<VerificationOutcome>;
 }
@@ -47,6 +55,7 @@ export const initialPurchasesState: PurchasesState = {
   isReadOnly: false,
   status: 'introduction',
   paidUntil: null,
+  hasUnverifiedPurchase: false,
 };
 
 export function createPurchasesFeature({
@@ -64,11 +73,14 @@ export function createPurchasesFeature({
     const now = clock.now();
     const status = getAccessStatus(cache, settings.firstLaunchAt, now);
     const expiresAt = cache.entitlement?.expiresAt;
-    const paidUntil = expiresAt && new Date(expiresAt) > now ? expiresAt : null;
-    if (status !== purchases.status || paidUntil !== purchases.paidUntil) {
-      store.setState({
-        purchases: { status, paidUntil, isReadOnly: isReadOnlyStatus(status) },
-      });
+    const nextState: PurchasesState = {
+      status,
+      isReadOnly: isReadOnlyStatus(status),
+      paidUntil: expiresAt && new Date(expiresAt) > now ? expiresAt : null,
+      hasUnverifiedPurchase: cache.failedAt !== null,
+    };
+    if (!shallow(purchases, nextState)) {
+      store.setState({ purchases: nextState });
     }
   }
 
@@ -142,12 +154,15 @@ export function createPurchasesFeature({
     commands: {
       loadPrices: () => loadPrices(billing),
       async purchaseProduct(productType) {
-        const result = await billing.purchase(PRODUCT_IDS[productType]);
+        const result = await billing
+          .purchase(PRODUCT_IDS[productType])
+          .catch(() => ({ status: 'purchaseFailed' as const }));
         return result.status === 'purchased'
           ? processPurchases([result.purchase])
           : result.status;
       },
-      restorePurchases: async () => processPurchases(await billing.restore()),
+      restorePurchases: () =>
+        billing.restore().then(processPurchases, () => 'storeUnavailable'),
       refreshPurchases,
     },
     async initialize() {
