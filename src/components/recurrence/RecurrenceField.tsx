@@ -1,0 +1,128 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useToday } from '../../hooks/useCore';
+import { useDialogs } from '../../hooks/useDialogs';
+import { formatDate } from '../../i18n/format';
+import {
+  changeFrequency,
+  getSelectedWeekdays,
+  toggleWeekday,
+} from '../../planner/recurrenceEditing';
+import type { IsoDate } from '../../types/dates';
+import type { Recurrence } from '../../types/items';
+import { ListCard } from '../common/Card';
+import { Chip, ChipGroup } from '../common/Chip';
+import { SwitchRow } from '../common/SwitchRow';
+import { Field } from '../forms/Field';
+import { SelectField } from '../forms/SelectField';
+import { MonthDayField, WeekdaysField } from './DayFields';
+import { RecurrenceSummary } from './RecurrenceSummary';
+
+const FREQUENCIES = ['weekly', 'fortnightly', 'monthly'] as const;
+
+interface RecurrenceFieldProps {
+  /** Empty for a one-off item; one entry for each selected weekday. */
+  recurrences: Recurrence[];
+  /** The earliest date on which an occurrence may fall. */
+  dueDate: IsoDate;
+  /** Selects the school whose holidays the next dates skip. */
+  childId: string | null;
+  /** Shown beside the end date, the only part that can be invalid. */
+  error?: string;
+  onChange(recurrences: Recurrence[]): void;
+}
+
+export function RecurrenceField({
+  recurrences,
+  dueDate,
+  childId,
+  error,
+  onChange,
+}: RecurrenceFieldProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { pickDate } = useDialogs();
+  const [recurrence] = recurrences;
+
+  const updateAll = (changes: Partial<Recurrence>) =>
+    onChange(recurrences.map(entry => ({ ...entry, ...changes })));
+
+  async function pickEndDate() {
+    const endDate = await pickDate(
+      t('item.repeat.until'),
+      recurrence?.endDate ?? dueDate,
+    );
+    if (endDate) {
+      updateAll({ endDate });
+    }
+  }
+
+  return (
+    <View style={styles.fields}>
+      <Field label={t('item.repeat.label')}>
+        <ChipGroup role="radiogroup" aria-label={t('item.repeat.label')}>
+          <Chip
+            label={t('item.repeat.never')}
+            isSelected={!recurrence}
+            onPress={() => onChange([])}
+          />
+          {FREQUENCIES.map(frequency => (
+            <Chip
+              key={frequency}
+              label={t(`item.repeat.${frequency}`)}
+              isSelected={recurrence?.rule.frequency === frequency}
+              onPress={() =>
+                onChange(changeFrequency(recurrences, frequency, dueDate))
+              }
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+      {recurrence && (
+        <>
+          {recurrence.rule.frequency === 'monthly' ? (
+            <MonthDayField
+              monthDay={recurrence.rule.monthDay}
+              onChange={monthDay =>
+                updateAll({ rule: { frequency: 'monthly', monthDay } })
+              }
+            />
+          ) : (
+            <WeekdaysField
+              selectedWeekdays={getSelectedWeekdays(recurrences)}
+              onToggle={weekday =>
+                onChange(toggleWeekday(recurrences, weekday))
+              }
+            />
+          )}
+          <SelectField
+            label={t('item.repeat.until')}
+            isOptional
+            icon="flag-outline"
+            value={recurrence.endDate && formatDate(recurrence.endDate, today)}
+            placeholder={t('item.repeat.noEnd')}
+            error={error}
+            onPress={pickEndDate}
+            onClear={() => updateAll({ endDate: null })}
+          />
+          <ListCard>
+            <SwitchRow
+              title={t('item.repeat.termTime')}
+              subtitle={t('item.repeat.termTimeHint')}
+              isOn={recurrence.isTermTimeOnly}
+              onChange={isTermTimeOnly => updateAll({ isTermTimeOnly })}
+            />
+          </ListCard>
+          <RecurrenceSummary
+            recurrences={recurrences}
+            dueDate={dueDate}
+            childId={childId}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: SPACING.md } });
