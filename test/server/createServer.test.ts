@@ -49,7 +49,7 @@ test.each([
 ])('responds 200 with active false to %s', async (_name, fields) => {
   const { postPayload } = await startTestServer();
   const response = await postPayload({ ...PURCHASE, ...fields });
-  expect(response.statusCode).toBe(200);
+  expect(response.status).toBe(200);
   expect(await response.json()).toEqual({
     active: false,
     productType: 'none',
@@ -65,7 +65,7 @@ test.each([
 ])('responds 400 and names an invalid %s', async (fieldName, fields) => {
   const { postPayload } = await startTestServer();
   const response = await postPayload({ ...PURCHASE, ...fields });
-  expect(response.statusCode).toBe(400);
+  expect(response.status).toBe(400);
   expect((await response.json()).message).toContain(fieldName);
 });
 
@@ -73,7 +73,7 @@ test.each(['', '{', 'null', '[]'])(
   'responds 400 to the body %j',
   async body => {
     const { postPayload } = await startTestServer();
-    expect((await postPayload(body)).statusCode).toBe(400);
+    expect((await postPayload(body)).status).toBe(400);
   },
 );
 
@@ -83,7 +83,7 @@ test('responds 413 to a body over 32 KiB', async () => {
     ...PURCHASE,
     receipt: 'a'.repeat(32 * 1024),
   });
-  expect(response.statusCode).toBe(413);
+  expect(response.status).toBe(413);
 });
 
 test('responds 503 when the store fails', async () => {
@@ -91,13 +91,13 @@ test('responds 503 when the store fails', async () => {
   ios.verifyReceipt.mockRejectedValue(
     Object.assign(new Error('failed'), { status: 400 }),
   );
-  expect((await postPayload(PURCHASE)).statusCode).toBe(503);
+  expect((await postPayload(PURCHASE)).status).toBe(503);
 });
 
 test('responds 503 when the store times out', async () => {
   const { postPayload, ios } = await startTestServer({ storeTimeoutMs: 20 });
   ios.verifyReceipt.mockReturnValue(new Promise(() => {}));
-  expect((await postPayload(PURCHASE)).statusCode).toBe(503);
+  expect((await postPayload(PURCHASE)).status).toBe(503);
 });
 
 describe('the rate limit', () => {
@@ -112,7 +112,7 @@ describe('the rate limit', () => {
     const second = await postPayload(PURCHASE, {
       'x-forwarded-for': '192.0.2.2',
     });
-    return [first.statusCode, second.statusCode];
+    return [first.status, second.status];
   }
 
   test('counts by connection address by default', async () => {
