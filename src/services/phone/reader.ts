@@ -15,7 +15,7 @@ function rotateQuarterTurn({ width, height, runs }: TextPage): TextPage {
   };
 }
 
-/** Applies the page's rotation, trims each run and removes blank runs. */
+/** Rotates to the nearest quarter turn, trims runs and removes blank ones. */
 function normalizePage(nativePage: NativeTextPage): TextPage {
   let page: TextPage = {
     width: nativePage.width,
@@ -24,7 +24,8 @@ function normalizePage(nativePage: NativeTextPage): TextPage {
       .map(run => ({ ...run, text: run.text.trim() }))
       .filter(run => run.text !== ''),
   };
-  for (let degrees = 0; degrees < nativePage.rotation; degrees += 90) {
+  const turnCount = ((Math.round(nativePage.rotation / 90) % 4) + 4) % 4;
+  for (let turn = 0; turn < turnCount; turn++) {
     page = rotateQuarterTurn(page);
   }
   return page;

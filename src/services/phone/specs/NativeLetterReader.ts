@@ -13,7 +13,7 @@ export type NativeTextRun = {
 export type NativeTextPage = {
   width: number;
   height: number;
-  /** The clockwise rotation that makes the page upright: 0, 90, 180 or 270. */
+  /** The clockwise angle, in degrees, that makes the page upright. */
   rotation: number;
   runs: NativeTextRun[];
 };
