@@ -11,6 +11,7 @@ import type { StorePurchase } from '../../services/billing';
 import type { IsoDateTime } from '../../types/dates';
 import type { Unsubscribe } from '../../utils/emitter';
 import type { CoreContext, Feature } from '../feature';
+import { createSerialQueue, createTaskTracker } from '../taskTracker';
 import {
   EMPTY_ACCESS_CACHE,
   loadAccessCache,
@@ -61,12 +62,14 @@ export const initialPurchasesState: PurchasesState = {
 export function createPurchasesFeature({
   services,
   store,
+  runInBackground,
 }: CoreContext): Feature<PurchasesCommands> {
   const { billing, clock, keyValueStore, purchaseVerifier } = services;
+  const enqueue = createSerialQueue(createTaskTracker());
   let cache = EMPTY_ACCESS_CACHE;
+  let lastStorePurchases: StorePurchase[] = [];
   let hasUnfinishedPurchase = false;
   let subscriptions: Unsubscribe[] = [];
-  let queue: Promise<unknown> = Promise.resolve();
 
   function publishAccess() {
     const { settings, purchases } = store.getState();
@@ -101,7 +104,7 @@ export function createPurchasesFeature({
     }
   }
 
-  async function verifyAndFinish(storePurchases: StorePurchase[]) {
+  async function verifyAndFinishPurchases(storePurchases: StorePurchase[]) {
     const verifications = await verifyPurchases(
       purchaseVerifier,
       storePurchases,
@@ -130,14 +133,15 @@ export function createPurchasesFeature({
 
   /** Serialized, so that an old response cannot overwrite a newer one. */
   function processPurchases(storePurchases: StorePurchase[]) {
-    const outcome = queue.then(() => verifyAndFinish(storePurchases));
-    queue = isFulfilled(outcome);
-    return outcome;
+    lastStorePurchases = storePurchases;
+    return enqueue(() => verifyAndFinishPurchases(storePurchases));
   }
 
   async function refreshPurchases() {
-    // The cached receipt can be verified while the store is unavailable.
-    return processPurchases(await billing.currentPurchases().catch(() => []));
+    // Known receipts can be verified while the store is unavailable.
+    return processPurchases(
+      await billing.currentPurchases().catch(() => lastStorePurchases),
+    );
   }
 
   async function handleClockChange() {
@@ -169,8 +173,8 @@ export function createPurchasesFeature({
       cache = await loadAccessCache(keyValueStore);
       await applyCurrentTime();
       subscriptions = [
-        clock.subscribe(handleClockChange),
-        billing.subscribe(refreshPurchases),
+        clock.subscribe(() => runInBackground(handleClockChange())),
+        billing.subscribe(() => runInBackground(refreshPurchases())),
       ];
     },
     async handleForeground() {
