@@ -1,0 +1,32 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+
+export function readText(path: string): string {
+  return readFileSync(path, 'utf8');
+}
+
+/** Lists the files that Git does not ignore. In a pathspec, `*` matches `/`. */
+export function listFiles(...pathspecs: string[]): string[] {
+  const options = ['--cached', '--others', '--exclude-standard'];
+  return execFileSync('git', ['ls-files', ...options, ...pathspecs])
+    .toString()
+    .split('\n')
+    .filter(existsSync);
+}
+
+/** Returns the first capture group of each match of the global `pattern`. */
+export function findAll(text: string, pattern: RegExp): string[] {
+  return [...text.matchAll(pattern)].map(match => match[1]!);
+}
+
+/** Returns the tool's output as one problem if it fails, and otherwise none. */
+export function runTool(command: string, args: string[]): string[] {
+  const result = spawnSync(command, args, { encoding: 'utf8' });
+  if (result.error) {
+    return [
+      `Cannot run ${command} (${result.error.message}). See docs/building.md.`,
+    ];
+  }
+  const output = `${result.stdout}${result.stderr}`.trim();
+  return result.status === 0 ? [] : [`${command} failed:\n${output}`];
+}
