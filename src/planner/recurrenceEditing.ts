@@ -1,6 +1,7 @@
 import type { IsoDate, Weekday } from '../types/dates';
 import type { Recurrence, RecurrenceRule } from '../types/items';
 import { getWeekday, WEEKDAYS } from '../utils/dates';
+import { moveRuleToDate } from './recurrence/periods';
 
 /*
  * A form holds a list of recurrences: empty for a one-off item, one entry for
@@ -74,6 +75,6 @@ export function alignRecurrencesToDate(
     ? recurrences
     : recurrences.map(recurrence => ({
         ...recurrence,
-        rule: createRuleForDate(recurrence.rule.frequency, dueDate),
+        rule: moveRuleToDate(recurrence.rule, dueDate),
       }));
 }

@@ -24,8 +24,10 @@ const FREQUENCIES = ['weekly', 'fortnightly', 'monthly'] as const;
 interface RecurrenceFieldProps {
   /** Empty for a one-off item; one entry for each selected weekday. */
   recurrences: Recurrence[];
-  /** The earliest date on which an occurrence may fall. */
+  /** Gives a new rule its weekday or day of the month. */
   dueDate: IsoDate;
+  /** The earliest date on which an occurrence may fall. Defaults to `dueDate`. */
+  startDate?: IsoDate;
   /** Selects the school whose holidays the next dates skip. */
   childId: string | null;
   /** Shown beside the end date, the only part that can be invalid. */
@@ -36,6 +38,7 @@ interface RecurrenceFieldProps {
 export function RecurrenceField({
   recurrences,
   dueDate,
+  startDate = dueDate,
   childId,
   error,
   onChange,
@@ -116,7 +119,7 @@ export function RecurrenceField({
           </ListCard>
           <RecurrenceSummary
             recurrences={recurrences}
-            dueDate={dueDate}
+            startDate={startDate}
             childId={childId}
           />
         </>

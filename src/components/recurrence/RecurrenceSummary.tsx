@@ -1,31 +1,85 @@
-import { useToday } from '../../hooks/useCore';
-import { formatRecurrence } from '../../i18n/format';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type Palette, RADIUS, SPACING } from '../../constants/theme';
+import { useAppState, useToday } from '../../hooks/useCore';
+import { useThemedStyles } from '../../hooks/useTheme';
+import { formatDate, formatList, formatRecurrence } from '../../i18n/format';
+import { previewOccurrenceDates } from '../../planner/recurrence/preview';
 import { getSelectedWeekdays } from '../../planner/recurrenceEditing';
 import type { IsoDate } from '../../types/dates';
 import type { Recurrence } from '../../types/items';
-import { Notice } from '../common/Notice';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+const NEXT_DATE_COUNT = 3;
 
 interface RecurrenceSummaryProps {
   recurrences: Recurrence[];
-  dueDate: IsoDate;
+  startDate: IsoDate;
   childId: string | null;
 }
 
-export function RecurrenceSummary({ recurrences }: RecurrenceSummaryProps) {
+/** The rule in words, and its next dates. */
+export function RecurrenceSummary({
+  recurrences,
+  startDate,
+  childId,
+}: RecurrenceSummaryProps) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
   const today = useToday();
+  const children = useAppState(state => state.children);
+  const holidays = useAppState(state => state.holidays);
   const [recurrence] = recurrences;
   if (!recurrence) {
     return null;
   }
+
+  // A past `startDate` can give one overdue date, which is not a next date.
+  const nextDates = previewOccurrenceDates(
+    {
+      childId: childId ?? '',
+      dueDate: startDate,
+      recurrences,
+      today,
+      children,
+      holidays,
+    },
+    NEXT_DATE_COUNT + 1,
+  )
+    .filter(date => date >= today)
+    .slice(0, NEXT_DATE_COUNT)
+    .map(date => formatDate(date, today));
+
   return (
-    <Notice
-      tone="primary"
-      icon="repeat"
-      message={formatRecurrence(
-        recurrence,
-        today,
-        getSelectedWeekdays(recurrences),
-      )}
-    />
+    <View aria-live="polite" style={styles.summary}>
+      <Icon name="repeat" size={20} colour="primary" />
+      <View style={styles.text}>
+        <AppText variant="label" colour="primary">
+          {formatRecurrence(
+            recurrence,
+            today,
+            getSelectedWeekdays(recurrences),
+          )}
+        </AppText>
+        <AppText variant="detail">
+          {nextDates.length > 0
+            ? t('item.repeat.nextDates', { dates: formatList(nextDates) })
+            : t('item.repeat.noDates')}
+        </AppText>
+      </View>
+    </View>
   );
 }
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    summary: {
+      flexDirection: 'row',
+      gap: SPACING.sm,
+      padding: SPACING.md,
+      borderRadius: RADIUS.field,
+      backgroundColor: palette.primaryTint,
+    },
+    text: { flex: 1 },
+  });

@@ -26,11 +26,13 @@ export const item = {
     termTime: 'Term time only',
     termTimeHint: 'Skips the school holidays listed under Family',
     nextDates: 'Next: {{dates}}',
+    noDates: 'No more dates fall before it ends',
   },
   scope: {
     occurrence: 'This one',
     future: 'This and future',
     changeTitle: 'Change which ones?',
+    deleteTitle: 'Delete which ones?',
     message: '“{{title}}” repeats.',
   },
   actions: {
@@ -50,7 +52,8 @@ export const item = {
   toasts: {
     completed_one: 'Ticked off “{{title}}”',
     completed_other: 'Ticked off {{count}} items',
-    reopened: 'Unticked “{{title}}”',
+    reopened_one: 'Unticked “{{title}}”',
+    reopened_other: 'Unticked {{count}} items',
     moved_one: 'Moved “{{title}}” to {{date}}',
     moved_other: 'Moved {{count}} items to {{date}}',
     skipped: 'Skipped “{{title}}” on {{date}}',
@@ -67,7 +70,6 @@ export const item = {
   copy: { confirm: 'Copy' },
   delete: {
     title: 'Delete “{{title}}”?',
-    seriesMessage: 'It repeats, so choose which ones to delete.',
   },
   editor: {
     addTitle: 'New item',
@@ -76,6 +78,8 @@ export const item = {
     notesPlaceholder: 'What to bring, where to pay…',
     noTime: 'Any time',
     singleDay: 'Same day',
+    amountInCurrency: 'Amount in {{currency}}',
+    invalid: 'Not saved yet. Please check the marked fields.',
   },
   detail: {
     title: 'Details',
@@ -87,8 +91,6 @@ export const item = {
     inCalendar: 'In your calendar',
     source: 'From the letter',
     actions: 'Actions',
-    missing: 'This item is no longer on your list',
-    goBack: 'Go back',
   },
   series: {
     title: 'Repeating jobs',
