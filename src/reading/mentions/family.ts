@@ -1,0 +1,69 @@
+import type { ChildProfile } from '../../types/drafts';
+import { parseLevels } from './parseLevels';
+import { splitWords, tokenize } from './tokenize';
+import type { Audience } from './types';
+
+/** A child's profile, normalised for comparison with tokens. */
+export interface ChildKeys {
+  id: string;
+  nameKey: string;
+  level: number | null;
+  classKey: string | null;
+  schoolName: string | null;
+}
+
+const CLASS_NAME_FILLER =
+  /^(?:the|class|room|rm|division|div|dosbarth|mrs?|ms|miss|mx|dr|mme|madame|whaea|matua)$/;
+
+/** Drops a plural or possessive "s", so that "Otter class" matches "Otters". */
+export function toClassKey(keys: string[]): string {
+  const key = keys.join('');
+  return key.length > 3 ? key.replace(/s+$/, '') : key;
+}
+
+function parseYearGroup(text: string): number | null {
+  const tokens = tokenize(text);
+  const levels = tokens.map((_, index) => parseLevels(tokens, index)).find(Boolean);
+  const bareNumber = tokens[0]?.tags.number ? tokens[0].value : null;
+  return levels ? Math.max(...levels.value) : bareNumber;
+}
+
+export function toChildKeys(child: ChildProfile): ChildKeys {
+  const classKeys = splitWords(child.className ?? '')
+    .filter(({ key, tags }) => !tags.punctuation && !CLASS_NAME_FILLER.test(key))
+    .map(word => word.key);
+  return {
+    id: child.id,
+    nameKey: splitWords(child.name)[0]?.key ?? '',
+    level: parseYearGroup(child.yearGroup ?? child.className ?? ''),
+    classKey: toClassKey(classKeys) || null,
+    schoolName: child.schoolName,
+  };
+}
+
+/**
+ * A name overrules a class, and a class overrules a level. A child whose
+ * profile lacks the level or class cannot be excluded by it.
+ */
+export function isInAudience(child: ChildKeys, audience: Audience): boolean {
+  const { childIds, classKeys, levels } = audience;
+  if (childIds.length > 0) {
+    return childIds.includes(child.id);
+  }
+  if (classKeys.length > 0 && child.classKey) {
+    return classKeys.includes(child.classKey);
+  }
+  return levels.length === 0 || child.level === null || levels.includes(child.level);
+}
+
+/** Returns the union of `audiences`, or `null` if there are none. */
+export function mergeAudiences(audiences: Audience[]): Audience | null {
+  if (audiences.length <= 1) {
+    return audiences[0] ?? null;
+  }
+  return {
+    levels: [...new Set(audiences.flatMap(audience => audience.levels))],
+    classKeys: [...new Set(audiences.flatMap(audience => audience.classKeys))],
+    childIds: [...new Set(audiences.flatMap(audience => audience.childIds))],
+  };
+}

@@ -1,0 +1,122 @@
+import { NAMED_LEVELS } from '../vocabulary/audiences';
+import { parseTime } from './parseTime';
+import {
+  getToken,
+  isAttached,
+  isListConnector,
+  isOrdinalSuffix,
+  isRangeConnector,
+  skipKey,
+} from './tokens';
+import type { Match, Token } from './types';
+
+const MAX_LEVEL = 14;
+/** Scottish S1 follows P7, and Irish 1st Year follows 6th Class. */
+const SCOTTISH_SECONDARY_OFFSET = 7;
+const IRISH_SECONDARY_OFFSET = 6;
+/** Words before "reception" that make it the front desk. */
+const DESK_MARKERS = new Set(['at', 'main', 'student', 'school', 'front', 'via']);
+
+function listRange(first: number, last: number): number[] {
+  const levels = [];
+  for (let level = first; level <= last; level++) {
+    levels.push(level);
+  }
+  return levels;
+}
+
+/** Whether a named level is used in another sense, such as a school's name. */
+function isOtherSense(tokens: Token[], index: number): boolean {
+  const { key } = getToken(tokens, index);
+  const previous = getToken(tokens, index - 1);
+  const next = getToken(tokens, index + 1);
+  if (next.tags.people || next.tags.classWord) {
+    return false;
+  }
+  if (key === 'reception') {
+    const isDestination =
+      ['to', 'into', 'from'].includes(previous.key) &&
+      !getToken(tokens, index + 2).tags.levelPrefix &&
+      !getToken(tokens, index - 2).tags.namedLevel &&
+      !getToken(tokens, index - 2).tags.permission;
+    return DESK_MARKERS.has(previous.key) || isDestination || next.key === 'desk';
+  }
+  if (key === 'k') {
+    return tokens.length > 1 && !previous.tags.levelPrefix && !['-', '/', ','].includes(next.key);
+  }
+  return next.key === 'school';
+}
+
+/** Parses one level. `prefix` is the prefix of an earlier level in its list. */
+function parseLevel(tokens: Token[], index: number, prefix: string | null): Match<number[]> | null {
+  const first = getToken(tokens, index);
+  const hasPrefix = first.tags.levelPrefix;
+  const valueIndex = hasPrefix
+    ? first.tags.abbreviation ? skipKey(tokens, index + 1, '.') : index + 1
+    : index;
+  const { tags, value } = getToken(tokens, valueIndex);
+  if (tags.namedLevel) {
+    const [, firstLevel, lastLevel] = NAMED_LEVELS[value]!;
+    return isOtherSense(tokens, valueIndex)
+      ? null
+      : { value: listRange(firstLevel, lastLevel), endIndex: valueIndex + 1 };
+  }
+  if (!(tags.number || tags.numberName || tags.ordinalName) || value > MAX_LEVEL) {
+    return null;
+  }
+  const isOrdinal = tags.ordinalName || isOrdinalSuffix(tokens, valueIndex + 1);
+  const endIndex = valueIndex + (isOrdinal && tags.number ? 2 : 1);
+  const isValid = hasPrefix
+    ? !isOrdinal && (first.key.length > 1 || isAttached(tokens, valueIndex))
+    : (isOrdinal || prefix !== null) &&
+      !(getToken(tokens, endIndex).tags.month && !isModalMay(tokens, endIndex)) &&
+      !parseTime(tokens, valueIndex);
+  const offset = (hasPrefix ? first.key : prefix) === 's' ? SCOTTISH_SECONDARY_OFFSET : 0;
+  return isValid ? { value: [value + offset], endIndex } : null;
+}
+
+function isModalMay(tokens: Token[], index: number): boolean {
+  const { tags } = getToken(tokens, index + 1);
+  return getToken(tokens, index).key === 'may' && tags.functionWord === true && !tags.preposition;
+}
+
+/** Parses "Years 3, 4 and 5", "P2-4", "K-2" or "1st & 2nd grade" as levels. */
+export function parseLevels(tokens: Token[], index: number): Match<number[]> | null {
+  const head = getToken(tokens, index);
+  const first = parseLevel(tokens, index, null);
+  if (!first) {
+    return null;
+  }
+  const needsSuffix = !head.tags.levelPrefix && !head.tags.namedLevel;
+  const levels = first.value;
+  let { endIndex } = first;
+  for (let count = 0; count < MAX_LEVEL; count++) {
+    const connector = getToken(tokens, endIndex);
+    // A composite class such as "P1/4" holds every level between its ends.
+    const isRange = isRangeConnector(connector) || connector.key === '/';
+    const nextIndex = skipKey(tokens, endIndex + 1, 'and');
+    const next =
+      (isRange || isListConnector(connector)) &&
+      !(head.tags.levelPrefix && isOrdinalSuffix(tokens, nextIndex + 1)) &&
+      parseLevel(tokens, nextIndex, needsSuffix ? null : head.key);
+    if (!next) {
+      break;
+    }
+    if (isRange) {
+      levels.push(...listRange(Math.max(...levels) + 1, next.value[0]! - 1));
+    }
+    levels.push(...next.value);
+    endIndex = next.endIndex;
+  }
+  const suffixIndex = needsSuffix ? skipKey(tokens, endIndex, '-') : endIndex;
+  const suffix = getToken(tokens, suffixIndex);
+  const isYearSuffix = suffix.key.startsWith('year');
+  if (!suffix.tags.levelSuffix || (isYearSuffix && getToken(tokens, suffixIndex + 1).tags.number)) {
+    return needsSuffix ? null : { value: levels, endIndex };
+  }
+  if (needsSuffix && isYearSuffix && getToken(tokens, index - 1).tags.determiner && suffix.key === 'year' && !getToken(tokens, suffixIndex + 1).tags.people) {
+    return null;
+  }
+  const offset = needsSuffix && isYearSuffix ? IRISH_SECONDARY_OFFSET : 0;
+  return { value: levels.map(level => level + offset), endIndex: suffixIndex + 1 };
+}
