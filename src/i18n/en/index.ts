@@ -1,5 +1,6 @@
 import { calendar } from './calendar';
 import { common } from './common';
+import { drafts } from './drafts';
 import { family } from './family';
 import { inbox } from './inbox';
 import { item } from './item';
@@ -15,6 +16,7 @@ import { widget } from './widget';
 export const en = {
   calendar,
   common,
+  drafts,
   family,
   inbox,
   item,

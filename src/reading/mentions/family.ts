@@ -1,16 +1,7 @@
 import type { ChildProfile } from '../../types/drafts';
 import { parseLevels } from './parseLevels';
 import { splitWords, tokenize } from './tokenize';
-import type { Audience } from './types';
-
-/** A child's profile, normalised for comparison with tokens. */
-export interface ChildKeys {
-  id: string;
-  nameKey: string;
-  level: number | null;
-  classKey: string | null;
-  schoolName: string | null;
-}
+import type { Audience, ChildKeys } from './types';
 
 const CLASS_NAME_FILLER =
   /^(?:the|class|room|rm|division|div|dosbarth|mrs?|ms|miss|mx|dr|mme|madame|whaea|matua)$/;
@@ -23,14 +14,18 @@ export function toClassKey(keys: string[]): string {
 
 function parseYearGroup(text: string): number | null {
   const tokens = tokenize(text);
-  const levels = tokens.map((_, index) => parseLevels(tokens, index)).find(Boolean);
+  const levels = tokens
+    .map((_, index) => parseLevels(tokens, index))
+    .find(Boolean);
   const bareNumber = tokens[0]?.tags.number ? tokens[0].value : null;
   return levels ? Math.max(...levels.value) : bareNumber;
 }
 
 export function toChildKeys(child: ChildProfile): ChildKeys {
   const classKeys = splitWords(child.className ?? '')
-    .filter(({ key, tags }) => !tags.punctuation && !CLASS_NAME_FILLER.test(key))
+    .filter(
+      ({ key, tags }) => !tags.punctuation && !CLASS_NAME_FILLER.test(key),
+    )
     .map(word => word.key);
   return {
     id: child.id,
@@ -53,7 +48,9 @@ export function isInAudience(child: ChildKeys, audience: Audience): boolean {
   if (classKeys.length > 0 && child.classKey) {
     return classKeys.includes(child.classKey);
   }
-  return levels.length === 0 || child.level === null || levels.includes(child.level);
+  return (
+    levels.length === 0 || child.level === null || levels.includes(child.level)
+  );
 }
 
 /** Returns the union of `audiences`, or `null` if there are none. */

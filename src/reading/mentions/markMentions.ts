@@ -39,7 +39,11 @@ function toMention<Type extends keyof MentionValue>(
 }
 
 /** Tries only the parsers whose mention can start with the token at `index`. */
-function parseMention(line: Line, index: number, options: ParserOptions): MentionMatch | null {
+function parseMention(
+  line: Line,
+  index: number,
+  options: ParserOptions,
+): MentionMatch | null {
   const { tokens } = line;
   const token = tokens[index]!;
   const { tags } = token;

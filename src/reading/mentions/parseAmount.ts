@@ -22,7 +22,11 @@ export function isCurrencyPrefix(token: Token): boolean {
 }
 
 /** Returns the digits after the separator at `index`, or "" if there are none. */
-function getDigitGroup(tokens: Token[], index: number, separators: string[]): string {
+function getDigitGroup(
+  tokens: Token[],
+  index: number,
+  separators: string[],
+): string {
   const digits = getToken(tokens, index + 1);
   return digits.tags.number &&
     separators.includes(getToken(tokens, index).key) &&

@@ -1,4 +1,4 @@
-import { toClassKey, type ChildKeys } from './family';
+import { toClassKey } from './family';
 import { parseLevels } from './parseLevels';
 import {
   getToken,
@@ -10,7 +10,7 @@ import {
   isSeparator,
   skipKey,
 } from './tokens';
-import type { Audience, Line, Match, Token } from './types';
+import type { Audience, ChildKeys, Line, Match, Token } from './types';
 
 /** The names that one letter may use for children and classes, by token key. */
 export interface AudienceNames {
@@ -19,7 +19,9 @@ export interface AudienceNames {
 }
 
 const MAX_ROOM_COUNT = 40;
-const UNIT_SUFFIXES = new Set('am pm p g kg ml l cm mm m km x d s k oz lb ft hr'.split(' '));
+const UNIT_SUFFIXES = new Set(
+  'am pm p g kg ml l cm mm m km x d s k oz lb ft hr'.split(' '),
+);
 
 /** Whether the word at `index` is defined as a class: "Oak Class", "Oak (Year 6)". */
 function isClassDefinition(tokens: Token[], index: number): boolean {
@@ -31,7 +33,10 @@ function isClassDefinition(tokens: Token[], index: number): boolean {
   );
 }
 
-export function collectAudienceNames(lines: Line[], children: ChildKeys[]): AudienceNames {
+export function collectAudienceNames(
+  lines: Line[],
+  children: ChildKeys[],
+): AudienceNames {
   const audienceByKey = new Map<string, Partial<Audience>>();
   const addName = (key: string, audience: Partial<Audience>) =>
     audienceByKey.set(key, audience).set(`${key}s`, audience);
@@ -53,13 +58,20 @@ export function collectAudienceNames(lines: Line[], children: ChildKeys[]): Audi
 }
 
 /** Parses "Room 9" or "Rooms 1-4". */
-function parseRooms(tokens: Token[], index: number): Match<Partial<Audience>> | null {
+function parseRooms(
+  tokens: Token[],
+  index: number,
+): Match<Partial<Audience>> | null {
   const rooms: number[] = [];
   let cursor = index;
   do {
     const room = getToken(tokens, cursor + 1);
     const next = getToken(tokens, cursor + 2);
-    if (!room.tags.number || next.tags.month || (isAttached(tokens, cursor + 2) && !next.tags.punctuation)) {
+    if (
+      !room.tags.number ||
+      next.tags.month ||
+      (isAttached(tokens, cursor + 2) && !next.tags.punctuation)
+    ) {
       break;
     }
     const isRange = isRangeConnector(getToken(tokens, cursor));
@@ -68,33 +80,58 @@ function parseRooms(tokens: Token[], index: number): Match<Partial<Audience>> | 
       rooms.push(number++);
     }
     cursor += 2;
-  } while (isListConnector(getToken(tokens, cursor)) || isRangeConnector(getToken(tokens, cursor)));
-  return rooms.length > 0 ? { value: { classKeys: rooms.map(String) }, endIndex: cursor } : null;
+  } while (
+    isListConnector(getToken(tokens, cursor)) ||
+    isRangeConnector(getToken(tokens, cursor))
+  );
+  return rooms.length > 0
+    ? { value: { classKeys: rooms.map(String) }, endIndex: cursor }
+    : null;
 }
 
 /** Parses a class named by its level and initials: "7RW". */
-function parseClassCode(tokens: Token[], index: number, children: ChildKeys[]): Match<Partial<Audience>> | null {
+function parseClassCode(
+  tokens: Token[],
+  index: number,
+  children: ChildKeys[],
+): Match<Partial<Audience>> | null {
   const level = getToken(tokens, index);
   const initials = getToken(tokens, index + 1).key;
-  if (level.value > 13 || !isAttached(tokens, index + 1) || !/^[a-z]{1,3}$/.test(initials)) {
+  if (
+    level.value > 13 ||
+    !isAttached(tokens, index + 1) ||
+    !/^[a-z]{1,3}$/.test(initials)
+  ) {
     return null;
   }
   const classKey = toClassKey([level.key, initials]);
   const isClass =
     children.some(child => child.classKey === classKey) ||
-    !(UNIT_SUFFIXES.has(initials) || isOrdinalSuffix(tokens, index + 1) || getToken(tokens, index + 1).tags.month);
+    !(
+      UNIT_SUFFIXES.has(initials) ||
+      isOrdinalSuffix(tokens, index + 1) ||
+      getToken(tokens, index + 1).tags.month
+    );
   return isClass
-    ? { value: { levels: [level.value], classKeys: [classKey] }, endIndex: index + 2 }
+    ? {
+        value: { levels: [level.value], classKeys: [classKey] },
+        endIndex: index + 2,
+      }
     : null;
 }
 
 /** Parses "Mrs Dalton's class", or a teacher's name that fills a label or cell. */
-function parseTeacherClass(line: Line, index: number): Match<Partial<Audience>> | null {
+function parseTeacherClass(
+  line: Line,
+  index: number,
+): Match<Partial<Audience>> | null {
   const { tokens } = line;
   const nameIndex = skipKey(tokens, index + 1, '.');
   const next = getToken(tokens, nameIndex + 1);
   const isCell =
-    line.type === 'tableRow' && isSeparator(getToken(tokens, index - 1)) && isSeparator(next);
+    line.type === 'tableRow' &&
+    isSeparator(getToken(tokens, index - 1)) &&
+    isSeparator(next);
   return next.tags.classWord || isCell
     ? {
         value: { classKeys: [toClassKey([getToken(tokens, nameIndex).key])] },
@@ -104,15 +141,24 @@ function parseTeacherClass(line: Line, index: number): Match<Partial<Audience>> 
 }
 
 /** Parses a child's name or a one-word class name. */
-function parseName({ tokens, text }: Line, index: number, names: AudienceNames): Match<Partial<Audience>> | null {
+function parseName(
+  { tokens, text }: Line,
+  index: number,
+  names: AudienceNames,
+): Match<Partial<Audience>> | null {
   const token = getToken(tokens, index);
   const previous = getToken(tokens, index - 1);
   const next = getToken(tokens, index + 1);
   const endIndex = index + (next.tags.classWord ? 2 : 1);
   const value = names.audienceByKey.get(token.key);
   if (!value) {
-    const isClass = token.tags.commonClassName && isSeparator(previous) && (next.tags.functionWord || next.tags.eventNoun);
-    return isClass ? { value: { classKeys: [toClassKey([token.key])] }, endIndex } : null;
+    const isClass =
+      token.tags.commonClassName &&
+      isSeparator(previous) &&
+      (next.tags.functionWord || next.tags.eventNoun);
+    return isClass
+      ? { value: { classKeys: [toClassKey([token.key])] }, endIndex }
+      : null;
   }
   // Only capitalisation within a sentence tells "Will" and "May" from the words.
   const isOrdinaryWord =
@@ -120,7 +166,8 @@ function parseName({ tokens, text }: Line, index: number, names: AudienceNames):
     !next.tags.classWord &&
     (!/^[A-Z][a-z]/.test(text.slice(token.start, token.end)) ||
       (previous.tags.punctuation && previous.key !== ':') ||
-      (token.tags.month && !['of', 'for', 'that', ':'].includes(previous.key)) ||
+      (token.tags.month &&
+        !['of', 'for', 'that', ':'].includes(previous.key)) ||
       next.tags.noun ||
       next.tags.number);
   const isOtherName =
@@ -131,7 +178,11 @@ function parseName({ tokens, text }: Line, index: number, names: AudienceNames):
   return isOrdinaryWord || isOtherName ? null : { value, endIndex };
 }
 
-function parseAudienceFields(line: Line, index: number, names: AudienceNames): Match<Partial<Audience>> | null {
+function parseAudienceFields(
+  line: Line,
+  index: number,
+  names: AudienceNames,
+): Match<Partial<Audience>> | null {
   const { tokens } = line;
   const { tags } = getToken(tokens, index);
   if (tags.wholeSchool) {
@@ -148,14 +199,22 @@ function parseAudienceFields(line: Line, index: number, names: AudienceNames): M
     const isPlural = isAttached(tokens, levels.endIndex);
     return {
       value: { levels: levels.value },
-      endIndex: isPlural ? skipKey(tokens, levels.endIndex, 's') : levels.endIndex,
+      endIndex: isPlural
+        ? skipKey(tokens, levels.endIndex, 's')
+        : levels.endIndex,
     };
   }
-  return tags.number ? parseClassCode(tokens, index, names.children) : parseName(line, index, names);
+  return tags.number
+    ? parseClassCode(tokens, index, names.children)
+    : parseName(line, index, names);
 }
 
 /** Parses a child's name, a class, a list of levels or "whole school". */
-export function parseAudience(line: Line, index: number, names: AudienceNames): Match<Audience> | null {
+export function parseAudience(
+  line: Line,
+  index: number,
+  names: AudienceNames,
+): Match<Audience> | null {
   const match = parseAudienceFields(line, index, names);
   return (
     match && {

@@ -55,7 +55,10 @@ function parseDay(tokens: Token[], index: number): Match<number> | null {
   return isOtherNumber ? null : { value, endIndex: index + 1 };
 }
 
-function appendYear(tokens: Token[], match: Match<DateParts>): Match<DateParts> {
+function appendYear(
+  tokens: Token[],
+  match: Match<DateParts>,
+): Match<DateParts> {
   const yearIndex = skipPunctuation(tokens, match.endIndex, ',•-');
   const year = getToken(tokens, yearIndex);
   return isYear(year)
@@ -64,14 +67,24 @@ function appendYear(tokens: Token[], match: Match<DateParts>): Match<DateParts> 
 }
 
 /** Parses "7 June 2027", "June 7th", "7/6" or a lone day number. */
-function parseDayAndMonth(tokens: Token[], index: number): Match<DateParts> | null {
+function parseDayAndMonth(
+  tokens: Token[],
+  index: number,
+): Match<DateParts> | null {
   const first = getToken(tokens, index);
   if (first.tags.month) {
-    const dayIndex = skipKey(tokens, skipPunctuation(tokens, index + 1, '.•'), 'the');
+    const dayIndex = skipKey(
+      tokens,
+      skipPunctuation(tokens, index + 1, '.•'),
+      'the',
+    );
     const day = parseDay(tokens, dayIndex);
     return (
       day &&
-      appendYear(tokens, { ...day, value: { month: first.value, day: day.value } })
+      appendYear(tokens, {
+        ...day,
+        value: { month: first.value, day: day.value },
+      })
     );
   }
   const numeric = first.tags.number ? parseNumericDate(tokens, index) : null;
@@ -100,15 +113,22 @@ function parseParts(tokens: Token[], index: number): Match<DateParts> | null {
     return parseDayAndMonth(tokens, skipKey(tokens, index, 'the'));
   }
   const weekday = first.value as Weekday;
-  const nameEnd = first.key.endsWith('day') ? index + 1 : skipKey(tokens, index + 1, '.');
-  const restIndex = skipKey(tokens, skipPunctuation(tokens, nameEnd, ',(-·:'), 'the');
+  const nameEnd = first.key.endsWith('day')
+    ? index + 1
+    : skipKey(tokens, index + 1, '.');
+  const restIndex = skipKey(
+    tokens,
+    skipPunctuation(tokens, nameEnd, ',(-·:'),
+    'the',
+  );
   const rest = parseDayAndMonth(tokens, restIndex);
   const isRestADate =
     rest &&
     (rest.value.month ||
       isOrdinalSuffix(tokens, restIndex + 1) ||
       (restIndex === nameEnd && !parseTime(tokens, restIndex))) &&
-    (rest.value.month || !getToken(tokens, rest.endIndex).key.startsWith('grade'));
+    (rest.value.month ||
+      !getToken(tokens, rest.endIndex).key.startsWith('grade'));
   if (!isRestADate) {
     const { key } = getToken(tokens, index - 1);
     const modifier = WEEKDAY_MODIFIERS.has(key) ? key : undefined;
@@ -121,13 +141,19 @@ function parseParts(tokens: Token[], index: number): Match<DateParts> | null {
   };
 }
 
-function parseRangeEnd(tokens: Token[], index: number, first: Match<DateParts>): Match<DateParts> | null {
+function parseRangeEnd(
+  tokens: Token[],
+  index: number,
+  first: Match<DateParts>,
+): Match<DateParts> | null {
   const connector = getToken(tokens, first.endIndex);
   const isPair = connector.key === 'and' || connector.key === '&';
   if (!isPair && !isRangeConnector(connector)) {
     return null;
   }
-  const isMove = tokens.slice(Math.max(0, index - 4), index).some(token => token.tags.moved);
+  const isMove = tokens
+    .slice(Math.max(0, index - 4), index)
+    .some(token => token.tags.moved);
   const last = parseParts(tokens, first.endIndex + 1);
   if (!last || (isMove && connector.key === 'to')) {
     return null;
@@ -163,7 +189,11 @@ function findListEnd(tokens: Token[], index: number): DateParts | null {
 }
 
 /** Whether a weekday or day number with no month is a date. */
-function isPartialDate(tokens: Token[], index: number, { value, endIndex }: Match<DateExpression>): boolean {
+function isPartialDate(
+  tokens: Token[],
+  index: number,
+  { value, endIndex }: Match<DateExpression>,
+): boolean {
   const previous = getToken(tokens, index - 1);
   const next = getToken(tokens, endIndex);
   const { weekday, day, modifier } = value.first;
@@ -177,7 +207,8 @@ function isPartialDate(tokens: Token[], index: number, { value, endIndex }: Matc
   }
   return (
     isOrdinalSuffix(tokens, index + 1) &&
-    (DAY_INTRODUCERS.has(previous.key) || (isSeparator(previous) && value.last !== null)) &&
+    (DAY_INTRODUCERS.has(previous.key) ||
+      (isSeparator(previous) && value.last !== null)) &&
     !isContentWord(next) &&
     next.key !== 'of'
   );
@@ -187,11 +218,18 @@ function isPartialDate(tokens: Token[], index: number, { value, endIndex }: Matc
  * Parses a date or a range of dates. `allowsBareDay` accepts a lone number, as
  * in a diary row under a month heading.
  */
-export function parseDate(tokens: Token[], index: number, allowsBareDay: boolean): Match<DateExpression> | null {
+export function parseDate(
+  tokens: Token[],
+  index: number,
+  allowsBareDay: boolean,
+): Match<DateExpression> | null {
   const { tags } = getToken(tokens, index);
   const relative = tags.functionWord && RELATIVE_DATES.find(tag => tags[tag]);
   if (relative) {
-    return { value: { first: { relative }, last: null, isWeek: false }, endIndex: index + 1 };
+    return {
+      value: { first: { relative }, last: null, isWeek: false },
+      endIndex: index + 1,
+    };
   }
   const isWeek = tags.weekPrefix === true;
   const startIndex = isWeek ? skipPunctuation(tokens, index + 1, '/:.') : index;
@@ -203,10 +241,15 @@ export function parseDate(tokens: Token[], index: number, allowsBareDay: boolean
   const parts = first.value;
   if (parts.day && !parts.month) {
     const source = last?.value ?? findListEnd(tokens, first.endIndex);
-    const isListed = parts.weekday || isOrdinalSuffix(tokens, startIndex + 1) || !source?.weekday;
+    const isListed =
+      parts.weekday ||
+      isOrdinalSuffix(tokens, startIndex + 1) ||
+      !source?.weekday;
     if (source?.month && source.day && isListed) {
       const isMonthBefore = parts.day > source.day;
-      parts.month = isMonthBefore ? ((source.month + 10) % 12) + 1 : source.month;
+      parts.month = isMonthBefore
+        ? ((source.month + 10) % 12) + 1
+        : source.month;
     }
   }
   if (parts.month && last?.value.month && last.value.year) {

@@ -15,7 +15,14 @@ const MAX_LEVEL = 14;
 const SCOTTISH_SECONDARY_OFFSET = 7;
 const IRISH_SECONDARY_OFFSET = 6;
 /** Words before "reception" that make it the front desk. */
-const DESK_MARKERS = new Set(['at', 'main', 'student', 'school', 'front', 'via']);
+const DESK_MARKERS = new Set([
+  'at',
+  'main',
+  'student',
+  'school',
+  'front',
+  'via',
+]);
 
 function listRange(first: number, last: number): number[] {
   const levels = [];
@@ -39,20 +46,32 @@ function isOtherSense(tokens: Token[], index: number): boolean {
       !getToken(tokens, index + 2).tags.levelPrefix &&
       !getToken(tokens, index - 2).tags.namedLevel &&
       !getToken(tokens, index - 2).tags.permission;
-    return DESK_MARKERS.has(previous.key) || isDestination || next.key === 'desk';
+    return (
+      DESK_MARKERS.has(previous.key) || isDestination || next.key === 'desk'
+    );
   }
   if (key === 'k') {
-    return tokens.length > 1 && !previous.tags.levelPrefix && !['-', '/', ','].includes(next.key);
+    return (
+      tokens.length > 1 &&
+      !previous.tags.levelPrefix &&
+      !['-', '/', ','].includes(next.key)
+    );
   }
   return next.key === 'school';
 }
 
 /** Parses one level. `prefix` is the prefix of an earlier level in its list. */
-function parseLevel(tokens: Token[], index: number, prefix: string | null): Match<number[]> | null {
+function parseLevel(
+  tokens: Token[],
+  index: number,
+  prefix: string | null,
+): Match<number[]> | null {
   const first = getToken(tokens, index);
   const hasPrefix = first.tags.levelPrefix;
   const valueIndex = hasPrefix
-    ? first.tags.abbreviation ? skipKey(tokens, index + 1, '.') : index + 1
+    ? first.tags.abbreviation
+      ? skipKey(tokens, index + 1, '.')
+      : index + 1
     : index;
   const { tags, value } = getToken(tokens, valueIndex);
   if (tags.namedLevel) {
@@ -61,7 +80,10 @@ function parseLevel(tokens: Token[], index: number, prefix: string | null): Matc
       ? null
       : { value: listRange(firstLevel, lastLevel), endIndex: valueIndex + 1 };
   }
-  if (!(tags.number || tags.numberName || tags.ordinalName) || value > MAX_LEVEL) {
+  if (
+    !(tags.number || tags.numberName || tags.ordinalName) ||
+    value > MAX_LEVEL
+  ) {
     return null;
   }
   const isOrdinal = tags.ordinalName || isOrdinalSuffix(tokens, valueIndex + 1);
@@ -69,19 +91,29 @@ function parseLevel(tokens: Token[], index: number, prefix: string | null): Matc
   const isValid = hasPrefix
     ? !isOrdinal && (first.key.length > 1 || isAttached(tokens, valueIndex))
     : (isOrdinal || prefix !== null) &&
-      !(getToken(tokens, endIndex).tags.month && !isModalMay(tokens, endIndex)) &&
+      !(
+        getToken(tokens, endIndex).tags.month && !isModalMay(tokens, endIndex)
+      ) &&
       !parseTime(tokens, valueIndex);
-  const offset = (hasPrefix ? first.key : prefix) === 's' ? SCOTTISH_SECONDARY_OFFSET : 0;
+  const offset =
+    (hasPrefix ? first.key : prefix) === 's' ? SCOTTISH_SECONDARY_OFFSET : 0;
   return isValid ? { value: [value + offset], endIndex } : null;
 }
 
 function isModalMay(tokens: Token[], index: number): boolean {
   const { tags } = getToken(tokens, index + 1);
-  return getToken(tokens, index).key === 'may' && tags.functionWord === true && !tags.preposition;
+  return (
+    getToken(tokens, index).key === 'may' &&
+    tags.functionWord === true &&
+    !tags.preposition
+  );
 }
 
 /** Parses "Years 3, 4 and 5", "P2-4", "K-2" or "1st & 2nd grade" as levels. */
-export function parseLevels(tokens: Token[], index: number): Match<number[]> | null {
+export function parseLevels(
+  tokens: Token[],
+  index: number,
+): Match<number[]> | null {
   const head = getToken(tokens, index);
   const first = parseLevel(tokens, index, null);
   if (!first) {
@@ -111,12 +143,24 @@ export function parseLevels(tokens: Token[], index: number): Match<number[]> | n
   const suffixIndex = needsSuffix ? skipKey(tokens, endIndex, '-') : endIndex;
   const suffix = getToken(tokens, suffixIndex);
   const isYearSuffix = suffix.key.startsWith('year');
-  if (!suffix.tags.levelSuffix || (isYearSuffix && getToken(tokens, suffixIndex + 1).tags.number)) {
+  if (
+    !suffix.tags.levelSuffix ||
+    (isYearSuffix && getToken(tokens, suffixIndex + 1).tags.number)
+  ) {
     return needsSuffix ? null : { value: levels, endIndex };
   }
-  if (needsSuffix && isYearSuffix && getToken(tokens, index - 1).tags.determiner && suffix.key === 'year' && !getToken(tokens, suffixIndex + 1).tags.people) {
+  if (
+    needsSuffix &&
+    isYearSuffix &&
+    getToken(tokens, index - 1).tags.determiner &&
+    suffix.key === 'year' &&
+    !getToken(tokens, suffixIndex + 1).tags.people
+  ) {
     return null;
   }
   const offset = needsSuffix && isYearSuffix ? IRISH_SECONDARY_OFFSET : 0;
-  return { value: levels.map(level => level + offset), endIndex: suffixIndex + 1 };
+  return {
+    value: levels.map(level => level + offset),
+    endIndex: suffixIndex + 1,
+  };
 }

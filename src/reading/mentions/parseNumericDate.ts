@@ -6,7 +6,11 @@ const DATE_INTRODUCERS = new Set(
 );
 
 /** Returns up to four numbers joined by one repeated separator. */
-function readNumbers(tokens: Token[], index: number, separator: string): Token[] {
+function readNumbers(
+  tokens: Token[],
+  index: number,
+  separator: string,
+): Token[] {
   const numbers = [getToken(tokens, index)];
   for (
     let cursor = index + 1;
@@ -45,7 +49,10 @@ function isInDatePosition(tokens: Token[], index: number): boolean {
 }
 
 /** Parses "14/03", "14.3.27" or "2027-03-14". */
-export function parseNumericDate(tokens: Token[], index: number): Match<DateParts> | null {
+export function parseNumericDate(
+  tokens: Token[],
+  index: number,
+): Match<DateParts> | null {
   const separator = getToken(tokens, index + 1).key;
   if (separator !== '/' && separator !== '.' && separator !== '-') {
     return null;
@@ -81,5 +88,7 @@ export function parseNumericDate(tokens: Token[], index: number): Match<DatePart
 }
 
 export function isYear(token: Token): boolean {
-  return token.tags.number === true && token.value >= 2000 && token.value < 2100;
+  return (
+    token.tags.number === true && token.value >= 2000 && token.value < 2100
+  );
 }

@@ -10,7 +10,10 @@ function isPluralWeekday(token: Token, text: string): boolean {
 }
 
 /** Parses the weekdays of "every Monday and Friday", "Tuesdays" or "on a Friday". */
-export function parseRepeat({ tokens, text }: Line, index: number): Match<Repeat> | null {
+export function parseRepeat(
+  { tokens, text }: Line,
+  index: number,
+): Match<Repeat> | null {
   const first = getToken(tokens, index);
   const previous = getToken(tokens, index - 1);
   const isRepeat =
@@ -24,7 +27,10 @@ export function parseRepeat({ tokens, text }: Line, index: number): Match<Repeat
   }
   const weekdays = new Set([first.value as Weekday]);
   let endIndex = index + 1;
-  while (weekdays.size < DAYS_IN_WEEK && isListConnector(getToken(tokens, endIndex))) {
+  while (
+    weekdays.size < DAYS_IN_WEEK &&
+    isListConnector(getToken(tokens, endIndex))
+  ) {
     const nextIndex = ['and', 'on', 'a', 'every'].reduce(
       (cursor, key) => skipKey(tokens, cursor, key),
       endIndex + 1,

@@ -14,7 +14,10 @@ const TIME_PREPOSITIONS = new Set(['at', 'by', 'from', 'until', 'for', '@']);
 /** With no "am" or "pm", an hour before this one is in the afternoon. */
 const EARLIEST_MORNING_HOUR = 7;
 
-function parseClock(tokens: Token[], index: number): Match<ClockReading> | null {
+function parseClock(
+  tokens: Token[],
+  index: number,
+): Match<ClockReading> | null {
   const hour = getToken(tokens, index);
   if (!hour.tags.number || hour.key.length > 2 || hour.value > 23) {
     return null;
@@ -52,7 +55,10 @@ function getHourOfDay(clock: ClockReading, rangeEnd?: ClockReading): number {
 }
 
 /** Parses a time, or a range of times as its start: "9.20am", "10-2pm". */
-export function parseTime(tokens: Token[], index: number): Match<TimeOfDay> | null {
+export function parseTime(
+  tokens: Token[],
+  index: number,
+): Match<TimeOfDay> | null {
   const { tags, key } = getToken(tokens, index);
   if (tags.noon || tags.midnight) {
     return { value: tags.noon ? '12:00' : '23:59', endIndex: index + 1 };

@@ -48,7 +48,15 @@ export function splitWords(text: string): Token[] {
     } else if (DASHES.includes(key)) {
       key = '-';
     }
-    tokens.push({ start, end, key, tags, value, isNegated: false, mention: null });
+    tokens.push({
+      start,
+      end,
+      key,
+      tags,
+      value,
+      isNegated: false,
+      mention: null,
+    });
   }
   return tokens;
 }

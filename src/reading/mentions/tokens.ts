@@ -5,7 +5,14 @@ import type { Token } from './types';
 export const CELL_SEPARATOR = '·';
 
 const SEPARATORS = new Set([CELL_SEPARATOR, '|', '•', ':', '-']);
-const RANGE_CONNECTORS = new Set(['-', 'to', 'until', 'till', 'through', 'thru']);
+const RANGE_CONNECTORS = new Set([
+  '-',
+  'to',
+  'until',
+  'till',
+  'through',
+  'thru',
+]);
 const LIST_CONNECTORS = new Set([',', 'and', '&', '+', 'or', '/']);
 const ORDINAL_SUFFIX = /^(?:st|nd|rd|th){1,2}$/;
 
@@ -65,7 +72,13 @@ export function isListConnector(token: Token): boolean {
 export function isContentWord({ tags }: Token): boolean {
   return (
     tags.noun ??
-    !(tags.functionWord || tags.punctuation || tags.mention || tags.link || tags.idiom)
+    !(
+      tags.functionWord ||
+      tags.punctuation ||
+      tags.mention ||
+      tags.link ||
+      tags.idiom
+    )
   );
 }
 

@@ -42,6 +42,15 @@ export interface Audience {
   childIds: string[];
 }
 
+/** A child's profile, normalised for comparison with tokens. */
+export interface ChildKeys {
+  id: string;
+  nameKey: string;
+  level: number | null;
+  classKey: string | null;
+  schoolName: string | null;
+}
+
 export interface Repeat {
   frequency: RecurrenceRule['frequency'];
   /** Empty if the day comes from a date: "weekly from 4 May". */
@@ -106,5 +115,11 @@ export interface Clause {
 export interface LetterMentions {
   lines: Line[];
   clauses: Clause[];
+  children: ChildKeys[];
+  /** The sender and every line, separated by line feeds. */
+  fullText: string;
   sentDate: IsoDate | null;
+  /** The date that relative dates count from: `sentDate`, or else today. */
+  baseDate: IsoDate;
+  dateOrder: DateOrder;
 }

@@ -1,3 +1,7 @@
+const VENUES = `hall, gym, gymnasium, library, classroom, playground, field, yard,
+  cafeteria, canteen, auditorium, studio, church, chapel, staffroom, staff room,
+  oval, grounds`;
+
 /** Phrases that say what happens on a date. */
 export const EVENT_CUES = {
   /** The name of a day or period with no school. */
@@ -40,8 +44,18 @@ export const EVENT_CUES = {
   lateTime: `back, return, returning, returns, collect, collected, collection,
     pick up, picked up, home time, until, till, finish, finishes, finishing, end,
     ends, lunch, office, ring, call, phone`,
-  placeNoun: `hall, gym, gymnasium, library, classroom, playground, field, yard,
-    cafeteria, canteen, auditorium, theatre, theater, studio, church, chapel,
-    cathedral, centre, center, park, pool, staffroom, staff room, oval, arena,
-    stadium, museum, farm, zoo, castle, gallery, aquarium, beach, wood, woods`,
+  /** Makes "by 8am on Friday" a start time and not a deadline. */
+  arrival: `arrive, arrives, arriving, arrival, be at, seated, collected, picked up`,
+  /** A place within the school. */
+  venueNoun: VENUES,
+  placeNoun: `${VENUES}, theatre, theater, centre, center, park, pool, arena,
+    stadium, museum, farm, zoo, castle, gallery, aquarium, beach, wood, woods,
+    cathedral, abbey, planetarium, cinema, gardens, sanctuary, rink, university`,
+  /** Something other than the school that can be closed. */
+  facilityNoun: `road, lane, gate, gates, car park, parking lot, entrance, portal,
+    kitchen, canteen, tuckshop, shop, pool, library, office`,
+  /** Can be sent or needed, but is not kit. */
+  nonKitNoun: `email, message, text, help, helper, helpers, volunteer, volunteers,
+    time, access, friend, friends, family, details, information, name, names,
+    number, numbers, questions, feedback, school, shop, bank, list, lift, sleep`,
 };

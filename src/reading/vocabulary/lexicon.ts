@@ -8,7 +8,12 @@ import { STRUCTURE } from './structure';
 
 const NOUN_TABLES = { ...REQUEST_NOUNS, ...EVENT_NOUNS };
 const FUNCTION_WORD_TABLES = { ...GRAMMAR, ...CALENDAR, ...REQUEST_VERBS };
-const CUE_TABLES = { ...AUDIENCES, ...AMOUNT_CUES, ...EVENT_CUES, ...STRUCTURE };
+const CUE_TABLES = {
+  ...AUDIENCES,
+  ...AMOUNT_CUES,
+  ...EVENT_CUES,
+  ...STRUCTURE,
+};
 /** A phrase's value is its one-based position in its list. */
 const ORDERED_TABLES = {
   month: MONTH_NAMES,
@@ -39,8 +44,27 @@ export interface LexiconNode {
   children: Map<string, LexiconNode> | null;
 }
 
-const DATE_START_TAGS: Tag[] = ['month','weekday','weekPrefix','today','tomorrow','endOfWeek','endOfNextWeek','endOfMonth','noon','midnight'];
-const AUDIENCE_START_TAGS: Tag[] = ['levelPrefix','namedLevel','ordinalName','roomPrefix','honorific','wholeSchool','commonClassName'];
+const DATE_START_TAGS: Tag[] = [
+  'month',
+  'weekday',
+  'weekPrefix',
+  'today',
+  'tomorrow',
+  'endOfWeek',
+  'endOfNextWeek',
+  'endOfMonth',
+  'noon',
+  'midnight',
+];
+const AUDIENCE_START_TAGS: Tag[] = [
+  'levelPrefix',
+  'namedLevel',
+  'ordinalName',
+  'roomPrefix',
+  'honorific',
+  'wholeSchool',
+  'commonClassName',
+];
 
 export const LEXICON = new Map<string, LexiconNode>();
 

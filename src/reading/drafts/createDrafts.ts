@@ -1,0 +1,65 @@
+import type { IsoDate } from '../../types/dates';
+import type { Draft } from '../../types/drafts';
+import type { LetterMentions } from '../mentions/types';
+import type { LetterSubjects, Statement } from '../subjects/types';
+import { listCandidates } from './candidates';
+import { createChildMatcher } from './children';
+import { assessCandidate } from './confidence';
+import { groupDuplicates, mergeGroup } from './duplicates';
+import { createNotes, getSentenceText } from './notes';
+import { createTitle, getSubjectName } from './titles';
+
+function createSource(
+  statement: Statement,
+): Pick<Draft, 'sourceLine' | 'highlights'> {
+  const { clause, date } = statement;
+  const amountToken = statement.kind === 'event' ? null : statement.amountToken;
+  const offset = clause.sentence.start;
+  return {
+    sourceLine: getSentenceText(clause),
+    highlights: clause.tokens
+      .filter(
+        token =>
+          token === date?.token ||
+          token === amountToken ||
+          token.tags.audience ||
+          token.tags.repeat,
+      )
+      .map(({ start, end }) => ({ start: start - offset, end: end - offset })),
+  };
+}
+
+/** Turns statements into drafts: one for each kind, date and subject. */
+export function createDrafts(
+  mentions: LetterMentions,
+  subjects: LetterSubjects,
+  today: IsoDate,
+): Draft[] {
+  const matchChildren = createChildMatcher(mentions, subjects.audience);
+  const candidates = subjects.statements.flatMap(statement =>
+    listCandidates(statement, matchChildren(statement.audience), today),
+  );
+  return groupDuplicates(candidates).map(group => {
+    const candidate = mergeGroup(group);
+    const { id, statement, childIds, dueDate, recurrence } = candidate;
+    const isEvent = statement.kind === 'event';
+    const subject = getSubjectName(statement);
+    return {
+      id,
+      title: createTitle(statement, subject),
+      kind: statement.kind,
+      subject,
+      childIds,
+      dueDate,
+      endDate: isEvent && !recurrence ? statement.date?.endDate ?? null : null,
+      dueTime: statement.time,
+      amount: isEvent ? null : statement.amountToken?.mention?.amount ?? null,
+      recurrence,
+      notes: createNotes(group.map(member => member.statement)),
+      ...assessCandidate(candidate, today, mentions.children.length > 0),
+      ...createSource(statement),
+      isSchoolClosure: isEvent && statement.type === 'closure',
+      scheduleChange: isEvent ? statement.change : null,
+    };
+  });
+}

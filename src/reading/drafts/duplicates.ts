@@ -1,0 +1,147 @@
+import { canOverlap } from '../subjects/audiences';
+import { listBefore, measureProximity } from '../subjects/neighbours';
+import type { EventStatement, RequestStatement } from '../subjects/types';
+import type { Candidate } from './candidates';
+import { sharesStem } from './wording';
+
+const END_OF_DAY_TYPES = new Set(['earlyFinish', 'termEnd']);
+const NAMED_TYPES = new Set(['outing', 'occasion', 'routine']);
+const MAX_GROUP_SIZE = 12;
+
+function isSameEvent(first: EventStatement, second: EventStatement): boolean {
+  if (!first.isClear || !second.isClear) {
+    return (
+      measureProximity(first, second) > 0 ||
+      sharesStem(first.name ?? '', second.name ?? '')
+    );
+  }
+  if (!NAMED_TYPES.has(first.type) || !NAMED_TYPES.has(second.type)) {
+    return (
+      first.type === second.type ||
+      (END_OF_DAY_TYPES.has(first.type) && END_OF_DAY_TYPES.has(second.type))
+    );
+  }
+  const describe = ({ name, section }: EventStatement) =>
+    `${name} ${
+      measureProximity(first, second) > 0 ? '' : section.subject.topic ?? ''
+    }`;
+  return (
+    (first.type === 'outing' && second.type === 'outing') ||
+    sharesStem(describe(first), describe(second)) ||
+    (measureProximity(first, second) > 0 &&
+      first.section.subject.topic !== null &&
+      first.clause.line.type !== 'tableRow' &&
+      !(second.time && first.time !== second.time))
+  );
+}
+
+function isSameRequest(
+  first: RequestStatement,
+  second: RequestStatement,
+): boolean {
+  const [firstAmount, secondAmount] = [first, second].map(
+    ({ amountToken }) => amountToken?.mention?.amount?.minorUnits,
+  );
+  if (firstAmount && secondAmount) {
+    return (
+      firstAmount === secondAmount ||
+      (measureProximity(first, second) > 0 &&
+        (first.isDateInherited || second.isDateInherited))
+    );
+  }
+  const describe = ({ objects, event, section }: RequestStatement) =>
+    [...objects, event?.name, section.subject.topic].join(' ');
+  return (
+    measureProximity(first, second) > 0 ||
+    sharesStem(describe(first), describe(second))
+  );
+}
+
+function isDuplicate(first: Candidate, second: Candidate): boolean {
+  const [left, right] = [first.statement, second.statement];
+  const hasSameChildren = String(first.childIds) === String(second.childIds);
+  if (
+    !canOverlap(left.audience, right.audience) ||
+    (left.audience && right.audience && !hasSameChildren)
+  ) {
+    return false;
+  }
+  return left.kind === 'event'
+    ? right.kind === 'event' && isSameEvent(left, right)
+    : right.kind !== 'event' && isSameRequest(left, right);
+}
+
+/** Groups the candidates that have one kind, date and subject, in reading order. */
+export function groupDuplicates(candidates: Candidate[]): Candidate[][] {
+  const groups: Candidate[][] = [];
+  const groupsByKey = new Map<string, Candidate[][]>();
+  for (const candidate of candidates) {
+    const key = `${candidate.statement.kind} ${candidate.dueDate}`;
+    const peers = groupsByKey.get(key) ?? [];
+    const group = listBefore(peers, peers.length).find(
+      members =>
+        members.some(member => isDuplicate(member, candidate)) &&
+        members.every(member =>
+          canOverlap(member.statement.audience, candidate.statement.audience),
+        ),
+    );
+    if (!group) {
+      const created = [candidate];
+      groups.push(created);
+      peers.push(created);
+      groupsByKey.set(key, peers);
+    } else if (group.length < MAX_GROUP_SIZE) {
+      group.push(candidate);
+    }
+  }
+  return groups;
+}
+
+/** Ranks a statement as the one that speaks for its group. */
+function rankCandidate({ statement, recurrence }: Candidate): number {
+  const { total, concession, condition, obligation } = statement.clause.tags;
+  const amountRank =
+    statement.kind === 'money' && statement.amountToken
+      ? 4 +
+        (statement.isDateInherited ? 0 : 2) +
+        (obligation ? 1 : 0) -
+        (total || concession || condition ? 2 : 0)
+      : 0;
+  return (statement.isClear ? 16 : 0) + (recurrence ? 8 : 0) + amountRank;
+}
+
+/** Merges a group into its best member, completed from the others. */
+export function mergeGroup(group: Candidate[]): Candidate {
+  const best = group.reduce((leader, member) =>
+    rankCandidate(member) > rankCandidate(leader) ? member : leader,
+  );
+  const statements = [best, ...group].map(member => member.statement);
+  const statement = {
+    ...best.statement,
+    time: statements.find(({ time }) => time)?.time ?? null,
+    date:
+      statements.find(({ date }) => date?.endDate)?.date ?? best.statement.date,
+  };
+  if (statement.kind === 'event') {
+    statement.change =
+      statements
+        .filter(other => other.kind === 'event')
+        .find(other => other.change)?.change ?? null;
+  } else if (statement.kind === 'kit') {
+    const requests = statements.filter(other => other.kind !== 'event');
+    const action = (['pack', 'bring'] as const).find(preferred =>
+      requests.some(other => other.action === preferred),
+    );
+    statement.action = action ?? statement.action;
+    const leading = requests.filter(other => other.action === statement.action);
+    statement.trigger = leading[0]!.trigger;
+    statement.objects = [...new Set(leading.flatMap(other => other.objects))];
+  }
+  const { childIds } =
+    [best, ...group].find(
+      member =>
+        member.statement.audience &&
+        (member === best || statement.kind === 'event'),
+    ) ?? best;
+  return { ...best, statement, childIds };
+}

@@ -1,0 +1,153 @@
+import { i18n } from '../../i18n';
+import { tokenize } from '../mentions/tokenize';
+import { collectTags } from '../mentions/tokens';
+import { renderPhrase, splitSegments, trimPhrase } from '../subjects/phrases';
+import type {
+  EventStatement,
+  RequestStatement,
+  Statement,
+} from '../subjects/types';
+import { fitTitle, sharesStem, uncapitalize } from './wording';
+
+const MAX_TITLE_OBJECT_COUNT = 3;
+/** A last day that ends before this time is an early finish. */
+const USUAL_FINISH_TIME = '14:45';
+
+/** Returns the longest run of a clause's own words, for want of a name. */
+function quoteClause({ clause }: Statement): string {
+  const [longest = []] = splitSegments(clause.tokens)
+    .map(trimPhrase)
+    .sort((first, second) => second.length - first.length);
+  return renderPhrase(
+    clause.line,
+    longest.length > 0 ? longest : clause.tokens,
+  );
+}
+
+function getEventName({ name, isDestination }: EventStatement): string | null {
+  return name && isDestination ? i18n.t('drafts.event.visit', { name }) : name;
+}
+
+/** Returns what a statement concerns, such as "farm trip". */
+export function getSubjectName(statement: Statement): string | null {
+  const event = statement.kind === 'event' ? statement : statement.event;
+  const name =
+    (event?.isClear || event === statement
+      ? event && getEventName(event)
+      : null) ?? statement.section.subject.topic;
+  return name && uncapitalize(name);
+}
+
+function describeEvent(event: EventStatement): string {
+  const { type, time } = event;
+  const name = getEventName(event);
+  if (type === 'outing' || type === 'occasion' || type === 'routine') {
+    return name ?? quoteClause(event);
+  }
+  const title = name ?? i18n.t(`drafts.event.${type}`);
+  const tags = collectTags(tokenize(title));
+  if (type === 'closure' && !tags.closed) {
+    return i18n.t('drafts.event.namedClosure', { name: title });
+  }
+  const isEarly =
+    type === 'earlyFinish'
+      ? name !== null && (time !== null || !tags.earlyFinish)
+      : type === 'termEnd' && time !== null && time < USUAL_FINISH_TIME;
+  return isEarly && !/early/i.test(title)
+    ? i18n.t('drafts.event.namedEarlyFinish', { name: title })
+    : title;
+}
+
+function joinObjects(objects: string[]): string {
+  const last = objects[objects.length - 1]!;
+  return objects.length > 1
+    ? i18n.t('drafts.list', { head: objects.slice(0, -1).join(', '), last })
+    : last;
+}
+
+/** Returns the titles that `request` could have, most informative first. */
+function listRequestTitles(
+  request: RequestStatement,
+  subjectName: string | null,
+): (() => string)[] {
+  const { action, trigger, kind } = request;
+  const objects = request.objects.map(uncapitalize);
+  const [object] = objects;
+  const subject =
+    subjectName && !objects.some(other => sharesStem(other, subjectName))
+      ? subjectName
+      : null;
+  const objectTags = collectTags(tokenize(object ?? ''));
+  const isPaymentName = objectTags.moneyNoun || objectTags.instalmentNoun;
+  const isCostume = trigger.key.includes('dress') && !objectTags.clothingNoun;
+  const template =
+    action === 'pay' && !isPaymentName
+      ? 'payFor'
+      : isCostume
+      ? 'dressAs'
+      : action;
+  const describe = (text: string) => () =>
+    i18n.t(`drafts.action.${template}`, { object: text });
+  const addSubject = (createTitle: () => string) =>
+    subject
+      ? [() => i18n.t('drafts.forSubject', { title: createTitle(), subject })]
+      : [];
+  const bare = () => i18n.t(`drafts.withoutObject.${action}`);
+  if (action === 'meetDeadline') {
+    return [() => quoteClause(request)];
+  }
+  if (action === 'consent') {
+    return object
+      ? [
+          () =>
+            i18n.t('drafts.forSubject', {
+              title: bare(),
+              subject: subjectName ?? object,
+            }),
+          bare,
+        ]
+      : [...addSubject(bare), bare];
+  }
+  if (!object) {
+    return kind === 'kit'
+      ? [...addSubject(bare), bare]
+      : [subject ? describe(subject) : bare];
+  }
+  if (kind === 'kit') {
+    const lists = objects
+      .slice(0, MAX_TITLE_OBJECT_COUNT)
+      .map(
+        (_, index) => () =>
+          describe(joinObjects(objects.slice(0, index + 1)))(),
+      )
+      .reverse();
+    return [...lists.flatMap(addSubject), ...lists];
+  }
+  if (action === 'register' || action === 'reply') {
+    return [describe(subjectName ?? object)];
+  }
+  const isCompound =
+    subject &&
+    subject.split(' ').length <= 3 &&
+    !/ (?:to|of|the|and) /.test(subject) &&
+    ['return', 'complete', 'pay'].includes(action) &&
+    (kind === 'form' || isPaymentName || objectTags.ticketNoun);
+  return [
+    ...(isCompound
+      ? [describe(`${subject} ${object}`)]
+      : addSubject(describe(object))),
+    describe(object),
+  ];
+}
+
+/** Returns a title of at most 60 characters, as a parent would write it. */
+export function createTitle(
+  statement: Statement,
+  subjectName: string | null,
+): string {
+  return fitTitle(
+    statement.kind === 'event'
+      ? [() => describeEvent(statement)]
+      : listRequestTitles(statement, subjectName),
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReadingContext } from '../../types/drafts';
+import type { LetterDocument } from '../document';
+import { detectDateOrder, detectDollarCurrency } from './conventions';
+import { toChildKeys } from './family';
+import {
+  isTitleLike,
+  joinDateHeadings,
+  parseMonthHeading,
+  toLines,
+} from './lines';
+import { markMentions, type ParserOptions } from './markMentions';
+import { collectAudienceNames } from './parseAudience';
+import { createDateScope, readClauses } from './readClauses';
+import { extractSentDate } from './sentDate';
+import { getToken } from './tokens';
+import type { LetterMentions, Line } from './types';
+
+function markLines(lines: Line[], options: ParserOptions): Line[] {
+  return lines.map(line => {
+    const tokens = markMentions(line, options);
+    if (parseMonthHeading(line)) {
+      options.isUnderMonthHeading = true;
+    } else if (
+      line.type === 'paragraph' &&
+      !isTitleLike(line) &&
+      !getToken(tokens, 0).tags.date
+    ) {
+      options.isUnderMonthHeading = false;
+    }
+    return { ...line, tokens };
+  });
+}
+
+/** Finds the dates, times, repeats, amounts and audiences of each clause. */
+export function findMentions(
+  document: LetterDocument,
+  context: ReadingContext,
+): LetterMentions {
+  const children = context.children.map(toChildKeys);
+  const unmarked = toLines(document.blocks);
+  const fullText = [document.sender, ...unmarked.map(line => line.text)].join(
+    '\n',
+  );
+  const marked = markLines(unmarked, {
+    names: collectAudienceNames(unmarked, children),
+    dollarCurrency: detectDollarCurrency(fullText, context.locale),
+    isUnderMonthHeading: false,
+  });
+  const dateOrder = detectDateOrder(marked, context.locale);
+  const dated = extractSentDate(marked, dateOrder, context.today);
+  const sentDate =
+    context.sentDateOverride ?? document.sentDate ?? dated.sentDate;
+  const baseDate = sentDate ?? context.today;
+  const lines = joinDateHeadings(dated.lines);
+  const clauses = readClauses(lines, createDateScope(baseDate, dateOrder));
+  return { lines, clauses, children, fullText, sentDate, baseDate, dateOrder };
+}

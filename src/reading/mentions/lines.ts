@@ -1,0 +1,124 @@
+import type { Block } from '../document';
+import { isYear } from './parseNumericDate';
+import { flattenTable } from './tables';
+import { tokenize } from './tokenize';
+import { CELL_SEPARATOR, getToken, hasTag } from './tokens';
+import type { DateParts, Line } from './types';
+
+const MAX_TITLE_TOKEN_COUNT = 10;
+const CALENDAR_GRID_ROW = /^(?:(?:\d\d?|[a-z]{1,2})(?:[\s·]+|$)){4}/i;
+
+/** Tokenizes `blocks`, with tables flattened and calendar grids left out. */
+export function toLines(blocks: Block[]): Line[] {
+  const lines: Line[] = [];
+  const addLine = (type: Line['type'], text: string) => {
+    const isGridRow = CALENDAR_GRID_ROW.test(text) && !/[a-z]{3}/i.test(text);
+    const tokens = isGridRow ? [] : tokenize(text);
+    if (tokens.length > 0) {
+      lines.push({ index: lines.length, type, text, tokens });
+    }
+  };
+  let rows: string[][] = [];
+  blocks.forEach((block, index) => {
+    if (block.type !== 'tableRow') {
+      addLine(block.type, block.text);
+      return;
+    }
+    rows.push(block.cells);
+    if (blocks[index + 1]?.type !== 'tableRow') {
+      flattenTable(rows).forEach(entry => addLine('tableRow', entry));
+      rows = [];
+    }
+  });
+  return lines;
+}
+
+/** Returns the month of a line such as "October" or "October 2027". */
+export function parseMonthHeading({ tokens }: Line): DateParts | null {
+  const [month, year] = tokens;
+  return tokens.length <= 2 &&
+    month?.tags.month &&
+    (!year || isYear(year) || year.key === ':')
+    ? { month: month.value, year: year?.value || undefined }
+    : null;
+}
+
+/** Whether `line` is short and is not a sentence. */
+export function isTitleLike({ tokens, type }: Line): boolean {
+  return (
+    type === 'heading' ||
+    (tokens.length <= MAX_TITLE_TOKEN_COUNT &&
+      !['.', ','].includes(getToken(tokens, tokens.length - 1).key))
+  );
+}
+
+function isDateOnly({ tokens }: Line): boolean {
+  return (
+    tokens.every(({ tags }) => tags.date || tags.punctuation) &&
+    hasTag(tokens, 'date')
+  );
+}
+
+function prefixLine(prefix: Line, line: Line): Line {
+  const separator = ` ${CELL_SEPARATOR} `;
+  const shiftTokens = (tokens: Line['tokens'], offset: number) =>
+    tokens.map(token => ({
+      ...token,
+      start: token.start + offset,
+      end: token.end + offset,
+    }));
+  return {
+    index: line.index,
+    type: line.type === 'heading' ? 'heading' : 'listItem',
+    text: prefix.text + separator + line.text,
+    tokens: [
+      ...shiftTokens(prefix.tokens, 0),
+      ...shiftTokens(tokenize(separator), prefix.text.length),
+      ...shiftTokens(line.tokens, prefix.text.length + separator.length),
+    ],
+  };
+}
+
+/** Whether a lone date under `line` is the date of what `line` names. */
+function awaitsDate(line: Line): boolean {
+  const { tokens } = line;
+  return (
+    (isTitleLike(line) || getToken(tokens, tokens.length - 1).key === ':') &&
+    !tokens.some(
+      ({ tags }) =>
+        tags.date ||
+        tags.diaryHeading ||
+        tags.nextWeek ||
+        tags.thisWeek ||
+        tags.newsletter ||
+        tags.salutation,
+    )
+  );
+}
+
+/** Prefixes the entries under a lone date, as in an agenda, with that date. */
+export function joinDateHeadings(lines: Line[]): Line[] {
+  const joined: Line[] = [];
+  let dateLine: Line | null = null;
+  lines.forEach((line, index) => {
+    const previous = joined[joined.length - 1];
+    const next = lines[index + 1];
+    const isEntry =
+      dateLine === lines[index - 1] ||
+      (line.type === 'listItem' && !hasTag(line.tokens, 'date'));
+    if (dateLine && isEntry) {
+      joined.push(prefixLine(dateLine, line));
+    } else if (
+      isDateOnly(line) &&
+      next &&
+      !hasTag(next.tokens, 'date') &&
+      !(previous && awaitsDate(previous))
+    ) {
+      dateLine = line;
+    } else {
+      dateLine = null;
+      joined.push(line);
+    }
+  });
+  return joined;
+}

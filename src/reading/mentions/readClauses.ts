@@ -1,0 +1,133 @@
+import type { IsoDate } from '../../types/dates';
+import { addDaysToDate, getWeekStart } from '../../utils/dates';
+import { splitClauses } from './clauses';
+import { isTitleLike, parseMonthHeading } from './lines';
+import { markNegation } from './negation';
+import { getNextWeekStart, resolveDate, type DateScope } from './resolveDate';
+import { splitSentences } from './sentences';
+import { isPastTense } from './tense';
+import { getToken, isContentWord } from './tokens';
+import type { Clause, DateMention, DateOrder, Line, Token } from './types';
+
+const MAX_RECENT_DATE_COUNT = 6;
+const WEEKEND_DAY_COUNT = 2;
+
+export function createDateScope(
+  baseDate: IsoDate,
+  order: DateOrder,
+): DateScope {
+  return {
+    baseDate,
+    order,
+    monthHeading: null,
+    weekStart: null,
+    recentDates: [],
+    previousEntryDate: null,
+  };
+}
+
+/** A school week named at the weekend is the one that is about to start. */
+function getSchoolWeekStart(date: IsoDate): IsoDate {
+  return getWeekStart(addDaysToDate(date, WEEKEND_DAY_COUNT));
+}
+
+/** Returns the Monday that "next week" or "w/c 25 January" names. */
+function findNamedWeek(tokens: Token[], scope: DateScope): IsoDate | null {
+  for (const { tags, mention } of tokens) {
+    const week =
+      mention?.date?.isWeek && resolveDate(mention.date, scope, false);
+    if (week) {
+      return getSchoolWeekStart(week.date);
+    }
+    if (tags.nextWeek || tags.thisWeek) {
+      return tags.nextWeek
+        ? getNextWeekStart(scope.baseDate)
+        : getSchoolWeekStart(scope.baseDate);
+    }
+  }
+  return null;
+}
+
+function isBareWeekday({ token }: DateMention): boolean {
+  const parts = token.mention?.date?.first;
+  return Boolean(parts?.weekday && !parts.day);
+}
+
+function resolveSentenceDates(
+  sentence: Token[],
+  scope: DateScope,
+): DateMention[] {
+  const dates: DateMention[] = [];
+  sentence.forEach((token, index) => {
+    const resolved =
+      token.mention?.date &&
+      resolveDate(token.mention.date, scope, isPastTense(sentence, index));
+    if (!resolved) {
+      return;
+    }
+    const mention = { token, ...resolved };
+    const previous = dates[dates.length - 1];
+    // "Tomorrow, 5 May" states one date twice.
+    if (
+      previous &&
+      previous.precision !== 'date' &&
+      mention.precision === 'date' &&
+      token.start - previous.token.end <= 3
+    ) {
+      dates.pop();
+    }
+    dates.push(mention);
+    if (mention.date >= scope.baseDate) {
+      scope.recentDates = [
+        mention,
+        ...scope.recentDates.slice(0, MAX_RECENT_DATE_COUNT),
+      ];
+    }
+  });
+  // In "Wednesday, w/c 25 January", the week only locates the weekday.
+  return dates.some(isBareWeekday)
+    ? dates.filter(date => date.precision !== 'week')
+    : dates;
+}
+
+/** Splits `lines` into clauses, resolving each date against the text before it. */
+export function readClauses(lines: Line[], scope: DateScope): Clause[] {
+  const clauses: Clause[] = [];
+  let monthHeading: DateScope['monthHeading'] = null;
+  let headingWeekStart: IsoDate | null = null;
+  let agendaWeekStart: IsoDate | null = null;
+  for (const line of lines) {
+    const startsWithDate = getToken(line.tokens, 0).tags.date;
+    const isEntry = line.type !== 'paragraph' || isTitleLike(line);
+    monthHeading = parseMonthHeading(line) ?? monthHeading;
+    scope.monthHeading = startsWithDate ? monthHeading : null;
+    scope.weekStart = (startsWithDate && agendaWeekStart) || headingWeekStart;
+    if (line.type === 'heading' && !startsWithDate) {
+      scope.recentDates = [];
+    }
+    for (const sentence of splitSentences(line)) {
+      markNegation(sentence);
+      const namedWeekStart = findNamedWeek(sentence, scope);
+      scope.weekStart = namedWeekStart ?? scope.weekStart;
+      const dates = resolveSentenceDates(sentence, scope);
+      const [first] = dates;
+      if (namedWeekStart) {
+        agendaWeekStart = namedWeekStart;
+        if (
+          isTitleLike(line) &&
+          (line.type === 'heading' || !line.tokens.some(isContentWord))
+        ) {
+          headingWeekStart = first ? namedWeekStart : headingWeekStart;
+        }
+      }
+      if (first?.endDate && isEntry) {
+        agendaWeekStart = getSchoolWeekStart(first.date);
+      }
+      if (first && isEntry) {
+        scope.previousEntryDate = first.date;
+      }
+      clauses.push(...splitClauses(line, sentence, dates));
+    }
+  }
+  return clauses;
+}

@@ -1,0 +1,64 @@
+import { BOUNDARY, getToken, isAttached } from './tokens';
+import type { Line, Token } from './types';
+
+/** Bounds the work that rules do for each sentence of unpunctuated text. */
+const MAX_SENTENCE_TOKEN_COUNT = 150;
+
+/** Whether the full stop at `index` ends a sentence, and not an abbreviation. */
+function isFinalStop({ tokens, text }: Line, index: number): boolean {
+  const previous = getToken(tokens, index - 1);
+  const next = getToken(tokens, index + 1);
+  const isInitial =
+    /^[a-z]$/.test(previous.key) && !isAttached(tokens, index - 1);
+  if (
+    previous.tags.abbreviation ||
+    isInitial ||
+    (previous.key === 'no' && next.tags.number)
+  ) {
+    return false;
+  }
+  const isDottedAbbreviation = text.charAt(previous.end - 2) === '.';
+  const continuesSentence =
+    next.tags.punctuation ||
+    next.tags.date ||
+    (!/^[A-Z][a-z]/.test(text.slice(next.start, next.start + 2)) &&
+      (next.tags.preposition ||
+        next.tags.conjunction ||
+        next.tags.auxiliary)) ||
+    (next.tags.noun && !previous.mention);
+  return !(isDottedAbbreviation && continuesSentence);
+}
+
+function endsSentence(line: Line, index: number): boolean {
+  const { key } = line.tokens[index]!;
+  if (key !== '.' && key !== '!' && key !== '?') {
+    return false;
+  }
+  const next = getToken(line.tokens, index + 1);
+  // Closing quotes, brackets and further stops belong to the same sentence.
+  const isEnclosed =
+    next !== BOUNDARY &&
+    next.tags.punctuation &&
+    /[.!?,·’”"')]/.test(next.key) &&
+    (isAttached(line.tokens, index + 1) || next.key === '·');
+  return key === '.'
+    ? isFinalStop(line, index) && !(isEnclosed && '.,·'.includes(next.key))
+    : !isEnclosed;
+}
+
+export function splitSentences(line: Line): Token[][] {
+  const { tokens } = line;
+  const sentences: Token[][] = [];
+  let startIndex = 0;
+  for (let index = 0; index < tokens.length; index++) {
+    if (
+      index === tokens.length - 1 ||
+      index - startIndex >= MAX_SENTENCE_TOKEN_COUNT ||
+      (tokens[index]!.tags.punctuation && endsSentence(line, index))
+    ) {
+      sentences.push(tokens.slice(startIndex, index + 1));
+      startIndex = index + 1;
+    }
+  }
+  return sentences;
+}

@@ -1,0 +1,26 @@
+import type { IsoDate } from '../types/dates';
+import type { Draft, ReadingContext } from '../types/drafts';
+import type { LetterDocument } from './document';
+import { createDrafts } from './drafts/createDrafts';
+import { findMentions } from './mentions/findMentions';
+import { findSubjects } from './subjects/findSubjects';
+
+export interface RulesResult {
+  /** In reading order, with no limit on their number. */
+  drafts: Draft[];
+  /** The letter's own date, or `null` if it states none. */
+  sentDate: IsoDate | null;
+}
+
+/** Reads a letter with no language model. docs/reading-rules.md has the rules. */
+export function readWithRules(
+  document: LetterDocument,
+  context: ReadingContext,
+): RulesResult {
+  const mentions = findMentions(document, context);
+  const subjects = findSubjects(mentions);
+  return {
+    drafts: createDrafts(mentions, subjects, context.today),
+    sentDate: mentions.sentDate,
+  };
+}

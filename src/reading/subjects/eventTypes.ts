@@ -1,0 +1,75 @@
+import { getToken } from '../mentions/tokens';
+import type { Clause, Token } from '../mentions/types';
+import type { Tags } from '../vocabulary/lexicon';
+import { findPhraseStart } from './phrases';
+import type { EventType } from './types';
+
+const FINISHING_VERBS = new Set([
+  'close',
+  'closes',
+  'closing',
+  'finish',
+  'finishes',
+  'finishing',
+  'dismiss',
+  'released',
+]);
+
+/** Returns the name of a closure, unless it only locates: "after half term". */
+export function findClosureName({ tokens, tags }: Clause): Token[] | null {
+  for (let index = 0; tags.closureName && index < tokens.length; index++) {
+    if (
+      tokens[index]!.tags.closureName &&
+      !getToken(tokens, index + 1).tags.routineNoun &&
+      !getToken(tokens, index + 1).tags.eventNoun
+    ) {
+      const startIndex = findPhraseStart(tokens, index);
+      const before = getToken(tokens, startIndex - 1);
+      const preposition = before.tags.determiner
+        ? getToken(tokens, startIndex - 2)
+        : before;
+      if (!preposition.tags.preposition || preposition.key === 'for') {
+        return tokens.slice(startIndex, index + 1);
+      }
+    }
+  }
+  return null;
+}
+
+/** Classifies an event by the tags of its clause or heading. */
+export function classifyTags(tags: Tags): EventType | null {
+  if (tags.outingNoun || tags.travelVerb) {
+    return 'outing';
+  }
+  if (tags.eventNoun) {
+    return 'occasion';
+  }
+  return tags.routineNoun || tags.sportLessonNoun ? 'routine' : null;
+}
+
+/** Returns the type of a change to the school day or term, if `clause` states one. */
+export function classifySchoolDay(clause: Clause): EventType | null {
+  const { tags, tokens } = clause;
+  const finishesAtTime =
+    (tags.time || tokens.some(({ key }) => key === 'early')) &&
+    !classifyTags(tags) &&
+    !tags.bookingNoun &&
+    !tags.formNoun &&
+    tokens.some(({ key }) => FINISHING_VERBS.has(key));
+  if (tags.termEnd && !tags.eventNoun && !tags.outingNoun) {
+    return 'termEnd';
+  }
+  if (tags.earlyFinish || finishesAtTime) {
+    return 'earlyFinish';
+  }
+  if (tags.nonEvent && !tags.closed) {
+    return null;
+  }
+  if (tags.closed && !tags.bookingNoun && !tags.facilityNoun) {
+    return 'closure';
+  }
+  if (tags.termStart && !classifyTags(tags)) {
+    return 'termStart';
+  }
+  return findClosureName(clause) ? 'closure' : null;
+}

@@ -1,0 +1,136 @@
+import { findTagIndex, getToken } from '../mentions/tokens';
+import type { Clause } from '../mentions/types';
+import type { Tag } from '../vocabulary/lexicon';
+import { findDirective, hasDirective } from './mood';
+import { getNounPhrase, getObjectPhrase, renderPhrase } from './phrases';
+import type { Action, Demand } from './types';
+
+const ACTION_BY_VERB: [Tag, Action][] = [
+  ['bookVerb', 'book'],
+  ['orderVerb', 'order'],
+  ['registerVerb', 'register'],
+  ['applyVerb', 'apply'],
+  ['replyVerb', 'reply'],
+];
+const ACTION_BY_NOUN: [Tag, Action][] = [
+  ['bookingNoun', 'book'],
+  ['orderNoun', 'order'],
+];
+const CONSENT = /^(?:e ?)?consent$|^permission$/;
+
+/** Describes the form that `clause` names. `isReturned` tells paper from online. */
+export function describeForm(
+  { tokens, line }: Clause,
+  isReturned: boolean,
+): Demand {
+  const nounIndex = findTagIndex(tokens, 'formNoun');
+  const trigger = tokens[nounIndex]!;
+  const phrase = getNounPhrase(tokens, nounIndex);
+  if (CONSENT.test(phrase[phrase.length - 1]!.key)) {
+    const purpose = phrase
+      .slice(0, -1)
+      .filter(({ key }) => key !== 'parental' && key !== 'written');
+    return {
+      kind: 'form',
+      action: 'consent',
+      trigger,
+      objects: purpose.length > 0 ? [renderPhrase(line, purpose)] : [],
+    };
+  }
+  // "Medical and dietary forms" is one noun phrase.
+  const startIndex = tokens.indexOf(phrase[0]!);
+  const modifier = getToken(tokens, startIndex - 2);
+  if (
+    phrase.length > 1 &&
+    getToken(tokens, startIndex - 1).key === 'and' &&
+    /(?:al|ary)$/.test(modifier.key)
+  ) {
+    phrase.unshift(modifier, tokens[startIndex - 1]!);
+  }
+  return {
+    kind: 'form',
+    action: isReturned ? 'return' : 'complete',
+    trigger,
+    objects: [renderPhrase(line, phrase)],
+  };
+}
+
+/** Finds a request to sign, return, book, order, register, apply or reply. */
+export function findFormDemand(
+  clause: Clause,
+  isDeadline: boolean,
+): Demand | null {
+  const { tokens, tags, line } = clause;
+  if (
+    tags.formNoun &&
+    (isDeadline ||
+      tags.need ||
+      hasDirective(clause, 'deliverVerb', 'completeVerb', 'bringVerb'))
+  ) {
+    const isOnPaper = tokens.some(
+      ({ key }) => key === 'back' || key.includes('slip'),
+    );
+    return describeForm(
+      clause,
+      Boolean(
+        tags.deliverVerb || isOnPaper || !(tags.completeVerb || tags.link),
+      ),
+    );
+  }
+  for (const [tag, action] of ACTION_BY_VERB) {
+    const index = findDirective(clause, tag);
+    if (index >= 0) {
+      const object = getObjectPhrase(
+        tokens,
+        getToken(tokens, index + 1).key === 'for' ? index + 1 : index,
+      );
+      return {
+        kind: 'form',
+        action,
+        trigger: tokens[index]!,
+        objects: object.length > 0 ? [renderPhrase(line, object)] : [],
+      };
+    }
+  }
+  for (const [tag, action] of ACTION_BY_NOUN) {
+    if (
+      tags[tag] &&
+      (isDeadline ||
+        (tags.obligation &&
+          tokens.some(({ key }) => key === 'make' || key === 'place')))
+    ) {
+      const index = findTagIndex(tokens, tag);
+      const modifiers = getNounPhrase(tokens, index).filter(
+        token => !token.tags[tag],
+      );
+      return {
+        kind: 'form',
+        action,
+        trigger: tokens[index]!,
+        objects: modifiers.length > 0 ? [renderPhrase(line, modifiers)] : [],
+      };
+    }
+  }
+  return null;
+}
+
+/** Finds homework or an entry to hand in. */
+export function findWorkDemand(
+  clause: Clause,
+  isDeadline: boolean,
+): Demand | null {
+  const { tokens, tags, line } = clause;
+  if (
+    !tags.workNoun ||
+    !(isDeadline || hasDirective(clause, 'deliverVerb', 'bringVerb'))
+  ) {
+    return null;
+  }
+  const index = findTagIndex(tokens, 'workNoun');
+  return {
+    kind: 'other',
+    action: 'handIn',
+    trigger: tokens[index]!,
+    objects: [renderPhrase(line, getNounPhrase(tokens, index))],
+  };
+}

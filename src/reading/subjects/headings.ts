@@ -1,0 +1,160 @@
+import { isTitleLike } from '../mentions/lines';
+import {
+  collectTags,
+  getToken,
+  isContentWord,
+  isHyphen,
+} from '../mentions/tokens';
+import type { Audience, Line, Token } from '../mentions/types';
+import type { Tags } from '../vocabulary/lexicon';
+import { findAudience } from './audiences';
+import { isProse, renderPhrase, splitSegments, trimPhrase } from './phrases';
+
+export interface Heading {
+  line: Line;
+  /** `null` if the heading names no subject, as "Cost" and "Year 4" do not. */
+  topic: string | null;
+  tags: Tags;
+  audience: Audience | null;
+  /** A label at the start of a paragraph, which governs only that paragraph. */
+  isInline: boolean;
+}
+
+const MAX_LABEL_TOKEN_COUNT = 8;
+const MAX_HEADING_TOKEN_COUNT = 30;
+
+function isGeneric(phrase: Token[]): boolean {
+  const tags = collectTags(phrase);
+  const namesEvent = tags.eventNoun || tags.outingNoun;
+  return Boolean(
+    phrase.every(
+      token =>
+        !isContentWord(token) ||
+        token.tags.detailLabel ||
+        token.tags.kitListLabel ||
+        token.tags.subjectLabel ||
+        token.tags.sentLabel ||
+        token.tags.number ||
+        token.tags.month,
+    ) ||
+      tags.salutation ||
+      tags.signOff ||
+      (!namesEvent &&
+        (tags.newsletter ||
+          tags.diaryHeading ||
+          tags.honorific ||
+          getToken(phrase, phrase.length - 1).tags.schoolType)),
+  );
+}
+
+/** Returns the words of a heading that name its subject. */
+function findTopic(line: Line, tokens: Token[]): string | null {
+  const phrases = splitSegments(tokens)
+    .map(segment => {
+      const verbIndex = segment.findIndex(
+        ({ tags }) => tags.auxiliary || tags.moved || tags.cancelled,
+      );
+      return trimPhrase(verbIndex > 0 ? segment.slice(0, verbIndex) : segment);
+    })
+    .filter(phrase => !isGeneric(phrase) && !isProse(phrase));
+  const phrase =
+    phrases.find(candidate =>
+      candidate.some(
+        ({ tags }) => tags.eventNoun || tags.outingNoun || tags.periodNoun,
+      ),
+    ) ?? phrases[0];
+  if (!phrase) {
+    return null;
+  }
+  // In "Excursion: Tinpot Creek", the next segment says which excursion.
+  const qualifier =
+    phrase.length === 1 &&
+    phrase[0]!.tags.outingNoun &&
+    phrases.find(other => other !== phrase);
+  return qualifier
+    ? `${renderPhrase(line, qualifier)} ${renderPhrase(
+        line,
+        phrase,
+      ).toLowerCase()}`
+    : renderPhrase(line, phrase);
+}
+
+/** Returns the label of "Yearbooks - these cost £8" or "Passports. I need a copy". */
+function findInlineLabel({ tokens }: Line): Token[] | null {
+  const endIndex = tokens
+    .slice(0, MAX_LABEL_TOKEN_COUNT)
+    .findIndex(
+      ({ key }, index) =>
+        key.length === 1 && ':-.!'.includes(key) && !isHyphen(tokens, index),
+    );
+  const label = tokens.slice(0, Math.max(0, endIndex));
+  const isLabel =
+    label.length > 0 &&
+    endIndex < tokens.length - 1 &&
+    !isProse(label) &&
+    !label.some(
+      ({ tags }) =>
+        tags.date ||
+        tags.time ||
+        tags.amount ||
+        tags.repeat ||
+        tags.abbreviation ||
+        tags.past ||
+        tags.instalmentNoun ||
+        tags.permission ||
+        tags.negator,
+    );
+  return isLabel ? label : null;
+}
+
+function isHeadingLine(line: Line, next: Line | undefined): boolean {
+  const { tokens, type } = line;
+  if (tokens.length > MAX_HEADING_TOKEN_COUNT || !isTitleLike(line)) {
+    return false;
+  }
+  if (
+    tokens.every(
+      ({ tags }) => tags.audience || tags.conjunction || tags.punctuation,
+    )
+  ) {
+    return true;
+  }
+  const isValue = ({ tags }: Token) =>
+    tags.date || tags.time || tags.amount || tags.link;
+  if (type === 'heading') {
+    return !tokens.some(isValue) || tokens.some(isContentWord);
+  }
+  return (
+    type === 'paragraph' &&
+    !tokens.some(isValue) &&
+    !isProse(tokens) &&
+    next !== undefined &&
+    (!isTitleLike(next) ||
+      next.type === 'listItem' ||
+      getToken(next.tokens, 0).tags.date === true)
+  );
+}
+
+/** Reads `line` as a heading, or its first words as a label. */
+export function readHeading(
+  line: Line,
+  next: Line | undefined,
+): Heading | null {
+  const isSubjectField =
+    getToken(line.tokens, 0).tags.subjectLabel &&
+    getToken(line.tokens, 1).key === ':';
+  const isInline = !isSubjectField && !isHeadingLine(line, next);
+  const tokens = isInline
+    ? findInlineLabel(line)
+    : line.tokens.slice(0, MAX_HEADING_TOKEN_COUNT);
+  const topic = tokens && findTopic(line, tokens);
+  return tokens && (topic || !isInline)
+    ? {
+        line,
+        topic,
+        tags: collectTags(tokens),
+        audience: findAudience(tokens),
+        isInline,
+      }
+    : null;
+}

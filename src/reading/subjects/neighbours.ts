@@ -1,0 +1,77 @@
+import type { Clause } from '../mentions/types';
+import type { Source } from './types';
+
+/** Rules look no further than this, so reading time is linear in the text. */
+const MAX_NEIGHBOUR_COUNT = 16;
+
+/** Returns the elements before `index`, nearest first. */
+export function listBefore<Element>(
+  elements: Element[],
+  index: number,
+): Element[] {
+  return elements
+    .slice(Math.max(0, index - MAX_NEIGHBOUR_COUNT), index)
+    .reverse();
+}
+
+export function listAfter<Element>(
+  elements: Element[],
+  index: number,
+): Element[] {
+  return elements.slice(index + 1, index + 1 + MAX_NEIGHBOUR_COUNT);
+}
+
+/** Returns the earlier clauses of the same paragraph, nearest first. */
+export function listEarlierInLine({
+  clause,
+  section,
+  index,
+}: Source): Clause[] {
+  return listBefore(section.clauses, index).filter(
+    other => other.line === clause.line,
+  );
+}
+
+/** Returns the clauses of the section after `source`, up to the next date. */
+export function listFollowingDetails({ section, index }: Source): Clause[] {
+  const following = listAfter(section.clauses, index);
+  const endIndex = following.findIndex(clause =>
+    clause.dates.some(date => date.precision !== 'reference'),
+  );
+  return endIndex < 0 ? following : following.slice(0, endIndex);
+}
+
+export const SAME_SENTENCE = 4;
+export const SAME_LINE = 3;
+export const SAME_SECTION = 2;
+export const SAME_SUBJECT = 1;
+
+/** Returns the smallest unit that holds both sources, or 0 if they are unrelated. */
+export function measureProximity(first: Source, second: Source): number {
+  if (first.clause.line === second.clause.line) {
+    return first.clause.sentence === second.clause.sentence
+      ? SAME_SENTENCE
+      : SAME_LINE;
+  }
+  if (first.section === second.section) {
+    return SAME_SECTION;
+  }
+  return first.section.subject === second.section.subject ? SAME_SUBJECT : 0;
+}
+
+/** Returns the first of `candidates` with the greatest proximity to `source`. */
+export function findClosest<Candidate extends Source>(
+  source: Source,
+  candidates: Candidate[],
+): Candidate | null {
+  let closest: Candidate | null = null;
+  let closestProximity = 0;
+  for (const candidate of candidates) {
+    const proximity = measureProximity(source, candidate);
+    if (proximity > closestProximity) {
+      closest = candidate;
+      closestProximity = proximity;
+    }
+  }
+  return closest;
+}

@@ -1,0 +1,159 @@
+import { getToken } from '../mentions/tokens';
+import type { Clause, Line } from '../mentions/types';
+import { inheritAudience } from './audiences';
+import { findDemands } from './demands';
+import { isEventWord } from './eventNames';
+import { findEvents } from './events';
+import { findKitList } from './kitDemand';
+import { hasDeadline } from './mood';
+import { findSchedule } from './schedules';
+import { findClauseTime } from './times';
+import type {
+  Demand,
+  Outline,
+  RequestStatement,
+  Schedule,
+  Source,
+  Statement,
+} from './types';
+
+/**
+ * Whether a clause that makes a request also announces an event on its date,
+ * as "The disco is on 4 May and costs £3" does and "Bring £3 on 4 May" does not.
+ */
+function announcesEvent(
+  { tokens, dates, line }: Clause,
+  demands: Demand[],
+): boolean {
+  if (!dates[0]) {
+    return false;
+  }
+  const dateIndex = tokens.indexOf(dates[0].token);
+  const requestIndex = Math.min(
+    ...demands.map(demand => tokens.indexOf(demand.trigger)),
+  );
+  const isInstalment = tokens.some(({ tags }) => tags.instalmentNoun);
+  return tokens.some((token, index) => {
+    const next = getToken(tokens, index + 1);
+    const isHead = isEventWord(token)
+      ? !next.tags.noun && !token.tags.kitNoun
+      : token.tags.periodNoun &&
+        !getToken(tokens, index - 1).tags.functionWord &&
+        !getToken(tokens, index - 1).mention;
+    const isCue =
+      isHead ||
+      token.tags.travelVerb ||
+      token.tags.termEnd ||
+      token.tags.earlyFinish ||
+      (token.tags.placeNoun && !token.tags.venueNoun) ||
+      (token.tags.time && line.type === 'tableRow');
+    return (
+      isCue &&
+      !isInstalment &&
+      !token.tags.venueNoun &&
+      (index < requestIndex ||
+        (index < dateIndex && dateIndex - index <= 6 && index > requestIndex))
+    );
+  });
+}
+
+function createRequest(
+  source: Source,
+  demand: Demand,
+  hasOwnDate: boolean,
+  schedule: Schedule | null,
+): RequestStatement {
+  const { clause } = source;
+  const date = hasOwnDate ? clause.dates[0] ?? null : null;
+  return {
+    ...source,
+    ...demand,
+    id: `${clause.line.index}.${clause.tokens[0]!.start}.${demand.kind}`,
+    date,
+    time:
+      date && clause.tags.time && hasDeadline(clause)
+        ? findClauseTime(clause, date)
+        : null,
+    schedule:
+      demand.kind === 'form' && !clause.tags.deliverVerb ? null : schedule,
+    audience: inheritAudience(source),
+    isClear: true,
+    event: null,
+    isDateInherited: false,
+    listEntries: [],
+  };
+}
+
+function readClause(source: Source, kitList: Line[]): Statement[] {
+  const { clause, section } = source;
+  const isDated = clause.dates.length > 0 || clause.tags.repeat;
+  const isBareHeading =
+    clause.line === section.heading &&
+    clause.line.type === 'heading' &&
+    !isDated &&
+    !clause.tags.amount &&
+    !clause.tags.obligation;
+  // "Be at school by 8am on Friday" sets a start time, not a deadline.
+  const isDeadline =
+    hasDeadline(clause) && !(clause.tags.time && clause.tags.arrival);
+  let demands = isBareHeading ? [] : findDemands(source, isDeadline);
+  if (kitList.length > 0) {
+    const objects =
+      demands.find(demand => demand.kind === 'kit')?.objects ?? [];
+    demands = [
+      {
+        kind: 'kit',
+        action: 'pack',
+        objects,
+        trigger: clause.tokens[clause.tokens.length - 1]!,
+      },
+    ];
+  }
+  const schedule = isDated ? findSchedule(source) : null;
+  const hasEvent =
+    isDated &&
+    !isDeadline &&
+    (demands.length === 0 || announcesEvent(clause, demands));
+  const events = hasEvent ? findEvents(source, schedule) : [];
+  const requests = demands.flatMap(demand => {
+    const request = createRequest(
+      source,
+      demand,
+      events.length === 0,
+      events.length > 0 && demand.kind === 'money' ? null : schedule,
+    );
+    request.listEntries = kitList.map(entry => entry.text);
+    const otherDates = request.date && !schedule ? clause.dates.slice(1) : [];
+    return [
+      request,
+      ...otherDates.map(date => ({
+        ...request,
+        date,
+        id: `${request.id}.${date.token.start}`,
+      })),
+    ];
+  });
+  return [...events, ...requests];
+}
+
+/** Returns the events and requests that each clause states, in reading order. */
+export function findStatements(outline: Outline, lines: Line[]): Statement[] {
+  const indexByLine = new Map(lines.map((line, index) => [line, index]));
+  const sources = outline.sections
+    .flatMap(section =>
+      section.clauses.map((clause, index) => ({ clause, section, index })),
+    )
+    .sort(
+      (first, second) => first.clause.line.index - second.clause.line.index,
+    );
+  const listedLines = new Set<Line>();
+  return sources.flatMap(source => {
+    const { line } = source.clause;
+    if (listedLines.has(line)) {
+      return [];
+    }
+    const kitList = findKitList(source, lines, indexByLine.get(line)!);
+    kitList.forEach(entry => listedLines.add(entry));
+    return readClause(source, kitList);
+  });
+}
