@@ -88,9 +88,9 @@ function listRequestTitles(
       : action;
   const describe = (text: string) => () =>
     i18n.t(`drafts.action.${template}`, { object: text });
-  const addSubject = (createTitle: () => string) =>
+  const addSubject = (createBase: () => string) =>
     subject
-      ? [() => i18n.t('drafts.forSubject', { title: createTitle(), subject })]
+      ? [() => i18n.t('drafts.forSubject', { title: createBase(), subject })]
       : [];
   const bare = () => i18n.t(`drafts.withoutObject.${action}`);
   if (action === 'meetDeadline') {

@@ -3,7 +3,6 @@ import { parseLevels } from './parseLevels';
 import {
   getToken,
   isAttached,
-  isContentWord,
   isListConnector,
   isOrdinalSuffix,
   isRangeConnector,

@@ -14,7 +14,6 @@ import {
   createDate,
   findNextDate,
   findNextWeekday,
-  getMonthDay,
   getYear,
   listMonthDays,
   resolveFullDate,
