@@ -17,3 +17,12 @@ export class ReadingAbortedError extends Error {
     this.name = 'ReadingAbortedError';
   }
 }
+
+/** Maps a failure of a parser or of the `Reader` to the cause that the user sees. */
+export function getUnreadableReason(error: unknown): UnreadableReason {
+  if (error instanceof UnreadableFileError) {
+    return error.reason;
+  }
+  const code = (error as { code?: unknown } | null)?.code;
+  return code === 'locked' || code === 'tooLarge' ? code : 'corrupt';
+}

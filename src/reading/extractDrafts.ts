@@ -1,0 +1,39 @@
+import { MAX_IMPORT_DRAFTS } from '../constants/limits';
+import type { Draft, ReadingContext } from '../types/drafts';
+import type { LoadedLetter, ModelItem, ReadingResult } from '../types/reading';
+import { readWithRules } from './readWithRules';
+
+/** Pure and synchronous, so that Review can call it again with another `context`. */
+export function extractDrafts(
+  letter: LoadedLetter,
+  context: ReadingContext,
+  modelItems: ModelItem[] = [],
+): ReadingResult {
+  const { drafts, sentDate } = readWithRules(letter.document, context);
+  const notices = [...letter.notices];
+  if (drafts.length > MAX_IMPORT_DRAFTS) {
+    notices.push({
+      type: 'draftsOmitted',
+      keptCount: MAX_IMPORT_DRAFTS,
+      totalCount: drafts.length,
+    });
+  }
+  return {
+    drafts: selectLikeliestDrafts(drafts),
+    notices,
+    readerMode: modelItems.length > 0 ? 'model' : 'rules',
+    sentDate,
+  };
+}
+
+/** Keeps the order of `drafts`. */
+function selectLikeliestDrafts(drafts: Draft[]): Draft[] {
+  return drafts
+    .map((draft, index) => ({ draft, index }))
+    .sort(
+      (a, b) => b.draft.confidence - a.draft.confidence || a.index - b.index,
+    )
+    .slice(0, MAX_IMPORT_DRAFTS)
+    .sort((a, b) => a.index - b.index)
+    .map(({ draft }) => draft);
+}

@@ -1,0 +1,68 @@
+import PostalMime, { type Attachment, type Email } from 'postal-mime';
+import type { Checkpoint } from '../checkpoint';
+import {
+  createSubjectHeading,
+  parseHeaderDate,
+  type ParsedContent,
+} from '../structure/emailHeaders';
+import type { Fragment } from '../structure/fragments';
+import { normalizeText } from '../structure/normalizeText';
+import { parseHtml } from './html';
+import { parsePlainText } from './plainText';
+
+/** A file inside an email or a Word document. */
+export interface EmbeddedFile {
+  name: string;
+  bytes: Uint8Array;
+  /** A picture in the body. It raises no notice if it has no text. */
+  isInline: boolean;
+}
+
+/** Smaller inline images are logos and signature icons. */
+const MIN_INLINE_IMAGE_BYTES = 30 * 1024;
+
+export async function parseEmail(
+  bytes: Uint8Array,
+  checkpoint: Checkpoint,
+): Promise<{ content: ParsedContent; attachments: EmbeddedFile[] }> {
+  const email = await PostalMime.parse(bytes, { forceRfc822Attachments: true });
+  const subject = normalizeText(email.subject ?? '');
+  const dateHeader = email.headers.find(header => header.key === 'date');
+  const body = await parseBody(email, checkpoint);
+  return {
+    content: {
+      fragments: subject ? [createSubjectHeading(subject), ...body] : body,
+      sentDate: parseHeaderDate(dateHeader?.value ?? ''),
+      sender: email.from
+        ? `${email.from.name} <${email.from.address ?? ''}>`.trim()
+        : null,
+    },
+    attachments: email.attachments
+      .map(toEmbeddedFile)
+      .filter(
+        file => !file.isInline || file.bytes.length >= MIN_INLINE_IMAGE_BYTES,
+      ),
+  };
+}
+
+/** Prefers the HTML part, which keeps headings and tables. */
+async function parseBody(
+  email: Email,
+  checkpoint: Checkpoint,
+): Promise<Fragment[]> {
+  const fragments = await parseHtml(email.html ?? '', checkpoint);
+  return fragments.length > 0
+    ? fragments
+    : (await parsePlainText(email.text ?? '', checkpoint)).fragments;
+}
+
+function toEmbeddedFile(attachment: Attachment): EmbeddedFile {
+  return {
+    name: attachment.filename ?? '',
+    // `content` is a string only if `attachmentEncoding` is set.
+    bytes: new Uint8Array(attachment.content as ArrayBuffer),
+    isInline:
+      attachment.mimeType.startsWith('image/') &&
+      (attachment.related === true || attachment.disposition !== 'attachment'),
+  };
+}

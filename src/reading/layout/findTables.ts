@@ -1,0 +1,167 @@
+import { startsInLowerCase, startsWithBullet } from '../structure/textShape';
+import {
+  areAligned,
+  doBoxesIntersect,
+  getBounds,
+  getCenterY,
+  getHeight,
+  getHorizontalOverlap,
+  type Box,
+  type Segment,
+} from './geometry';
+import { findRightNeighbors, getLineGap } from './neighbors';
+import { buildRows, type TableRow } from './tableRows';
+
+/** In ems. */
+const MAX_ROW_GAP = 3.5;
+const COLUMN_TOLERANCE = 0.8;
+const ROW_TOLERANCE = 0.35;
+
+/** One cell of a table row is a short key, such as a date. Prose has none. */
+const MAX_KEY_LINES = 3;
+const MAX_KEY_LENGTH = 60;
+
+type ColumnPair = [left: Segment[], right: Segment[]];
+
+/**
+ * Returns the bounds of each table. Two neighbouring columns belong to a table
+ * where their cells line up row after row, which columns of prose do not.
+ * `segments` is sorted by `top`.
+ */
+export function findTables(segments: Segment[], lineGap: number): Box[] {
+  const rightNeighbors = findRightNeighbors(segments);
+  const visited = new Map<Segment, Set<Segment>>();
+  let tables: Box[] = [];
+  for (const left of segments) {
+    const right = rightNeighbors.get(left);
+    if (!right || visited.get(left)?.has(right)) {
+      continue;
+    }
+    const pair = growColumnPair(segments, left, right, lineGap);
+    const rightColumn = new Set(pair[1]);
+    pair[0].forEach(segment => visited.set(segment, rightColumn));
+    for (const bounds of findAlignedRanges(buildRows(pair, lineGap))) {
+      tables = mergeBounds(tables, bounds);
+    }
+  }
+  return tables;
+}
+
+/** Follows two columns down the page until text spans them or breaks their alignment. */
+function growColumnPair(
+  segments: Segment[],
+  left: Segment,
+  right: Segment,
+  lineGap: number,
+): ColumnPair {
+  const em = getHeight(left);
+  const pair: ColumnPair = [
+    findCellStart(segments, left, right, lineGap),
+    findCellStart(segments, right, left, lineGap),
+  ];
+  const bounds = pair.map(getBounds) as [Box, Box];
+  const startIndex = Math.min(segments.indexOf(left), segments.indexOf(right));
+  for (const segment of segments.slice(startIndex)) {
+    if (
+      segment.top - Math.max(bounds[0].bottom, bounds[1].bottom) >
+      MAX_ROW_GAP * em
+    ) {
+      break;
+    }
+    const isInLeft = getHorizontalOverlap(segment, bounds[0]) > 0;
+    const isInRight = getHorizontalOverlap(segment, bounds[1]) > 0;
+    if (segment === left || segment === right || (!isInLeft && !isInRight)) {
+      continue;
+    }
+    const side = isInLeft ? 0 : 1;
+    if (
+      (isInLeft && isInRight) ||
+      !pair[side].some(member =>
+        areAligned(member, segment, COLUMN_TOLERANCE * em),
+      )
+    ) {
+      break;
+    }
+    pair[side].push(segment);
+    bounds[side] = getBounds([bounds[side], segment]);
+  }
+  return pair;
+}
+
+/** Returns `line`, preceded by the lines above that wrap into it. */
+function findCellStart(
+  segments: Segment[],
+  line: Segment,
+  neighbor: Segment,
+  lineGap: number,
+): Segment[] {
+  const lines = [line];
+  for (
+    let index = segments.indexOf(line) - 1;
+    index >= 0 && startsInLowerCase(lines[0]!.text);
+    index -= 1
+  ) {
+    const segment = segments[index]!;
+    if (getHorizontalOverlap(segment, line) > 0) {
+      if (
+        getHorizontalOverlap(segment, neighbor) > 0 ||
+        getLineGap(segment, lines[0]!) > lineGap + ROW_TOLERANCE
+      ) {
+        break;
+      }
+      lines.unshift(segment);
+    }
+  }
+  return lines;
+}
+
+/** Rows with one empty cell, such as month titles, neither extend nor end a range. */
+function findAlignedRanges(rows: TableRow[]): Box[] {
+  const fullRows = rows.filter(row => row.every(cell => cell.length > 0));
+  const ranges: TableRow[][] = [[]];
+  for (const row of fullRows) {
+    if (areCellsLevel(row)) {
+      ranges.at(-1)!.push(row);
+    } else {
+      ranges.push([]);
+    }
+  }
+  const minKeyCount = ranges.length === 1 ? 2 : 3;
+  return ranges
+    .filter(range => {
+      const keyCount = range.filter(row => row.some(isKeyCell)).length;
+      return keyCount >= minKeyCount && keyCount > 0.6 * range.length;
+    })
+    .map(range => getBounds(range.flat(2)));
+}
+
+function areCellsLevel(row: TableRow): boolean {
+  const [left, right] = row.map(getBounds) as [Box, Box];
+  const firstLines = row.map(cell => cell[0]!);
+  const tolerance = ROW_TOLERANCE * getHeight(firstLines[0]!);
+  return (
+    !firstLines.every(line => startsWithBullet(line.text)) &&
+    (Math.abs(left.top - right.top) <= tolerance ||
+      Math.abs(getCenterY(left) - getCenterY(right)) <= tolerance)
+  );
+}
+
+function isKeyCell(lines: Segment[]): boolean {
+  return (
+    lines.length <= MAX_KEY_LINES &&
+    !startsInLowerCase(lines[0]!.text) &&
+    lines.reduce((length, line) => length + line.text.length, 0) <=
+      MAX_KEY_LENGTH
+  );
+}
+
+/** Adds `bounds` to `tables`, uniting it with those that share a column with it. */
+function mergeBounds(tables: Box[], bounds: Box): Box[] {
+  const touching = tables.filter(table => doBoxesIntersect(table, bounds));
+  return touching.length === 0
+    ? [...tables, bounds]
+    : mergeBounds(
+        tables.filter(table => !touching.includes(table)),
+        getBounds([bounds, ...touching]),
+      );
+}

@@ -1,0 +1,66 @@
+export const WEEKDAY_PATTERN =
+  '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)\\b';
+export const MONTH_PATTERN =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)\\b';
+
+const BULLET = /^(?:[•●○◦▪▫■◆♦❖►▶➢➤→✓✔★·‣⁃∙]\s*|(?:[-–—*+o]|\d{1,2}\))\s+)/;
+const LIST_NUMBER = /^\d\.\s+(?=[A-Z])/;
+const SENTENCE_END = /[.!?]["'’”)]?$/;
+const LABEL = /^[A-Z0-9][^:.!?]{0,28}:\s/;
+const LEADING_DATE = new RegExp(
+  `^(?:${WEEKDAY_PATTERN}|${MONTH_PATTERN}\\.? ?\\d|w/[bc]|\\d{1,2}[/.]\\d{1,2}\\b|` +
+    `\\d{1,2}(?:st|nd|rd|th)?(?: ?[-–&] ?\\d{1,2}(?:st|nd|rd|th)?)? ${MONTH_PATTERN})`,
+  'i',
+);
+const CONNECTIVES = new Set(
+  'a an and are at be by for from in is of on or our that the their to will with your & - –'.split(
+    ' ',
+  ),
+);
+
+export function startsWithBullet(text: string): boolean {
+  return BULLET.test(text) || LIST_NUMBER.test(text);
+}
+
+export function removeBullet(text: string): string {
+  return text.replace(BULLET, '').replace(LIST_NUMBER, '');
+}
+
+export function endsSentence(text: string): boolean {
+  return SENTENCE_END.test(text.slice(-2));
+}
+
+/** Matches "Cost: £5". */
+export function startsWithLabel(text: string): boolean {
+  return LABEL.test(text);
+}
+
+export function startsWithDate(text: string): boolean {
+  return LEADING_DATE.test(text);
+}
+
+export function startsInLowerCase(text: string): boolean {
+  return /^\(?[a-z]/.test(text) && !/^(?:w\/[bc]|o\s)/.test(text);
+}
+
+/** True if `text` ends in a word, such as "the", that cannot end a phrase. */
+export function endsWithConnective(text: string): boolean {
+  return CONNECTIVES.has(text.slice(text.lastIndexOf(' ') + 1));
+}
+
+/** True if the wording alone shows that `next` carries on from `previous`. */
+export function continuesText(previous: string, next: string): boolean {
+  return (
+    !startsWithBullet(next) &&
+    (startsInLowerCase(next) ||
+      (previous.includes(' ') && endsWithConnective(previous)))
+  );
+}
+
+export function countWords(text: string): number {
+  return text.split(' ').length;
+}
+
+export function hasWords(text: string): boolean {
+  return /[a-z0-9\u00c0-\u1fff\u3040-\ud7af]/i.test(text);
+}

@@ -1,0 +1,57 @@
+import {
+  continuesText,
+  endsSentence,
+  startsWithBullet,
+  startsWithDate,
+  startsWithLabel,
+} from './textShape';
+
+/** Words that keep their hyphen when a line ends after it. */
+const HYPHENATED_PREFIX =
+  /\b(?:[a-z]|non|pre|re|co|mid|half|after|drop|pick|sign|top|self|well|\w+-\w+)-$/i;
+const UNFINISHED_LINK = /(?:https?:\/\/|www\.)\S*[-_=?&]$/;
+
+/**
+ * Given that `previousLine` fills its column, returns whether `nextLine` is its
+ * continuation, not the next entry in a list that began with `firstLine`.
+ */
+export function canContinueParagraph(
+  firstLine: string,
+  previousLine: string,
+  nextLine: string,
+): boolean {
+  if (startsWithBullet(nextLine) || nextLine.includes('\t')) {
+    return false;
+  }
+  if (continuesText(previousLine, nextLine)) {
+    return true;
+  }
+  if (startsWithLabel(nextLine)) {
+    return !startsWithLabel(firstLine) && !endsSentence(previousLine);
+  }
+  return !(
+    startsWithDate(nextLine) &&
+    (startsWithDate(firstLine) || previousLine.endsWith(':'))
+  );
+}
+
+/** Joins wrapped lines, and the words and links that were split between them. */
+export function joinWrappedLines(lines: string[]): string {
+  return lines
+    .map((line, index) => {
+      const nextLine = lines[index + 1];
+      const lastWord = line.slice(line.lastIndexOf(' ') + 1).slice(-200);
+      if (nextLine === undefined || UNFINISHED_LINK.test(lastWord)) {
+        return line;
+      }
+      if (!/\w-$/.test(lastWord)) {
+        return `${line} `;
+      }
+      const isSplitWord =
+        /[a-z]-$/.test(lastWord) &&
+        /^[a-z]/.test(nextLine) &&
+        !HYPHENATED_PREFIX.test(lastWord);
+      return isSplitWord ? line.slice(0, -1) : line;
+    })
+    .join('');
+}
