@@ -3,7 +3,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import type { Day } from 'date-fns';
 import type { IsoDate, TimeOfDay, Weekday } from '../types/dates';
 import type { Money, Recurrence } from '../types/items';
-import { countDaysBetween, toLocalDate } from '../utils/dates';
+import { countDaysBetween, timeToLocalDate, toLocalDate } from '../utils/dates';
 import { getRegion } from '../utils/locale';
 import { i18n } from '.';
 
@@ -67,11 +67,7 @@ export function formatWeekday(
 /** Returns "15:30", or "3:30pm" where the 12-hour clock is usual. */
 export function formatTime(time: TimeOfDay, locale: string): string {
   const isTwelveHour = TWELVE_HOUR_REGIONS.includes(getRegion(locale));
-  // Any date without a daylight-saving transition serves.
-  return format(
-    toLocalDate('2001-01-01', time),
-    isTwelveHour ? 'h:mmaaa' : 'H:mm',
-  );
+  return format(timeToLocalDate(time), isTwelveHour ? 'h:mmaaa' : 'H:mm');
 }
 
 /** Returns "£12.50". */

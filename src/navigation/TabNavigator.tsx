@@ -9,12 +9,15 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WeekScreen } from '../screens/week/WeekScreen';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
+import { useWeekDeepLink } from './useWeekDeepLink';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  useWeekDeepLink();
+
   return (
     <>
       <Tab.Navigator

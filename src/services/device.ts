@@ -22,4 +22,6 @@ export interface ShareSheet {
 export interface Links {
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
+  /** Calls `listener` with each URL that opens the running app. */
+  subscribeToDeepLinks(listener: (url: string) => void): Unsubscribe;
 }

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { DateRange, IsoDate, TimeOfDay, Weekday } from '../types/dates';
 
 export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
@@ -20,6 +21,16 @@ export function toLocalDate(date: IsoDate, time: TimeOfDay = '00:00'): Date {
 /** Returns the date of `instant` in the device's time zone. */
 export function toIsoDate(instant: Date): IsoDate {
   return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns `time` on a fixed date that has no daylight-saving transition. */
+export function timeToLocalDate(time: TimeOfDay): Date {
+  return toLocalDate('2026-01-01', time);
+}
+
+/** Returns the wall-clock time of `instant` in the device's time zone. */
+export function toTimeOfDay(instant: Date): TimeOfDay {
+  return lightFormat(instant, 'HH:mm');
 }
 
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
