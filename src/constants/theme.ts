@@ -103,6 +103,8 @@ export const CHILD_COLOURS = {
   brown: '#A16207',
 } as const;
 
+export const LOGO_PEG_COLOURS = ['#38BDF8', '#FBBF24', '#F472B6'];
+
 export const SPACING = {
   xs: 4,
   sm: 8,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Undoable } from '../store/commandTypes';
-import { ReadOnlyError } from '../store/errors';
+import { ReadOnlyError, ValidationError } from '../store/errors';
 import { useCore } from './useCore';
 import { useToast } from './useToast';
 
@@ -26,6 +26,8 @@ export function useRunCommand() {
       } catch (error) {
         if (error instanceof ReadOnlyError) {
           navigation.navigate('Paywall');
+        } else if (error instanceof ValidationError) {
+          showToast({ message: t(`common.validation.${error.code}`) });
         } else {
           showToast({ message: failureMessage });
         }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SeriesScope } from '../store/commandTypes';
 import type { ItemFields } from './items';
 
 export type TabParamList = {
@@ -12,7 +13,11 @@ export type TabParamList = {
 export type StackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  ItemEditor: { itemId?: string; initialFields?: Partial<ItemFields> };
+  ItemEditor: {
+    itemId?: string;
+    initialFields?: Partial<ItemFields>;
+    scope?: SeriesScope;
+  };
   ItemDetail: { itemId: string };
   SeriesList: { childId: string };
   Review: { shareId: string };

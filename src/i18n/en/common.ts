@@ -21,6 +21,18 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  validation: {
+    required: 'Please fill this in.',
+    tooLong: 'That’s too long. Please shorten it.',
+    invalidDate: 'Choose a date between 2000 and 2099.',
+    invalidTime: 'Choose a time.',
+    invalidAmount: 'Enter an amount like 12.50.',
+    invalidValue: 'That doesn’t look right. Please check it.',
+    endBeforeStart: 'The last day can’t be before the first.',
+    rangeTooLong: 'A holiday can’t be longer than a year.',
+    duplicateName: 'Another school already has that name.',
+    holidayEnded: 'Days off that have already passed can’t be removed.',
+  },
   kinds: {
     form: 'Form',
     money: 'Money',

@@ -1,1 +1,77 @@
-export const family = {} as const;
+export const family = {
+  title: 'Family',
+  children: 'Children',
+  noChildren: 'Add a child to start their list.',
+  adults: 'Adults',
+  adultsHint:
+    'Other adults don’t need the app. You can assign them jobs and send them the week as a message.',
+  you: 'You',
+  schools: 'Schools and holidays',
+  repeatingJobs: 'Repeating jobs',
+  repeatingJobsOf: '{{name}}’s repeating jobs',
+  repeatingJobCount_zero: 'None',
+  repeatingJobCount_one: '{{count}}',
+  repeatingJobCount_other: '{{count}}',
+  name: 'Name',
+  deleteNamed: 'Delete {{name}}',
+  deleteQuestion: 'Delete {{name}}?',
+  child: {
+    add: 'Add a child',
+    edit: 'Edit child',
+    school: 'School',
+    yearGroup: 'Year group',
+    yearGroupPlaceholder: 'e.g. Year 4',
+    className: 'Class',
+    classNamePlaceholder: 'e.g. Badgers',
+    yearGroupHint:
+      'Letters often say “Year 4” rather than a name, so these help Coatpeg pick the right child.',
+    colour: 'Colour',
+    deleteMessage:
+      'What should happen to their items and repeating jobs? This can’t be undone.',
+    deleteOnlyChildMessage:
+      'Their items and repeating jobs will be deleted too. This can’t be undone.',
+    reassignItems: 'Give them to {{name}}',
+    deleteItems: 'Delete them too',
+  },
+  colours: {
+    blue: 'Blue',
+    pink: 'Pink',
+    green: 'Green',
+    amber: 'Amber',
+    violet: 'Violet',
+    red: 'Red',
+    teal: 'Teal',
+    brown: 'Brown',
+  },
+  adult: {
+    add: 'Add an adult',
+    edit: 'Edit adult',
+    deleteMessage: 'Their jobs stay on the list, with nobody assigned.',
+  },
+  school: {
+    rename: 'Rename school',
+    noHolidays: 'No holidays coming up',
+    nextHoliday: '{{name}}: {{dates}}',
+    holidaysHint:
+      'Term-time jobs, like PE kit, skip the days when this school is shut.',
+    upcomingHolidays: 'Holidays',
+    pastHolidays: 'Past holidays',
+  },
+  holiday: {
+    add: 'Add a holiday',
+    edit: 'Edit holiday',
+    namePlaceholder: 'e.g. Half term',
+    startDate: 'First day off',
+    endDate: 'Last day off',
+    deleteMessage: 'Term-time jobs will come back on these days.',
+  },
+  yearGroups: {
+    banner:
+      'It’s a new school year. Are everyone’s year and class still right?',
+    check: 'Check now',
+    title: 'New school year',
+    intro: 'Keep these up to date so that each letter goes to the right child.',
+    moveUp: 'Move up to {{yearGroup}}',
+    confirm: 'These are right',
+  },
+} as const;

@@ -1,3 +1,87 @@
-export function HolidayEditorScreen() {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ControlledTextField } from '../../components/forms/ControlledTextField';
+import { SelectField } from '../../components/forms/SelectField';
+import { useAppState, useCore, useToday } from '../../hooks/useCore';
+import { useDialogs } from '../../hooks/useDialogs';
+import { formatDate } from '../../i18n/format';
+import { translateValidationError } from '../../i18n/validation';
+import { holidayInputSchema } from '../../planner/validation';
+import type { HolidayInput } from '../../types/family';
+import type { ScreenProps } from '../../types/navigation';
+import { EditorScreen } from './components/EditorScreen';
+import { useConfirmedDeletion } from './hooks/useConfirmedDeletion';
+
+const DATE_FIELDS = ['startDate', 'endDate'] as const;
+
+export function HolidayEditorScreen({ route }: ScreenProps<'HolidayEditor'>) {
+  const { t } = useTranslation();
+  const { family } = useCore();
+  const { pickDate } = useDialogs();
+  const today = useToday();
+  const createDeletion = useConfirmedDeletion();
+  const { schoolId, holidayId } = route.params;
+  const holiday = useAppState(state =>
+    state.holidays.find(({ id }) => id === holidayId),
+  );
+  const form = useForm<HolidayInput>({
+    resolver: zodResolver(holidayInputSchema),
+    defaultValues: holiday ?? {
+      schoolId,
+      name: '',
+      startDate: today,
+      endDate: today,
+    },
+  });
+
+  async function changeDate(field: (typeof DATE_FIELDS)[number]) {
+    const date = await pickDate(
+      t(`family.holiday.${field}`),
+      form.getValues(field),
+    );
+    if (date === undefined) {
+      return;
+    }
+    form.setValue(field, date, { shouldDirty: true });
+    if (field === 'startDate' && date > form.getValues('endDate')) {
+      form.setValue('endDate', date);
+    }
+    await form.trigger('endDate');
+  }
+
+  return (
+    <EditorScreen
+      title={t(holidayId ? 'family.holiday.edit' : 'family.holiday.add')}
+      form={form}
+      onSave={input =>
+        holidayId
+          ? family.updateHoliday(holidayId, input)
+          : family.addHoliday(input)
+      }
+      deletion={
+        holiday &&
+        createDeletion(holiday.name, t('family.holiday.deleteMessage'), () =>
+          family.deleteHoliday(holiday.id),
+        )
+      }
+    >
+      <ControlledTextField
+        control={form.control}
+        name="name"
+        label={t('family.name')}
+        placeholder={t('family.holiday.namePlaceholder')}
+      />
+      {DATE_FIELDS.map(field => (
+        <SelectField
+          key={field}
+          icon="calendar-outline"
+          label={t(`family.holiday.${field}`)}
+          value={formatDate(form.watch(field), today)}
+          error={translateValidationError(form.formState.errors[field])}
+          onPress={() => changeDate(field)}
+        />
+      ))}
+    </EditorScreen>
+  );
 }

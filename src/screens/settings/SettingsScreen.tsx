@@ -1,3 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/common/ListRow';
+import { ListSection } from '../../components/common/ListSection';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { MessageSettings } from './components/MessageSettings';
+import { PurchaseSettings } from './components/PurchaseSettings';
+
 export function SettingsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      isTab
+      header={<ScreenHeader title={t('settings.title')} leadingAction="none" />}
+    >
+      <MessageSettings />
+      <PurchaseSettings />
+      <ListSection title={t('settings.about')}>
+        <ListRow
+          icon="lock-closed-outline"
+          title={t('settings.privacy.title')}
+          hasChevron
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon="document-text-outline"
+          title={t('settings.terms')}
+          hasChevron
+          onPress={() => navigation.navigate('Terms')}
+        />
+      </ListSection>
+    </Screen>
+  );
 }
