@@ -1,3 +1,4 @@
+import { copyCalendarLinks } from '../../database/queries/calendarLinks';
 import { listChildren, listHolidays } from '../../database/queries/family';
 import {
   listOccurrenceRecords,
@@ -170,6 +171,11 @@ export async function updateItem(
   }
   const plan = await planUpdate(transaction, record, update);
   await applyChangeSet(transaction, plan);
+  await copyCalendarLinks(
+    transaction.database,
+    { itemId, seriesId: record.occurrence?.seriesId },
+    { itemId: plan.itemId, seriesIds: plan.series.map(({ id }) => id) },
+  );
   return plan;
 }
 
