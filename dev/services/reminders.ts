@@ -30,6 +30,7 @@ export function createInMemoryReminders(
 
   const reminders: Reminders = {
     ...permission,
+    initialize: async () => {},
     listReminders: async () => store.getState().reminders,
     async scheduleReminder(reminder) {
       if (hasFired(reminder)) {

@@ -10,6 +10,8 @@ export interface Reminder {
 }
 
 export interface Reminders {
+  /** Call once per launch, before the first `scheduleReminder`. */
+  initialize(): Promise<void>;
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** Returns the reminders that are scheduled or displayed. */
