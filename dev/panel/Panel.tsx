@@ -1,9 +1,12 @@
 import type { Core } from '../../src/store/core';
 import type { DevServices } from '../createDevServices';
+import { CalendarSection } from './CalendarSection';
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
+import { NotificationsSection } from './NotificationsSection';
 import { OutboxSection } from './OutboxSection';
 import { StoreSection } from './StoreSection';
+import { WidgetSection } from './WidgetSection';
 
 interface PanelProps {
   services: DevServices;
@@ -17,6 +20,20 @@ export function Panel({ services, getCore }: PanelProps) {
       <DataSection getCore={getCore} />
       <ClockSection
         clock={services.clock}
+        onReopenApp={services.emitForeground}
+      />
+      <WidgetSection
+        widget={services.widget}
+        clock={services.clock}
+        onPress={services.pressWidget}
+      />
+      <NotificationsSection
+        reminders={services.reminders}
+        clock={services.clock}
+        onReopenApp={services.emitForeground}
+      />
+      <CalendarSection
+        calendar={services.calendar}
         onReopenApp={services.emitForeground}
       />
       <OutboxSection outbox={services.outbox} />

@@ -9,10 +9,11 @@ import './entries.css';
 interface WidgetSectionProps {
   widget: DevWidget;
   clock: Clock;
+  onPress(): void;
 }
 
 /** Displays the published snapshot as the native widgets do. */
-export function WidgetSection({ widget, clock }: WidgetSectionProps) {
+export function WidgetSection({ widget, clock, onPress }: WidgetSectionProps) {
   const { snapshot } = useStore(widget.store);
   const today = useSyncExternalStore(clock.subscribe, () =>
     toIsoDate(clock.now()),
@@ -52,6 +53,7 @@ export function WidgetSection({ widget, clock }: WidgetSectionProps) {
           </p>
         )}
       </div>
+      <button onClick={onPress}>Tap the widget</button>
     </Section>
   );
 }

@@ -4,8 +4,10 @@ import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { CalendarSettings } from './components/CalendarSettings';
 import { MessageSettings } from './components/MessageSettings';
 import { PurchaseSettings } from './components/PurchaseSettings';
+import { ReminderSettings } from './components/ReminderSettings';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -15,6 +17,8 @@ export function SettingsScreen() {
       isTab
       header={<ScreenHeader title={t('settings.title')} leadingAction="none" />}
     >
+      <ReminderSettings />
+      <CalendarSettings />
       <MessageSettings />
       <PurchaseSettings />
       <ListSection title={t('settings.about')}>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
+import { ListSection } from '../../../components/common/ListSection';
 import { Notice } from '../../../components/common/Notice';
-import { SectionHeader } from '../../../components/common/SectionHeader';
 import { useCalendarAccess } from '../../../hooks/useCalendarAccess';
 import { useAppState, useCore } from '../../../hooks/useCore';
 import { useRunCommand } from '../../../hooks/useRunCommand';
@@ -23,8 +22,7 @@ export function CalendarSettings() {
 
   return (
     <>
-      <SectionHeader title={t('calendar.heading')} />
-      <ListCard>
+      <ListSection title={t('calendar.heading')}>
         <ListRow
           icon="calendar-outline"
           title={t('calendar.settings.title')}
@@ -32,7 +30,7 @@ export function CalendarSettings() {
           hasChevron
           onPress={() => runCommand(changeCalendar, t('calendar.failed'))}
         />
-      </ListCard>
+      </ListSection>
       {calendar && problem === 'missing' && (
         <Notice message={t('calendar.settings.missing')} />
       )}
