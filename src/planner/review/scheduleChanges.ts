@@ -1,0 +1,166 @@
+import type { IsoDate } from '../../types/dates';
+import type { Item } from '../../types/items';
+import type { ReviewDraft, ScheduleUpdate } from '../../types/review';
+import { addDaysToDate, countDaysBetween } from '../../utils/dates';
+import { shiftEndDate } from './edits';
+import {
+  areKeywordsNested,
+  containsKeywords,
+  extractKeywords,
+  isSpecificKeyword,
+} from './keywords';
+
+export function isCancellation(draft: Pick<ReviewDraft, 'scheduleChange'>) {
+  return draft.scheduleChange?.type === 'cancelled';
+}
+
+function includesDate(item: Item, date: IsoDate): boolean {
+  return item.dueDate <= date && date <= (item.endDate ?? item.dueDate);
+}
+
+/**
+ * Returns the items that `draft` itself moves or cancels. If the letter does not
+ * state their date, they must be one-off items that all share one.
+ */
+function findTargets(draft: ReviewDraft, openItems: Item[]): Item[] {
+  const keywords = extractKeywords(draft.subject ?? draft.title);
+  const statedDate =
+    draft.scheduleChange?.previousDate ??
+    (isCancellation(draft) ? draft.dueDate : null);
+  const candidates = openItems.filter(item =>
+    statedDate ? includesDate(item, statedDate) : item.seriesId === null,
+  );
+  const matchesTitle = (item: Item) =>
+    areKeywordsNested(extractKeywords(item.title), keywords);
+  const matchesSnippet = (item: Item) =>
+    keywords.some(isSpecificKeyword) &&
+    containsKeywords(extractKeywords(item.sourceSnippet ?? ''), keywords);
+
+  const targets =
+    [
+      candidates.filter(item => item.kind === draft.kind && matchesTitle(item)),
+      // The user may have renamed the item.
+      candidates.filter(
+        item => item.kind === draft.kind && matchesSnippet(item),
+      ),
+      // A lesson is often listed only as its kit, such as "Swimming kit".
+      candidates.filter(
+        item =>
+          draft.kind === 'event' && item.kind === 'kit' && matchesTitle(item),
+      ),
+    ].find(matches => matches.length > 0) ?? [];
+  const dateCount = new Set(targets.map(item => item.dueDate)).size;
+  return statedDate || dateCount === 1 ? targets : [];
+}
+
+/** Returns the child's kit, forms and payments that exist because of `event`. */
+function findDependents(event: Item, openItems: Item[]): Item[] {
+  const eventKeywords = extractKeywords(event.title);
+  const others = openItems.filter(
+    item => item.childId === event.childId && item !== event,
+  );
+  const isFromSameLetter = (item: Item) =>
+    item.importId !== null && item.importId === event.importId;
+  const isOnlyEventOfDate = !others.some(
+    item =>
+      item.kind === 'event' &&
+      isFromSameLetter(item) &&
+      includesDate(item, event.dueDate),
+  );
+
+  return others.filter(item => {
+    const isDuringEvent = includesDate(event, item.dueDate);
+    const isOneOff = item.seriesId === null && event.seriesId === null;
+    const namesEvent = () =>
+      containsKeywords(extractKeywords(item.title), eventKeywords) &&
+      (eventKeywords.some(isSpecificKeyword) || isFromSameLetter(item));
+    if (item.kind === 'event') {
+      return false;
+    }
+    if (!isDuringEvent) {
+      return isOneOff && item.dueDate < event.dueDate && namesEvent();
+    }
+    return (
+      namesEvent() ||
+      (item.kind === 'kit' &&
+        isOneOff &&
+        isFromSameLetter(item) &&
+        isOnlyEventOfDate)
+    );
+  });
+}
+
+/** Items due during the event move with it. Earlier deadlines stay. */
+function planMove(
+  draft: ReviewDraft,
+  target: Item,
+  dependents: Item[],
+): ScheduleUpdate[] {
+  const { dueDate } = draft;
+  const dueTime = draft.dueTime ?? target.dueTime;
+  if (!dueDate || (dueDate === target.dueDate && dueTime === target.dueTime)) {
+    return [];
+  }
+  const dayCount = countDaysBetween(target.dueDate, dueDate);
+  const endDate = draft.endDate ?? shiftEndDate(target, dueDate);
+  const dependentUpdates = dependents
+    .filter(item => dayCount !== 0 && includesDate(target, item.dueDate))
+    .map(item => {
+      const date = addDaysToDate(item.dueDate, dayCount);
+      return {
+        item,
+        changes: {
+          dueDate: date,
+          endDate: shiftEndDate(item, date),
+          dueTime: item.dueTime,
+        },
+      };
+    });
+  return [
+    { item: target, changes: { dueDate, endDate, dueTime } },
+    ...dependentUpdates,
+  ];
+}
+
+/**
+ * Returns the updates to open items that `draft` announces. A draft with no
+ * children is matched against every child's items.
+ */
+export function planScheduleUpdates(
+  draft: ReviewDraft,
+  items: readonly Item[],
+): ScheduleUpdate[] {
+  if (!draft.scheduleChange || draft.recurrences.length > 0) {
+    return [];
+  }
+  const openItems = items.filter(
+    item =>
+      item.status === 'open' &&
+      (draft.childIds.length === 0 || draft.childIds.includes(item.childId)),
+  );
+  const updates = findTargets(draft, openItems).flatMap(target => {
+    const dependents =
+      target.kind === 'event' ? findDependents(target, openItems) : [];
+    return isCancellation(draft)
+      ? [target, ...dependents].map(item => ({ item, changes: null }))
+      : planMove(draft, target, dependents);
+  });
+  return [...new Map(updates.map(update => [update.item.id, update])).values()];
+}
+
+/** Returns `items` as they will be after `updates`. */
+export function applyScheduleUpdates(
+  items: readonly Item[],
+  updates: readonly ScheduleUpdate[],
+): Item[] {
+  const changesById = new Map(
+    updates.map(({ item, changes }) => [item.id, changes]),
+  );
+  return items.flatMap(item => {
+    const changes = changesById.get(item.id);
+    if (changes === undefined) {
+      return item;
+    }
+    return changes ? { ...item, ...changes } : [];
+  });
+}
