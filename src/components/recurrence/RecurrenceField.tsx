@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useToday } from '../../hooks/useCore';
-import { useDialogs } from '../../hooks/useDialogs';
-import { formatDate } from '../../i18n/format';
 import {
   changeFrequency,
   getSelectedWeekdays,
@@ -12,14 +9,13 @@ import {
 import type { IsoDate } from '../../types/dates';
 import type { Recurrence } from '../../types/items';
 import { ListCard } from '../common/Card';
-import { Chip, ChipGroup } from '../common/Chip';
 import { SwitchRow } from '../common/SwitchRow';
-import { Field } from '../forms/Field';
-import { SelectField } from '../forms/SelectField';
+import { DateField } from '../forms/DateField';
+import { RadioField } from '../forms/RadioField';
 import { MonthDayField, WeekdaysField } from './DayFields';
 import { RecurrenceSummary } from './RecurrenceSummary';
 
-const FREQUENCIES = ['weekly', 'fortnightly', 'monthly'] as const;
+const FREQUENCIES = [null, 'weekly', 'fortnightly', 'monthly'] as const;
 
 interface RecurrenceFieldProps {
   /** Empty for a one-off item; one entry for each selected weekday. */
@@ -44,44 +40,26 @@ export function RecurrenceField({
   onChange,
 }: RecurrenceFieldProps) {
   const { t } = useTranslation();
-  const today = useToday();
-  const { pickDate } = useDialogs();
   const [recurrence] = recurrences;
 
   const updateAll = (changes: Partial<Recurrence>) =>
     onChange(recurrences.map(entry => ({ ...entry, ...changes })));
 
-  async function pickEndDate() {
-    const endDate = await pickDate(
-      t('item.repeat.until'),
-      recurrence?.endDate ?? dueDate,
-    );
-    if (endDate) {
-      updateAll({ endDate });
-    }
-  }
-
   return (
     <View style={styles.fields}>
-      <Field label={t('item.repeat.label')}>
-        <ChipGroup role="radiogroup" aria-label={t('item.repeat.label')}>
-          <Chip
-            label={t('item.repeat.never')}
-            isSelected={!recurrence}
-            onPress={() => onChange([])}
-          />
-          {FREQUENCIES.map(frequency => (
-            <Chip
-              key={frequency}
-              label={t(`item.repeat.${frequency}`)}
-              isSelected={recurrence?.rule.frequency === frequency}
-              onPress={() =>
-                onChange(changeFrequency(recurrences, frequency, dueDate))
-              }
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <RadioField
+        label={t('item.repeat.label')}
+        options={FREQUENCIES.map(value => ({
+          value,
+          label: t(`item.repeat.${value ?? 'never'}`),
+        }))}
+        selectedValue={recurrence?.rule.frequency ?? null}
+        onSelect={frequency =>
+          onChange(
+            frequency ? changeFrequency(recurrences, frequency, dueDate) : [],
+          )
+        }
+      />
       {recurrence && (
         <>
           {recurrence.rule.frequency === 'monthly' ? (
@@ -99,14 +77,13 @@ export function RecurrenceField({
               }
             />
           )}
-          <SelectField
+          <DateField
             label={t('item.repeat.until')}
-            isOptional
-            icon="flag-outline"
-            value={recurrence.endDate && formatDate(recurrence.endDate, today)}
+            date={recurrence.endDate}
+            suggestedDate={dueDate}
             placeholder={t('item.repeat.noEnd')}
             error={error}
-            onPress={pickEndDate}
+            onChange={endDate => updateAll({ endDate })}
             onClear={() => updateAll({ endDate: null })}
           />
           <ListCard>

@@ -4,14 +4,14 @@ import { type Palette, RADIUS, SPACING } from '../../constants/theme';
 import { useAppState, useToday } from '../../hooks/useCore';
 import { useThemedStyles } from '../../hooks/useTheme';
 import { formatDate, formatList, formatRecurrence } from '../../i18n/format';
-import { previewOccurrenceDates } from '../../planner/recurrence/preview';
-import { getSelectedWeekdays } from '../../planner/recurrenceEditing';
+import {
+  getSelectedWeekdays,
+  listNextDates,
+} from '../../planner/recurrenceEditing';
 import type { IsoDate } from '../../types/dates';
 import type { Recurrence } from '../../types/items';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-
-const NEXT_DATE_COUNT = 3;
 
 interface RecurrenceSummaryProps {
   recurrences: Recurrence[];
@@ -35,21 +35,14 @@ export function RecurrenceSummary({
     return null;
   }
 
-  // A past `startDate` can give one overdue date, which is not a next date.
-  const nextDates = previewOccurrenceDates(
-    {
-      childId: childId ?? '',
-      dueDate: startDate,
-      recurrences,
-      today,
-      children,
-      holidays,
-    },
-    NEXT_DATE_COUNT + 1,
-  )
-    .filter(date => date >= today)
-    .slice(0, NEXT_DATE_COUNT)
-    .map(date => formatDate(date, today));
+  const nextDates = listNextDates({
+    childId: childId ?? '',
+    dueDate: startDate,
+    recurrences,
+    today,
+    children,
+    holidays,
+  }).map(date => formatDate(date, today));
 
   return (
     <View aria-live="polite" style={styles.summary}>

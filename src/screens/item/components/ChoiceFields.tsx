@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { ChildDot } from '../../../components/common/ChildDot';
+import { Icon } from '../../../components/common/Icon';
+import { KindIcon } from '../../../components/common/KindIcon';
+import { RadioField } from '../../../components/forms/RadioField';
+import { useAppState } from '../../../hooks/useCore';
+import { ITEM_KINDS, type ItemKind } from '../../../types/items';
+
+interface KindFieldProps {
+  kind: ItemKind;
+  onChange(kind: ItemKind): void;
+}
+
+export function KindField({ kind, onChange }: KindFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <RadioField
+      label={t('item.fields.kind')}
+      options={ITEM_KINDS.map(value => ({
+        value,
+        label: t(`common.kinds.${value}`),
+        leading:
+          value === kind ? (
+            <Icon name="checkmark" size={16} colour="onFill" />
+          ) : (
+            <KindIcon kind={value} />
+          ),
+      }))}
+      selectedValue={kind}
+      onSelect={onChange}
+    />
+  );
+}
+
+interface ChildFieldProps {
+  childId: string;
+  error?: string;
+  onChange(childId: string): void;
+}
+
+export function ChildField({ childId, error, onChange }: ChildFieldProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const children = useAppState(state => state.children);
+  return (
+    <>
+      <RadioField
+        label={t('item.fields.child')}
+        error={error}
+        options={children.map(({ id, name, colour }) => ({
+          value: id,
+          label: name,
+          leading: <ChildDot colour={colour} />,
+        }))}
+        selectedValue={childId}
+        onSelect={onChange}
+      />
+      {children.length === 0 && (
+        <Button
+          label={t('item.editor.addChild')}
+          variant="tinted"
+          onPress={() => navigation.navigate('ChildEditor', {})}
+        />
+      )}
+    </>
+  );
+}
+
+interface AssigneeFieldProps {
+  assigneeId: string | null;
+  onChange(assigneeId: string | null): void;
+}
+
+export function AssigneeField({ assigneeId, onChange }: AssigneeFieldProps) {
+  const { t } = useTranslation();
+  const adults = useAppState(state => state.adults);
+  return (
+    <RadioField
+      label={t('item.fields.assignee')}
+      options={[
+        { value: null, label: t('item.nobody') },
+        ...adults.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      selectedValue={assigneeId}
+      onSelect={onChange}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DateField } from '../../../components/forms/DateField';
+import { TimeField } from '../../../components/forms/TimeField';
+import { RecurrenceField } from '../../../components/recurrence/RecurrenceField';
+import { SPACING } from '../../../constants/theme';
+import { translateValidationError } from '../../../i18n/validation';
+import { getRecurrenceStartDate } from '../../../planner/itemForm';
+import { alignRecurrencesToDate } from '../../../planner/recurrenceEditing';
+import type { IsoDate } from '../../../types/dates';
+import type { Recurrence } from '../../../types/items';
+import { addDaysToDate, countDaysBetween } from '../../../utils/dates';
+import type { ItemFormApi, ItemFormOptions } from '../hooks/useItemForm';
+
+interface ScheduleFieldsProps extends Pick<ItemFormOptions, 'item' | 'scope'> {
+  form: ItemFormApi;
+}
+
+/** The date, time, last day and recurrence, which depend on each other. */
+export function ScheduleFields({ form, item, scope }: ScheduleFieldsProps) {
+  const { t } = useTranslation();
+  const {
+    control,
+    formState: { errors },
+  } = form;
+  const [kind, childId] = useWatch({ control, name: ['kind', 'childId'] });
+  const dueDate = useController({ control, name: 'dueDate' }).field;
+  const endDate = useController({ control, name: 'endDate' }).field;
+  const dueTime = useController({ control, name: 'dueTime' }).field;
+  const recurrences = useController({ control, name: 'recurrences' }).field;
+  const hasEndDateField =
+    endDate.value !== null ||
+    (kind === 'event' && recurrences.value.length === 0);
+
+  function changeDueDate(date: IsoDate) {
+    dueDate.onChange(date);
+    if (endDate.value !== null) {
+      endDate.onChange(
+        addDaysToDate(endDate.value, countDaysBetween(dueDate.value, date)),
+      );
+    }
+    // An occurrence's rule moves only if the user later chooses "this and future".
+    if (!item?.seriesId || scope === 'future') {
+      recurrences.onChange(alignRecurrencesToDate(recurrences.value, date));
+    }
+  }
+
+  function changeRecurrences(value: Recurrence[]) {
+    recurrences.onChange(value);
+    if (value.length > 0) {
+      endDate.onChange(null);
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <DateField
+            label={t('item.fields.dueDate')}
+            date={dueDate.value}
+            error={translateValidationError(errors.dueDate)}
+            onChange={changeDueDate}
+          />
+        </View>
+        <View style={styles.column}>
+          <TimeField time={dueTime.value} onChange={dueTime.onChange} />
+        </View>
+      </View>
+      {hasEndDateField && (
+        <DateField
+          label={t('item.fields.endDate')}
+          date={endDate.value}
+          suggestedDate={addDaysToDate(dueDate.value, 1)}
+          placeholder={t('item.editor.singleDay')}
+          error={translateValidationError(errors.endDate)}
+          onChange={endDate.onChange}
+          onClear={() => endDate.onChange(null)}
+        />
+      )}
+      <RecurrenceField
+        recurrences={recurrences.value}
+        dueDate={dueDate.value}
+        startDate={getRecurrenceStartDate(item, {
+          dueDate: dueDate.value,
+          recurrences: recurrences.value,
+        })}
+        childId={childId}
+        error={translateValidationError(errors.recurrences?.[0]?.endDate)}
+        onChange={changeRecurrences}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  column: { flexGrow: 1, flexBasis: 150 },
+});
