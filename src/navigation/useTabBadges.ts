@@ -10,11 +10,15 @@ interface TabBadge {
 export function useTabBadges(): Partial<Record<keyof TabParamList, TabBadge>> {
   const { t } = useTranslation();
   const overdueCount = useAppState(state => state.overdueItems.length);
+  const waitingCount = useAppState(state => state.imports.waitingShares.length);
 
   const createBadge = (key: 'overdueBadge' | 'waitingBadge', count: number) =>
     count > 0
       ? { count, label: t(`common.tabs.${key}`, { count }) }
       : undefined;
 
-  return { Week: createBadge('overdueBadge', overdueCount) };
+  return {
+    Week: createBadge('overdueBadge', overdueCount),
+    Inbox: createBadge('waitingBadge', waitingCount),
+  };
 }

@@ -1,0 +1,91 @@
+import { toSortedItems } from '../../planner/recurrence/projection';
+import { getLetterKeyPrefix } from '../../planner/review/sourceKeys';
+import type { IsoDate } from '../../types/dates';
+import type { ImportRecord } from '../../types/imports';
+import type { Item } from '../../types/items';
+import type {
+  ComparisonData,
+  ComparisonQuery,
+  SavedSource,
+} from '../../types/review';
+import { indexById } from '../../utils/collections';
+import type { Database } from '../schema';
+import { listRecordsWhere } from './itemRecords';
+import { listItemsInRange, loadProjection } from './projection';
+
+export async function insertImport(database: Database, record: ImportRecord) {
+  await database.insertInto('imports').values(record).execute();
+}
+
+export async function findImport(
+  database: Database,
+  importId: string,
+): Promise<ImportRecord | null> {
+  const record = await database
+    .selectFrom('imports')
+    .selectAll()
+    .where('id', '=', importId)
+    .executeTakeFirst();
+  return record ?? null;
+}
+
+/** Returns the newest `limit` imports, newest first. */
+export function listImports(
+  database: Database,
+  limit: number,
+): Promise<ImportRecord[]> {
+  return database
+    .selectFrom('imports')
+    .selectAll()
+    .orderBy('receivedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+/** Omits series that have ended, which are no longer on the list. */
+function listSavedSources(
+  database: Database,
+  letterHash: string,
+  today: IsoDate,
+): Promise<SavedSource[]> {
+  const prefix = getLetterKeyPrefix(letterHash);
+  return (
+    database
+      .selectFrom('items')
+      .leftJoin('series', 'series.id', 'items.seriesId')
+      .select(['items.sourceKey', 'items.childId'])
+      .distinct()
+      // Unlike `like`, a range uses the index.
+      .where(eb => eb.between('items.sourceKey', prefix, `${prefix}\uffff`))
+      .where(eb =>
+        eb('items.seriesId', 'is', null).or('series.lastDate', '>=', today),
+      )
+      .$narrowType<{ sourceKey: string }>()
+      .execute()
+  );
+}
+
+export async function loadComparisonData(
+  database: Database,
+  { letterHash, dates, hasScheduleChange }: ComparisonQuery,
+  today: IsoDate,
+): Promise<ComparisonData> {
+  const projection = await loadProjection(database);
+  const itemLists: Item[][] = [];
+  for (const date of dates) {
+    const range = { startDate: date, endDate: date };
+    itemLists.push(await listItemsInRange(database, range, projection));
+  }
+  if (hasScheduleChange) {
+    const stored = await listRecordsWhere(database, eb =>
+      eb('status', '=', 'open'),
+    );
+    const oneOffs = stored.filter(record => record.occurrence === null);
+    itemLists.push(toSortedItems({ stored: oneOffs, projected: [] }, []));
+  }
+  return {
+    items: [...indexById(itemLists.flat()).values()],
+    savedSources: await listSavedSources(database, letterHash, today),
+  };
+}

@@ -1,0 +1,88 @@
+import {
+  findImport,
+  insertImport,
+  loadComparisonData,
+} from '../../database/queries/imports';
+import { getItemsByIds } from '../../database/queries/projection';
+import {
+  buildEntries,
+  createComparisonQuery,
+} from '../../planner/review/entries';
+import {
+  planSave,
+  type SavePlan,
+  summarizeEntries,
+} from '../../planner/review/savePlan';
+import type { IsoDate } from '../../types/dates';
+import type { ImportRecord } from '../../types/imports';
+import type { Review } from '../../types/review';
+import { ValidationError } from '../errors';
+import { addHoliday } from '../operations/holidays';
+import { createItem, deleteItem, updateItem } from '../operations/items';
+import type { Transaction } from '../operations/transaction';
+import type { AppState } from '../state';
+
+export type ImportDetails = Omit<ImportRecord, 'itemCount'>;
+
+export interface SaveSummary {
+  createdCount: number;
+  /** The due dates of the created and moved items, in order. */
+  dueDates: IsoDate[];
+}
+
+/** Returns the ids of the created and moved items. */
+async function applySavePlan(
+  transaction: Transaction,
+  importId: string,
+  { updates, holidays, creations }: SavePlan,
+): Promise<string[]> {
+  const itemIds: string[] = [];
+  // A holiday can withdraw an occurrence, so updates precede holidays.
+  for (const { item, changes } of updates) {
+    if (changes) {
+      await updateItem(transaction, item.id, { changes, scope: 'occurrence' });
+      itemIds.push(item.id);
+    } else {
+      await deleteItem(transaction, item.id, 'occurrence');
+    }
+  }
+  for (const holiday of holidays) {
+    await addHoliday(transaction, holiday);
+  }
+  for (const { fields, recurrences, ...source } of creations) {
+    const plan = await createItem(transaction, fields, recurrences, {
+      ...source,
+      importId,
+    });
+    itemIds.push(...plan.itemIds);
+  }
+  return itemIds;
+}
+
+/** Compares `review` with the current list and saves it, unless already saved. */
+export async function saveImport(
+  transaction: Transaction,
+  state: AppState,
+  details: ImportDetails,
+  review: Review,
+): Promise<SaveSummary | null> {
+  const { database, today } = transaction;
+  if (await findImport(database, details.id)) {
+    return null;
+  }
+  const query = createComparisonQuery(review);
+  const comparisonData = await loadComparisonData(database, query, today);
+  const entries = buildEntries(review, { ...state, ...comparisonData, today });
+  const invalidField =
+    summarizeEntries(entries).invalidEntries[0]?.invalidFields[0];
+  if (invalidField) {
+    throw new ValidationError(invalidField, 'required');
+  }
+
+  const plan = planSave(entries, review.letterHash);
+  const createdCount = plan.creations.length;
+  await insertImport(database, { ...details, itemCount: createdCount });
+  const itemIds = await applySavePlan(transaction, details.id, plan);
+  const items = await getItemsByIds(database, itemIds);
+  return { createdCount, dueDates: items.map(item => item.dueDate) };
+}
