@@ -6,25 +6,29 @@ import type { Worker } from 'tesseract.js';
 import type { FileStore } from '../../src/services/files';
 import type { Reader } from '../../src/services/reader';
 import { createDevReader } from './createDevReader';
+import type { ReaderRuntime } from './runtime';
+
+let ocrWorker: Promise<Worker> | undefined;
 
 /** Loads pdf.js and tesseract.js on first use, from the page's own origin. */
+export const browserRuntime: ReaderRuntime = {
+  async openPdf(data) {
+    const pdfJs = await import('pdfjs-dist/legacy/build/pdf.mjs');
+    pdfJs.GlobalWorkerOptions.workerSrc = pdfWorkerUrl;
+    return pdfJs.getDocument({
+      data,
+      verbosity: pdfJs.VerbosityLevel.ERRORS,
+    });
+  },
+  getOcrWorker: () => (ocrWorker ??= startOcrWorker()),
+  decodeImage: bytes => createImageBitmap(new Blob([bytes as BlobPart])),
+  createCanvas: (width, height) =>
+    Object.assign(document.createElement('canvas'), { width, height }),
+  exportCanvas: async canvas => canvas,
+};
+
 export function createBrowserReader(files: FileStore): Reader {
-  let ocrWorker: Promise<Worker> | undefined;
-  return createDevReader(files, {
-    async openPdf(data) {
-      const pdfJs = await import('pdfjs-dist/legacy/build/pdf.mjs');
-      pdfJs.GlobalWorkerOptions.workerSrc = pdfWorkerUrl;
-      return pdfJs.getDocument({
-        data,
-        verbosity: pdfJs.VerbosityLevel.ERRORS,
-      });
-    },
-    getOcrWorker: () => (ocrWorker ??= startOcrWorker()),
-    decodeImage: bytes => createImageBitmap(new Blob([bytes as BlobPart])),
-    createCanvas: (width, height) =>
-      Object.assign(document.createElement('canvas'), { width, height }),
-    exportCanvas: async canvas => canvas,
-  });
+  return createDevReader(files, browserRuntime);
 }
 
 async function startOcrWorker(): Promise<Worker> {

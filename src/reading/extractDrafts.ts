@@ -1,6 +1,7 @@
 import { MAX_IMPORT_DRAFTS } from '../constants/limits';
 import type { Draft, ReadingContext } from '../types/drafts';
 import type { LoadedLetter, ModelItem, ReadingResult } from '../types/reading';
+import { mergeModelItems } from './model/mergeModelItems';
 import { readWithRules } from './readWithRules';
 
 /** Pure and synchronous, so that Review can call it again with another `context`. */
@@ -9,7 +10,11 @@ export function extractDrafts(
   context: ReadingContext,
   modelItems: ModelItem[] = [],
 ): ReadingResult {
-  const { drafts, sentDate } = readWithRules(letter.document, context);
+  const rulesResult = readWithRules(letter.document, context);
+  const usesModel = modelItems.length > 0;
+  const drafts = usesModel
+    ? mergeModelItems(rulesResult, modelItems, letter.document, context)
+    : rulesResult.drafts;
   const notices = [...letter.notices];
   if (drafts.length > MAX_IMPORT_DRAFTS) {
     notices.push({
@@ -21,8 +26,8 @@ export function extractDrafts(
   return {
     drafts: selectLikeliestDrafts(drafts),
     notices,
-    readerMode: modelItems.length > 0 ? 'model' : 'rules',
-    sentDate,
+    readerMode: usesModel ? 'model' : 'rules',
+    sentDate: rulesResult.sentDate,
   };
 }
 

@@ -1,6 +1,12 @@
 import type { Reader, TextPage, TextRun } from '../../services/reader';
 import { deskewPage } from '../layout/deskew';
-import { doBoxesIntersect, toBox } from '../layout/geometry';
+import {
+  doBoxesIntersect,
+  getHeight,
+  getWidth,
+  toBox,
+} from '../layout/geometry';
+import { buildSegments } from '../layout/segments';
 
 /** A scan may carry a short text layer, such as its scanner app's stamp. */
 const MIN_TEXT_PAGE_LETTERS = 30;
@@ -8,6 +14,10 @@ const MIN_TEXT_PAGE_LETTERS = 30;
 /** A poster has few words in large type, and often more inside its pictures. */
 const MAX_POSTER_LETTERS = 400;
 const MIN_POSTER_TITLE_HEIGHT = 0.035;
+
+/** Borders and drawings are recognized as stray letters, which this excludes. */
+const WORD_OR_NUMBER =
+  /[a-z]{4}|\d\d|\d ?(?:st|nd|rd|th|[ap]m|[a-z]{3})|[£$€]\d/i;
 
 export async function readImagePage(
   reader: Reader,
@@ -59,18 +69,19 @@ function countLetters(page: TextPage): number {
   );
 }
 
-/** Adds the recognized runs that lie where the text layer has none. */
+/** Adds the recognized lines that lie where the text layer has none. */
 function addPictureText(page: TextPage, recognizedPage: TextPage): TextPage {
   const scale = page.width / recognizedPage.width;
   const textBoxes = page.runs.map(toBox);
-  const pictureRuns = recognizedPage.runs
+  const pictureRuns = buildSegments(recognizedPage.runs)
+    .filter(segment => WORD_OR_NUMBER.test(segment.text))
     .map(
-      (run): TextRun => ({
-        text: run.text,
-        x: run.x * scale,
-        y: run.y * scale,
-        width: run.width * scale,
-        height: run.height * scale,
+      (segment): TextRun => ({
+        text: segment.text,
+        x: segment.left * scale,
+        y: segment.top * scale,
+        width: getWidth(segment) * scale,
+        height: getHeight(segment) * scale,
       }),
     )
     .filter(run => !textBoxes.some(box => doBoxesIntersect(box, toBox(run))));

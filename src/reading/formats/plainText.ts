@@ -10,6 +10,8 @@ import {
   continuesText,
   endsSentence,
   endsWithConnective,
+  splitsDate,
+  startsInLowerCase,
 } from '../structure/textShape';
 import { canContinueParagraph, joinWrappedLines } from '../structure/wraps';
 import {
@@ -78,7 +80,7 @@ export async function parsePlainText(
 function findParagraphEnd(lines: string[], startIndex: number): number {
   let index = startIndex;
   while (
-    isHardWrapped(lines, index) &&
+    isHardWrapped(lines, index, startIndex) &&
     canContinueParagraph(lines[startIndex]!, lines[index]!, lines[index + 1]!)
   ) {
     index += 1;
@@ -86,18 +88,27 @@ function findParagraphEnd(lines: string[], startIndex: number): number {
   return index + 1;
 }
 
-function isHardWrapped(lines: string[], index: number): boolean {
+function isHardWrapped(
+  lines: string[],
+  index: number,
+  startIndex: number,
+): boolean {
   const line = lines[index];
   const nextLine = lines[index + 1];
   if (!line || !nextLine || isStandalone(line) || isStandalone(nextLine)) {
     return false;
   }
-  if (endsWithConnective(line) && line.length >= MIN_WRAP_WIDTH / 2) {
+  if (
+    (endsWithConnective(line) || splitsDate(line, nextLine)) &&
+    line.length >= MIN_WRAP_WIDTH / 2
+  ) {
     return true;
   }
+  // In a list typed in lower case, a lower-case start is no sign of a wrap.
+  const runsOn =
+    continuesText(line, nextLine) && !startsInLowerCase(lines[startIndex]!);
   return (
-    fillsWidth(lines, index) &&
-    (continuesText(line, nextLine) || leadsToSentenceEnd(lines, index + 1))
+    fillsWidth(lines, index) && (runsOn || leadsToSentenceEnd(lines, index + 1))
   );
 }
 

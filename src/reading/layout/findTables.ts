@@ -21,6 +21,11 @@ const ROW_TOLERANCE = 0.35;
 const MAX_KEY_LINES = 3;
 const MAX_KEY_LENGTH = 60;
 
+const MAX_CUT_ROW_SHARE = 0.3;
+
+/** Maps each line of a wrapped paragraph of sentences to all of its lines. */
+export type ProseLines = Map<Segment, Segment[]>;
+
 type ColumnPair = [left: Segment[], right: Segment[]];
 
 /**
@@ -28,7 +33,11 @@ type ColumnPair = [left: Segment[], right: Segment[]];
  * where their cells line up row after row, which columns of prose do not.
  * `segments` is sorted by `top`.
  */
-export function findTables(segments: Segment[], lineGap: number): Box[] {
+export function findTables(
+  segments: Segment[],
+  lineGap: number,
+  proseLines: ProseLines,
+): Box[] {
   const rightNeighbors = findRightNeighbors(segments);
   const visited = new Map<Segment, Set<Segment>>();
   let tables: Box[] = [];
@@ -40,8 +49,13 @@ export function findTables(segments: Segment[], lineGap: number): Box[] {
     const pair = growColumnPair(segments, left, right, lineGap);
     const rightColumn = new Set(pair[1]);
     pair[0].forEach(segment => visited.set(segment, rightColumn));
-    for (const bounds of findAlignedRanges(buildRows(pair, lineGap))) {
-      tables = mergeBounds(tables, bounds);
+    for (const rows of findAlignedRanges(buildRows(pair, lineGap))) {
+      const cutRows = rows.filter(row =>
+        row.some(cell => cutsParagraph(cell, proseLines)),
+      );
+      if (cutRows.length <= MAX_CUT_ROW_SHARE * rows.length) {
+        tables = mergeBounds(tables, getBounds(rows.flat(2)));
+      }
     }
   }
   return tables;
@@ -116,7 +130,7 @@ function findCellStart(
 }
 
 /** Rows with one empty cell, such as month titles, neither extend nor end a range. */
-function findAlignedRanges(rows: TableRow[]): Box[] {
+function findAlignedRanges(rows: TableRow[]): TableRow[][] {
   const fullRows = rows.filter(row => row.every(cell => cell.length > 0));
   const ranges: TableRow[][] = [[]];
   for (const row of fullRows) {
@@ -127,12 +141,10 @@ function findAlignedRanges(rows: TableRow[]): Box[] {
     }
   }
   const minKeyCount = ranges.length === 1 ? 2 : 3;
-  return ranges
-    .filter(range => {
-      const keyCount = range.filter(row => row.some(isKeyCell)).length;
-      return keyCount >= minKeyCount && keyCount > 0.6 * range.length;
-    })
-    .map(range => getBounds(range.flat(2)));
+  return ranges.filter(range => {
+    const keyCount = range.filter(row => row.some(isKeyCell)).length;
+    return keyCount >= minKeyCount && keyCount > 0.6 * range.length;
+  });
 }
 
 function areCellsLevel(row: TableRow): boolean {
@@ -143,6 +155,12 @@ function areCellsLevel(row: TableRow): boolean {
     !firstLines.every(line => startsWithBullet(line.text)) &&
     (Math.abs(left.top - right.top) <= tolerance ||
       Math.abs(getCenterY(left) - getCenterY(right)) <= tolerance)
+  );
+}
+
+function cutsParagraph(cell: Segment[], proseLines: ProseLines): boolean {
+  return [cell[0]!, cell.at(-1)!].some(line =>
+    proseLines.get(line)?.some(other => !cell.includes(other)),
   );
 }
 

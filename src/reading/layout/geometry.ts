@@ -12,6 +12,13 @@ export interface Segment extends Box {
   text: string;
 }
 
+export interface SegmentPage {
+  width: number;
+  height: number;
+  /** Sorted by `top`. */
+  segments: Segment[];
+}
+
 export function toBox({ x, y, width, height }: TextRun): Box {
   return { left: x, top: y, right: x + width, bottom: y + height };
 }

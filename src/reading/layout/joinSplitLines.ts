@@ -1,4 +1,10 @@
 import {
+  countWords,
+  startsInLowerCase,
+  startsWithDate,
+} from '../structure/textShape';
+import type { ProseLines } from './findTables';
+import {
   areAligned,
   getCenterY,
   getHeight,
@@ -7,13 +13,15 @@ import {
   type Segment,
 } from './geometry';
 import { findRightNeighbors } from './neighbors';
-import { startsInLowerCase } from '../structure/textShape';
 
 /** In ems. */
 const MIN_TAB_GAP = 1.5;
 const BASELINE_TOLERANCE = 0.3;
 const GUTTER_SEARCH_RANGE = 5;
 const ALIGNMENT_TOLERANCE = 0.5;
+const MAX_DIARY_GAP = 8;
+
+const MAX_DATE_WORDS = 4;
 
 type Gap = [left: Segment, right: Segment];
 
@@ -21,11 +29,22 @@ type Gap = [left: Segment, right: Segment];
  * Joins segments across the gaps of justified text and tab stops, with a tab
  * for a wide gap. A gap that recurs on a nearby line is a gutter, and stays.
  */
-export function joinSplitLines(segments: Segment[]): Segment[] {
+export function joinSplitLines(
+  segments: Segment[],
+  proseLines: ProseLines,
+): Segment[] {
   const gaps = [...findRightNeighbors(segments)];
+  const isDiaryEntry = (gap: Gap) =>
+    startsWithDate(gap[0].text) &&
+    countWords(gap[0].text) <= MAX_DATE_WORDS &&
+    !startsWithDate(gap[1].text) &&
+    gap[1].left - gap[0].right < MAX_DIARY_GAP * getHeight(gap[0]) &&
+    !gap.some(segment => proseLines.has(segment));
   const continuations = new Map(
     gaps.filter(
-      gap => isLevel(gap) && !gaps.some(other => formGutter(gap, other)),
+      gap =>
+        isLevel(gap) &&
+        (isDiaryEntry(gap) || !gaps.some(other => formGutter(gap, other))),
     ),
   );
   const joined = new Set<Segment>();

@@ -8,9 +8,10 @@ import {
   startsWithBullet,
 } from '../structure/textShape';
 import { joinWrappedLines } from '../structure/wraps';
-import { getHeight, getTypicalValue } from './geometry';
+import { removeCalendarGrids } from './calendarGrids';
+import { getHeight, getTypicalValue, type SegmentPage } from './geometry';
 import { findRegions, type Region } from './regions';
-import { removeRunningHeaders, type SegmentPage } from './runningHeaders';
+import { removeRunningHeaders } from './runningHeaders';
 import { buildSegments } from './segments';
 
 const MIN_INTERRUPTED_WORDS = 5;
@@ -22,15 +23,22 @@ export async function layOutPages(
 ): Promise<Fragment[]> {
   const segmentPages: SegmentPage[] = [];
   await forEachSlice(pages.length, 1, checkpoint, index => {
-    const { height, runs } = pages[index]!;
-    segmentPages.push({ height, segments: buildSegments(runs) });
+    const { width, height, runs } = pages[index]!;
+    segmentPages.push({
+      width,
+      height,
+      segments: removeCalendarGrids(buildSegments(runs)),
+    });
   });
 
-  const pageSegments = removeRunningHeaders(segmentPages);
-  const bodySize = getTypicalValue(pageSegments.flat(), getHeight);
+  const contentPages = removeRunningHeaders(segmentPages);
+  const bodySize = getTypicalValue(
+    contentPages.flatMap(page => page.segments),
+    getHeight,
+  );
   const regions: Region[] = [];
   await forEachSlice(pages.length, 1, checkpoint, index => {
-    findRegions(pageSegments[index]!, bodySize).forEach(region =>
+    findRegions(contentPages[index]!, bodySize).forEach(region =>
       regions.push(region),
     );
   });

@@ -3,7 +3,10 @@ import {
   countWords,
   endsSentence,
   endsWithConnective,
+  splitsDate,
+  startsInLowerCase,
   startsWithBullet,
+  startsWithDate,
 } from '../structure/textShape';
 import { canContinueParagraph } from '../structure/wraps';
 import {
@@ -62,22 +65,29 @@ function isOutdented([firstLine]: Segment[], line: Segment): boolean {
 function isWrapped(stack: Segment[], index: number, pageBoxes: Box[]): boolean {
   const line = stack[index]!;
   const next = stack[index + 1]!;
-  if (endsWithConnective(line.text)) {
+  if (endsWithConnective(line.text) || splitsDate(line.text, next.text)) {
     return true;
   }
+  // In a list typed in lower case, a lower-case start is no sign of a wrap.
+  const runsOn =
+    continuesText(line.text, next.text) && !startsInLowerCase(stack[0]!.text);
   if (areCentered(line, next)) {
     return (
-      continuesText(line.text, next.text) ||
+      runsOn ||
       [line, next].every(
         ({ text }) => countWords(text) <= MAX_STACKED_TITLE_WORDS,
       ) ||
       isInsideProse(stack, index, pageBoxes)
     );
   }
-  return (
-    isInsideProse(stack, index, pageBoxes) ||
-    fillsColumn(line, next, pageBoxes, pageBoxes)
-  );
+  if (isInsideProse(stack, index, pageBoxes)) {
+    return true;
+  }
+  return runsOn
+    ? fillsColumn(line, next, stack, pageBoxes)
+    : countWords(line.text) > MAX_STACKED_TITLE_WORDS &&
+        !startsWithDate(next.text) &&
+        fillsColumn(line, next, pageBoxes, pageBoxes);
 }
 
 function areCentered(line: Segment, next: Segment): boolean {
@@ -125,9 +135,7 @@ function fillsColumn(
     (getWidth(next) * (firstWord.length + 1)) / next.text.length;
   const neededRight = line.right + wordWidth + WORD_WIDTH_TOLERANCE * em;
   const longerLines = references.filter(
-    box =>
-      box.right > neededRight &&
-      Math.abs(box.left - line.left) <= MAX_INDENT * em,
+    box => box.right > neededRight && box.left <= line.left + MAX_INDENT * em,
   );
   if (longerLines.length === 0) {
     return true;

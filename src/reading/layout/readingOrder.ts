@@ -1,4 +1,6 @@
 import {
+  getBounds,
+  getCenterX,
   getWidth,
   groupIntoBands,
   groupIntoColumns,
@@ -36,7 +38,11 @@ function splitSections<Item extends Box>(
   const sections: Item[][] = [];
   for (let start = 0, end = 1; start < bands.length; start = end, end += 1) {
     if (hasGutter(start, end)) {
-      while (end < bands.length && hasGutter(start, end + 1)) {
+      while (
+        end < bands.length &&
+        hasGutter(start, end + 1) &&
+        !isMasthead(bands[start]!, bands[end]!)
+      ) {
         end += 1;
       }
       while (!hasGutter(end - 1, end) && bands[end - 1]!.every(startsSection)) {
@@ -46,6 +52,16 @@ function splitSections<Item extends Box>(
     sections.push(bands.slice(start, end).flat());
   }
   return sections;
+}
+
+/** True if `band` has only a corner, such as a date, above the next band's last column. */
+function isMasthead(band: Box[], nextBand: Box[]): boolean {
+  const nextColumns = groupIntoColumns(nextBand);
+  return (
+    nextColumns.length === 2 &&
+    getBounds(groupIntoColumns(band)[1]!).left >
+      getCenterX(getBounds(nextColumns[1]!))
+  );
 }
 
 /** Separates boxes that overlap both ways, as when text flows round a side box. */

@@ -1,9 +1,10 @@
 import { createTextFragment, type Fragment } from '../structure/fragments';
 import { flattenTable } from '../structure/tables';
-import { endsSentence } from '../structure/textShape';
+import { countWords, endsSentence } from '../structure/textShape';
 import { joinWrappedLines } from '../structure/wraps';
-import { findTables } from './findTables';
+import { findTables, type ProseLines } from './findTables';
 import {
+  doBoxesIntersect,
   getBounds,
   getCenterX,
   getCenterY,
@@ -12,6 +13,7 @@ import {
   groupIntoColumns,
   type Box,
   type Segment,
+  type SegmentPage,
 } from './geometry';
 import { joinSplitLines } from './joinSplitLines';
 import { measureLineGap } from './neighbors';
@@ -27,12 +29,16 @@ export interface Region extends Box {
 }
 
 const MIN_PROMINENT_SIZE_RATIO = 1.08;
+const MIN_PROSE_LINE_WORDS = 5;
 
 /** Parts of the analysis are quadratic. A year's calendar has about 600 segments. */
 const MAX_ANALYZED_SEGMENTS = 1000;
 
-/** Returns the regions of one page in reading order. `segments` is sorted by `top`. */
-export function findRegions(segments: Segment[], bodySize: number): Region[] {
+/** Returns the regions of one page in reading order.  */
+export function findRegions(
+  { segments, width }: SegmentPage,
+  bodySize: number,
+): Region[] {
   if (segments.length > MAX_ANALYZED_SEGMENTS) {
     return segments.map(segment => ({
       ...segment,
@@ -40,13 +46,21 @@ export function findRegions(segments: Segment[], bodySize: number): Region[] {
     }));
   }
   const lineGap = measureLineGap(segments);
-  const tables = findTables(segments, lineGap);
+  const proseLines = findProseLines(segments, lineGap);
+  const tables = findTables(segments, lineGap, proseLines);
   const lines = joinSplitLines(
     segments.filter(
       segment => !tables.some(table => containsCenter(table, segment)),
     ),
+    proseLines,
   );
-  const pageBoxes = [...lines, ...tables];
+  // Equal margins show how long a line could be on a page of short lines.
+  const content = getBounds(segments);
+  const pageBoxes = [
+    ...lines,
+    ...tables,
+    { ...content, right: width - content.left },
+  ];
 
   const tableRegions = tables.map(table => ({
     ...table,
@@ -60,7 +74,36 @@ export function findRegions(segments: Segment[], bodySize: number): Region[] {
     ...getBounds(stack),
     fragments: readStack(stack, pageBoxes, bodySize),
   }));
-  return sortInReadingOrder([...tableRegions, ...textRegions], isTitleOrTable);
+  const regions = [...tableRegions, ...textRegions];
+  return sortInReadingOrder(
+    regions.map(region => clipAtSideBoxes(region, regions)),
+    isTitleOrTable,
+  );
+}
+
+function findProseLines(segments: Segment[], lineGap: number): ProseLines {
+  return new Map(
+    buildStacks(segments, lineGap)
+      .flatMap(stack => splitParagraphs(stack, segments))
+      .filter(
+        lines =>
+          lines.length > 1 &&
+          countWords(lines[0]!.text) >= MIN_PROSE_LINE_WORDS &&
+          lines.some(line => /\w[.!?](?: |$)/.test(line.text)),
+      )
+      .flatMap(lines => lines.map(line => [line, lines] as const)),
+  );
+}
+
+/** Narrows text that flows round a box on its right, so that a gutter shows. */
+function clipAtSideBoxes(region: Region, regions: Region[]): Region {
+  const sideBoxEdges = regions
+    .filter(
+      other =>
+        other.left > getCenterX(region) && doBoxesIntersect(region, other),
+    )
+    .map(other => other.left);
+  return { ...region, right: Math.min(region.right, ...sideBoxEdges) };
 }
 
 function containsCenter(bounds: Box, box: Box): boolean {

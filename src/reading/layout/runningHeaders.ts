@@ -3,12 +3,8 @@ import {
   groupIntoBands,
   sortByLeft,
   type Segment,
+  type SegmentPage,
 } from './geometry';
-
-export interface SegmentPage {
-  height: number;
-  segments: Segment[];
-}
 
 /** The share of the page's height in which headers and footers lie. */
 const MARGIN_SHARE = 0.12;
@@ -21,7 +17,7 @@ const PAGE_TURN =
  * Removes page numbers and repeated headers and footers, which would interrupt
  * paragraphs and tables. The first header and the last footer are kept.
  */
-export function removeRunningHeaders(pages: SegmentPage[]): Segment[][] {
+export function removeRunningHeaders(pages: SegmentPage[]): SegmentPage[] {
   const removed = new Set<Segment>();
   const removeRepeats = (bands: Segment[][]) => {
     const seenTexts = new Set<string>();
@@ -55,9 +51,10 @@ export function removeRunningHeaders(pages: SegmentPage[]): Segment[][] {
       ).reverse(),
     );
   }
-  return pages.map(({ segments }) =>
-    segments.filter(
+  return pages.map(page => ({
+    ...page,
+    segments: page.segments.filter(
       segment => !removed.has(segment) && !PAGE_TURN.test(segment.text),
     ),
-  );
+  }));
 }

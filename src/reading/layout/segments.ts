@@ -5,6 +5,7 @@ import {
   getHeight,
   getTypicalValue,
   getVerticalOverlap,
+  getWidth,
   sortByLeft,
   sortByTop,
   toBox,
@@ -19,6 +20,7 @@ const MAX_WORD_GAP = 0.75;
 const MAX_BULLET_GAP = 4;
 
 const MIN_LINE_OVERLAP = 0.4;
+const MAX_SUPERSCRIPT_GROWTH = 1.4;
 const LONE_BULLET = /^\s*(?:[^\w\s£$€&|]|[oe]|\d{1,2}[.)])\s*$/;
 const ORDINAL_SUFFIX = /^(?:st|nd|rd|th)$/i;
 
@@ -39,7 +41,10 @@ export function buildSegments(textRuns: TextRun[]): Segment[] {
   const bodySize = getTypicalValue(runs, getHeight);
   const segments: OpenSegment[] = [];
   let reachable: OpenSegment[] = [];
-  for (const run of sortByLeft(runs)) {
+  const wordRuns = runs
+    .filter(run => !isTableBorder(run, bodySize))
+    .map(run => removeSuperscriptHeight(run, bodySize));
+  for (const run of sortByLeft(wordRuns)) {
     reachable = reachable.filter(
       ({ guide, right }) =>
         run.left - right <=
@@ -72,6 +77,25 @@ function levelRun(run: TextRun): TextRun {
   const maxHeight = (8 * run.width) / run.text.length;
   return run.text.length > 3 && run.height > maxHeight && maxHeight > 0
     ? { ...run, height: Math.min(run.width, maxHeight / 4) }
+    : run;
+}
+
+/** Recognition reads a ruled line as a tall, thin character. */
+function isTableBorder(run: Segment, bodySize: number): boolean {
+  return (
+    /^[|Il1[\]]$/.test(run.text) &&
+    getHeight(run) > 1.15 * bodySize &&
+    getWidth(run) < 0.2 * getHeight(run)
+  );
+}
+
+/** A raised ordinal makes a whole-line run look as if it were in larger type. */
+function removeSuperscriptHeight(run: Segment, bodySize: number): Segment {
+  const ratio = getHeight(run) / bodySize;
+  return ratio > 1 &&
+    ratio < MAX_SUPERSCRIPT_GROWTH &&
+    /\d ?(?:st|nd|rd|th)\b/.test(run.text)
+    ? { ...run, top: run.bottom - bodySize }
     : run;
 }
 
@@ -114,7 +138,7 @@ function findSegmentToExtend(
 function isOverprint(previous: Segment, run: Segment): boolean {
   return (
     (previous.text === run.text &&
-      run.left < previous.left + (previous.right - previous.left) / 3) ||
+      run.left < previous.left + getWidth(previous) / 3) ||
     (ORDINAL_SUFFIX.test(run.text) && run.right < previous.right)
   );
 }

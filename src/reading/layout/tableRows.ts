@@ -36,6 +36,7 @@ export function buildRows(columns: Segment[][], lineGap: number): TableRow[] {
     if (
       !row ||
       isSeparated ||
+      repeatsKey(row, cells) ||
       (!hasPadding &&
         (startsRow(row, cells) || startsCenteredRow(row, cells, nextCells)))
     ) {
@@ -82,6 +83,15 @@ function compareCells(
       ? 'continued'
       : 'new';
   });
+}
+
+/** True if both start with a label such as "Cost:". */
+function repeatsKey(row: TableRow, cells: TableRow): boolean {
+  const keys = [row, cells].map(([firstCell]) => firstCell?.at(-1)?.text ?? '');
+  return (
+    cells.slice(1).some(cell => cell.length > 0) &&
+    keys.every(key => key.endsWith(':'))
+  );
 }
 
 function startsRow(row: TableRow, cells: TableRow): boolean {

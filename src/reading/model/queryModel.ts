@@ -11,7 +11,7 @@ import { MODEL_INSTRUCTIONS, splitIntoChunks } from './prompt';
 export const MODEL_TIMEOUT_MS = 20_000;
 
 /** About 20 pages. The rules alone read any further text. */
-const MAX_CHUNKS = 20;
+const MAX_CHUNKS = 25;
 
 /**
  * Asks the on-device model about each chunk of `letter`. Never rejects: a chunk

@@ -4,6 +4,7 @@ import {
   countWords,
   endsSentence,
   hasWords,
+  MONTH_PATTERN,
   removeBullet,
   startsInLowerCase,
   startsWithBullet,
@@ -15,11 +16,14 @@ const MAX_PROMINENT_HEADING_LENGTH = 100;
 const MAX_PLAIN_HEADING_LENGTH = 70;
 const MAX_PLAIN_HEADING_WORDS = 11;
 const MAX_LIST_TITLE_WORDS = 5;
+const MAX_LIST_LENGTH = 25;
 
 const GREETING =
   /^(?:dear|hi|hello|good (?:morning|afternoon|evening)|kia ora|to the parents?)\b/i;
 const SIGN_OFF =
   /^(?:yours \w+|(?:kind|best|warm)\w* (?:regards|wishes)|regards|sincerely|(?:many |with )?thanks|thank you)[,.]?$/i;
+const STAFF_NAME = /^(?:Mr|Mrs|Ms|Miss|Dr)\.? (?![^,]*['’]s )/;
+const MONTH_TITLE = new RegExp(`^${MONTH_PATTERN}$`, 'i');
 const FORM_FIELD = /\.{5}|_{3}|^[☐□]/;
 const SUBJECT_LINE = /^(?:re|subject):\s/i;
 
@@ -63,7 +67,11 @@ function isHeading(
   if (!canBeHeading(text)) {
     return false;
   }
-  if (style === 'prominent' || SUBJECT_LINE.test(text)) {
+  if (
+    style === 'prominent' ||
+    SUBJECT_LINE.test(text) ||
+    MONTH_TITLE.test(text)
+  ) {
     return true;
   }
   const next = fragments[index + 1];
@@ -93,10 +101,10 @@ function isHeading(
 function canBeHeading(text: string): boolean {
   return (
     text.length <= MAX_PROMINENT_HEADING_LENGTH &&
-    /[a-z]/i.test(text) &&
+    /[a-z][\w.]/i.test(text) &&
     !/(?:\w\w\.|[,;])$/.test(text) &&
     !GREETING.test(text) &&
-    !SIGN_OFF.test(text) &&
+    !isSignOff(text) &&
     !FORM_FIELD.test(text)
   );
 }
@@ -109,6 +117,7 @@ function hasTitleShape(text: string): boolean {
     !startsInLowerCase(text) &&
     !startsWithLabel(text) &&
     !startsWithDate(text) &&
+    !STAFF_NAME.test(text) &&
     !/:$|[£$€@]|https?:|\d{5}|[a-z]{3}[.!?] |\b(?:please|will|must)\b/i.test(
       text,
     )
@@ -130,11 +139,14 @@ function isBareLine(fragment: Fragment): fragment is TextFragment {
     fragment.style === 'plain' &&
     fragment.text.length <= MAX_PLAIN_HEADING_LENGTH &&
     !/[.!?:]$|\t/.test(fragment.text) &&
-    !startsWithBullet(fragment.text)
+    !startsWithBullet(fragment.text) &&
+    !GREETING.test(fragment.text)
   );
 }
 
-const MAX_LIST_LENGTH = 25;
+function isSignOff(text: string): boolean {
+  return SIGN_OFF.test(text) || (text.endsWith(',') && !GREETING.test(text));
+}
 
 /** True if only evenly spaced bare lines lie between it and a colon or sign-off. */
 function isInsideListOrSignature(
@@ -150,7 +162,7 @@ function isInsideListOrSignature(
     if (fragment.type !== 'text') {
       return false;
     }
-    if (fragment.text.endsWith(':') || SIGN_OFF.test(fragment.text)) {
+    if (fragment.text.endsWith(':') || isSignOff(fragment.text)) {
       return true;
     }
     if (fragment.hasSpaceBefore !== hasSpaceBefore || !isBareLine(fragment)) {

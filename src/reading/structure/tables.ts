@@ -1,4 +1,11 @@
-import { countCharacters, getFragmentText, type Fragment } from './fragments';
+import { findTitleRows, hasIndependentColumns } from './columnTables';
+import {
+  countCharacters,
+  createTextFragment,
+  getFragmentText,
+  type Fragment,
+} from './fragments';
+import { readMonthGrid } from './monthGrid';
 import {
   continuesText,
   MONTH_PATTERN,
@@ -10,25 +17,6 @@ export type Cell = Fragment[];
 
 /** Above this, a cell of several paragraphs is a box of a page layout. */
 const MAX_DATA_CELL_LENGTH = 300;
-const MAX_HEADER_LENGTH = 30;
-
-/** A first row whose cells all match one pattern titles independent columns. */
-const COLUMN_TITLES = [
-  { pattern: new RegExp(`^${WEEKDAY_PATTERN}`, 'i'), minColumnCount: 3 },
-  {
-    pattern: new RegExp(`^${MONTH_PATTERN}( \\d{4})?$`, 'i'),
-    minColumnCount: 2,
-  },
-  {
-    pattern: /^(autumn|fall|winter|spring|summer) term|^term \d/i,
-    minColumnCount: 2,
-  },
-  {
-    pattern:
-      /^(?:(?:years?|yr|y|p|ks|grades?) ?\d|\d\w\w (?:grade|class)|reception|nursery|kindergarten)/i,
-    minColumnCount: 2,
-  },
-];
 
 const SPLIT_DATE = new RegExp(
   `^(?:${WEEKDAY_PATTERN}|(?:${WEEKDAY_PATTERN},? )?\\d{1,2}(?:st|nd|rd|th)?|${MONTH_PATTERN})$`,
@@ -40,39 +28,48 @@ const SPLIT_DATE = new RegExp(
  * boxes or columns of text on the page yields their content instead.
  */
 export function flattenTable(rows: Cell[][]): Fragment[] {
-  const [firstRow = [], ...otherRows] = rows;
-  if (otherRows.length > 0 && hasColumnTitles(firstRow)) {
-    return firstRow.flatMap((title, columnIndex): Fragment[] => [
-      {
-        type: 'text',
-        text: joinCell(title),
-        style: 'heading',
-        hasSpaceBefore: true,
-      },
-      ...otherRows.flatMap(row =>
-        columnIndex === firstRow.length - 1
-          ? row.slice(columnIndex).flat()
-          : row[columnIndex] ?? [],
-      ),
-    ]);
+  // A table round the whole letter would otherwise be joined once for each level.
+  if (rows.every(isLayoutRow)) {
+    return rows.flat(2);
   }
-  return rows.flatMap((row): Fragment[] =>
+  const texts = rows.map(row => row.map(joinCell));
+  if (hasIndependentColumns(texts)) {
+    const titleIndexes = findTitleRows(texts);
+    return titleIndexes.flatMap((titleIndex, index) =>
+      readColumns(
+        texts[titleIndex]!,
+        rows.slice(titleIndex + 1, titleIndexes[index + 1]),
+      ),
+    );
+  }
+  return rows.flatMap((row, index): Fragment[] =>
     isLayoutRow(row)
       ? row.flat()
-      : [{ type: 'tableRow', cells: row.map(joinCell) }],
+      : [{ type: 'tableRow', cells: texts[index]! }],
   );
 }
 
-function hasColumnTitles(row: Cell[]): boolean {
-  return COLUMN_TITLES.some(
-    ({ pattern, minColumnCount }) =>
-      row.length >= minColumnCount &&
-      row.every(
-        cell =>
-          countCharacters(cell) <= MAX_HEADER_LENGTH &&
-          pattern.test(joinCell(cell)),
-      ),
+function readColumns(titles: string[], rows: Cell[][]): Fragment[] {
+  const columns = titles.map((_, index) => {
+    const endIndex = index < titles.length - 1 ? index + 1 : undefined;
+    return rows
+      .flatMap(row => row.slice(index, endIndex))
+      .flatMap(removeSpaceBeforeLine);
+  });
+  return (
+    readMonthGrid(titles, columns) ??
+    columns.flatMap((column, index) => [
+      createTextFragment(titles[index]!, 'heading'),
+      ...column,
+    ])
   );
+}
+
+/** One-line cells under a title form a list. */
+function removeSpaceBeforeLine(cell: Cell): Cell {
+  return cell.length === 1 && cell[0]?.type === 'text'
+    ? [{ ...cell[0], hasSpaceBefore: false }]
+    : cell;
 }
 
 function isLayoutRow([firstCell = [], ...otherCells]: Cell[]): boolean {

@@ -12,6 +12,12 @@ const LEADING_DATE = new RegExp(
     `\\d{1,2}(?:st|nd|rd|th)?(?: ?[-–&] ?\\d{1,2}(?:st|nd|rd|th)?)? ${MONTH_PATTERN})`,
   'i',
 );
+const ORDINAL = '\\d{1,2}(?:st|nd|rd|th)\\b';
+const SPLIT_DATE = new RegExp(
+  `(?:\\b(?:on|by|the|from|until|to)|\\b${WEEKDAY_PATTERN},?) \\d{1,2}(?:st|nd|rd|th)?\\n${MONTH_PATTERN}[^\\n]|` +
+    `[a-z,] ${MONTH_PATTERN}\\.?\\n${ORDINAL}[.,]`,
+  'i',
+);
 const CONNECTIVES = new Set(
   'a an and are at be by for from in is of on or our that the their to will with your & - –'.split(
     ' ',
@@ -63,4 +69,15 @@ export function countWords(text: string): number {
 
 export function hasWords(text: string): boolean {
   return /[a-z0-9\u00c0-\u1fff\u3040-\ud7af]/i.test(text);
+}
+
+/** True if a line break falls inside a date, as in "by 31st / October". */
+export function splitsDate(previous: string, next: string): boolean {
+  return SPLIT_DATE.test(`${previous.slice(-20)}\n${next.slice(0, 20)}`);
+}
+
+export function formatOrdinal(day: number): string {
+  const suffix =
+    day > 10 && day < 20 ? 'th' : ['st', 'nd', 'rd'][(day % 10) - 1];
+  return `${day}${suffix ?? 'th'}`;
 }

@@ -1,6 +1,7 @@
 import {
   continuesText,
   endsSentence,
+  splitsDate,
   startsWithBullet,
   startsWithDate,
   startsWithLabel,
@@ -11,6 +12,9 @@ const HYPHENATED_PREFIX =
   /\b(?:[a-z]|non|pre|re|co|mid|half|after|drop|pick|sign|top|self|well|\w+-\w+)-$/i;
 const UNFINISHED_LINK = /(?:https?:\/\/|www\.)\S*[-_=?&]$/;
 
+/** A line with cells, or one that starts with an emoji, a tick box or a timestamp. */
+const STARTS_ENTRY = /\t|^[\u2600-\u27bf\ud83c-\ud83e]|^\[\d/;
+
 /**
  * Given that `previousLine` fills its column, returns whether `nextLine` is its
  * continuation, not the next entry in a list that began with `firstLine`.
@@ -20,10 +24,13 @@ export function canContinueParagraph(
   previousLine: string,
   nextLine: string,
 ): boolean {
-  if (startsWithBullet(nextLine) || nextLine.includes('\t')) {
+  if (startsWithBullet(nextLine) || STARTS_ENTRY.test(nextLine)) {
     return false;
   }
-  if (continuesText(previousLine, nextLine)) {
+  if (
+    continuesText(previousLine, nextLine) ||
+    splitsDate(previousLine, nextLine)
+  ) {
     return true;
   }
   if (startsWithLabel(nextLine)) {

@@ -1,0 +1,92 @@
+import type { Draft, ReadingContext } from '../../types/drafts';
+import type { ModelItem } from '../../types/reading';
+import type { LetterDocument } from '../document';
+import { listLetterValues } from '../drafts/listLetterValues';
+import { sharesStem } from '../drafts/wording';
+import type { RulesResult } from '../readWithRules';
+import { verifyItem } from './verifyItem';
+
+/**
+ * Returns the rules' drafts, then what only the model found. The model can
+ * confirm a draft or date it, but never removes one or overrides its values.
+ */
+export function mergeModelItems(
+  rulesResult: RulesResult,
+  items: ModelItem[],
+  document: LetterDocument,
+  context: ReadingContext,
+): Draft[] {
+  const clauses = listLetterValues(document, context);
+  const itemContext = {
+    ...context,
+    sentDateOverride: context.sentDateOverride ?? rulesResult.sentDate,
+  };
+  const drafts = [...rulesResult.drafts];
+  items.forEach((item, itemIndex) => {
+    const modelDraft = verifyItem(
+      item,
+      `model-${itemIndex}`,
+      clauses,
+      itemContext,
+    );
+    const matchIndex = findMatchIndex(drafts, modelDraft);
+    if (matchIndex < 0) {
+      drafts.push(modelDraft);
+    } else if (modelDraft.warnings.length === 0) {
+      drafts[matchIndex] = confirmDraft(drafts[matchIndex]!, modelDraft);
+    }
+  });
+  return drafts;
+}
+
+/** Returns the index of the draft for the same task as `modelDraft`, or -1. */
+function findMatchIndex(drafts: Draft[], modelDraft: Draft): number {
+  const hasSameKind = (draft: Draft) => draft.kind === modelDraft.kind;
+  const hasSameDate = (draft: Draft) =>
+    draft.dueDate !== null && draft.dueDate === modelDraft.dueDate;
+  const hasSameTopic = (draft: Draft) =>
+    sharesStem(draft.title, modelDraft.title);
+  const hasSameSource = (draft: Draft) =>
+    draft.sourceLine === modelDraft.sourceLine;
+  // A date that no draft has yet is a further occasion, such as an instalment.
+  const isNewDate = modelDraft.dueDate !== null && !drafts.some(hasSameDate);
+
+  const criteria: ((draft: Draft) => boolean)[] = [
+    draft =>
+      hasSameKind(draft) &&
+      hasSameDate(draft) &&
+      (hasSameTopic(draft) || hasSameSource(draft)),
+    draft => isUnclear(draft) && hasSameDate(draft) && hasSameSource(draft),
+    draft => hasSameKind(draft) && hasSameDate(draft) && draft.kind === 'kit',
+    draft =>
+      hasSameKind(draft) &&
+      hasSameTopic(draft) &&
+      (draft.dueDate === null || !isNewDate),
+  ];
+  return (
+    criteria
+      .map(isMatch => drafts.findIndex(isMatch))
+      .find(index => index >= 0) ?? -1
+  );
+}
+
+function isUnclear({ warnings }: Draft): boolean {
+  return (
+    warnings.length > 0 &&
+    warnings.every(({ type }) => type === 'unclearRequest')
+  );
+}
+
+function confirmDraft(draft: Draft, modelDraft: Draft): Draft {
+  const { title, kind, dueDate, confidence } = modelDraft;
+  if (draft.scheduleChange?.type === 'cancelled') {
+    return draft;
+  }
+  if (isUnclear(draft) && (draft.dueDate ?? dueDate) === dueDate) {
+    return { ...draft, title, kind, dueDate, confidence, warnings: [] };
+  }
+  if (draft.dueDate === null && draft.warnings.length === 0) {
+    return { ...draft, dueDate, confidence };
+  }
+  return draft;
+}
