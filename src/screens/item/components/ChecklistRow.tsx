@@ -99,46 +99,51 @@ export function ChecklistRow({
       leadingAction={toggleAction}
       trailingAction={rescheduleAction}
     >
-      <View style={styles.row}>
-        <Touchable
-          aria-label={labelParts.filter(Boolean).join(', ')}
-          aria-expanded={isExpanded}
-          accessibilityActions={accessibilityActions.map(({ name, label }) => ({
-            name,
-            label,
-          }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            accessibilityActions
-              .find(({ name }) => name === nativeEvent.actionName)
-              ?.onTrigger()
-          }
-          onPress={onPress}
-          onLongPress={onLongPress}
-          style={styles.body}
-        >
-          <View style={isMuted && styles.mutedTile}>
-            <KindTile kind={kind} />
-          </View>
-          <View style={styles.text}>
-            <AppText
-              variant={isMuted ? 'body' : 'bodyStrong'}
-              colour={isMuted ? 'textSecondary' : 'text'}
-              numberOfLines={3}
-              style={isChecked && styles.checkedTitle}
-            >
-              {title}
-            </AppText>
-            <DetailLine details={details} />
-          </View>
-          {trailing}
-        </Touchable>
-        <Checkbox
-          shape="circle"
-          label={title}
-          isChecked={isChecked}
-          onToggle={toggleRow}
-        />
-      </View>
+      {isSwiping => (
+        <View style={styles.row}>
+          <Touchable
+            aria-label={labelParts.filter(Boolean).join(', ')}
+            aria-expanded={isExpanded}
+            accessibilityActions={accessibilityActions.map(
+              ({ name, label }) => ({
+                name,
+                label,
+              }),
+            )}
+            onAccessibilityAction={({ nativeEvent }) =>
+              accessibilityActions
+                .find(({ name }) => name === nativeEvent.actionName)
+                ?.onTrigger()
+            }
+            disabled={isSwiping}
+            onPress={onPress}
+            onLongPress={onLongPress}
+            style={styles.body}
+          >
+            <View style={isMuted && styles.mutedTile}>
+              <KindTile kind={kind} />
+            </View>
+            <View style={styles.text}>
+              <AppText
+                variant={isMuted ? 'body' : 'bodyStrong'}
+                colour={isMuted ? 'textSecondary' : 'text'}
+                numberOfLines={3}
+                style={isChecked && styles.checkedTitle}
+              >
+                {title}
+              </AppText>
+              <DetailLine details={details} />
+            </View>
+            {trailing}
+          </Touchable>
+          <Checkbox
+            shape="circle"
+            label={title}
+            isChecked={isChecked}
+            onToggle={() => !isSwiping && toggleRow()}
+          />
+        </View>
+      )}
     </SwipeableRow>
   );
 }

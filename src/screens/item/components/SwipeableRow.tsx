@@ -27,7 +27,8 @@ interface SwipeableRowProps {
   /** Revealed by a swipe to the right. */
   leadingAction: SwipeAction;
   trailingAction?: SwipeAction;
-  children: ReactNode;
+  /** The content must ignore presses while `isSwiping`. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 interface ActionPanelProps {
@@ -103,7 +104,7 @@ export function SwipeableRow({
       )}
       <GestureDetector gesture={panGesture} touchAction="pan-y">
         <Animated.View style={[styles.content, offsetStyle]}>
-          <View style={isSwiping && styles.inert}>{children}</View>
+          {children(isSwiping)}
         </Animated.View>
       </GestureDetector>
     </View>
@@ -114,7 +115,6 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     container: { overflow: 'hidden' },
     content: { backgroundColor: palette.card },
-    inert: { pointerEvents: 'none' },
     panel: {
       position: 'absolute',
       top: 0,
