@@ -99,3 +99,8 @@ body {
   font: inherit;
   font-size: 18px;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+#phone div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
