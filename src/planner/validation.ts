@@ -49,15 +49,12 @@ function createOptionalText(maxLength: number) {
 
 const idSchema = z.string(withCode('required')).min(1, withCode('required'));
 
-/** Accepts the years 2000 to 2099. */
+/** Accepts the years 2000 to 2099. `abort` skips the rules that compare dates. */
 export const dateSchema = z
   .string(withCode('required'))
-  .min(1, withCode('required'))
-  .pipe(
-    z.iso
-      .date(withCode('invalidDate'))
-      .startsWith('20', withCode('invalidDate')),
-  );
+  .min(1, { ...withCode('required'), abort: true })
+  .regex(z.regexes.date, { ...withCode('invalidDate'), abort: true })
+  .startsWith('20', withCode('invalidDate'));
 
 export const timeSchema = z.iso.time({
   precision: -1,

@@ -13,8 +13,8 @@ import {
 } from '../database/queries/projection';
 import type { Database } from '../database/schema';
 import { summarizeSeries } from '../planner/recurrence/projection';
+import { isOverdue } from '../planner/week';
 import type { IsoDate } from '../types/dates';
-import type { Item } from '../types/items';
 import { indexById } from '../utils/collections';
 import { getLatestDate } from '../utils/dateOrder';
 import { addDaysToDate, getWeekRange, getWeekStart } from '../utils/dates';
@@ -22,10 +22,6 @@ import { isDeepEqual } from '../utils/equality';
 import type { DataState } from './state';
 
 type WeekView = Pick<DataState, 'today' | 'weekStart' | 'childFilterId'>;
-
-function isOverdue(item: Item, today: IsoDate): boolean {
-  return item.status === 'open' && (item.endDate ?? item.dueDate) < today;
-}
 
 function reuseIfEqual<Value>(previous: Value | undefined, next: Value): Value {
   return previous !== undefined && isDeepEqual(previous, next)

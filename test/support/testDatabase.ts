@@ -29,3 +29,10 @@ export async function createTestDatabase(fileBytes = undefined) {
 export function isWriteStatement(sql) {
   return /^(insert|update|delete|commit)/.test(sql);
 }
+
+export async function copyTestDatabase(database) {
+  const fileBytes = database.sqlite.export();
+  // `export` reopens the database, which resets its pragmas.
+  await database.execute('pragma foreign_keys = on');
+  return createTestDatabase(fileBytes);
+}

@@ -1,9 +1,8 @@
 import type { IsoDate } from '../../types/dates';
 import type { ChangeSet, ItemRecord, Series } from '../../types/records';
-import { getPeriodStart } from '../recurrence/periods';
 import { endSeriesBefore } from '../recurrence/versions';
 import { createChange } from './changeSet';
-import { deleteRecord, getOccurrenceDate } from './recordEdits';
+import { deleteRecord, getRecordPeriodStart } from './recordEdits';
 
 /** An occurrence, its series, and the series' rows in later periods. */
 export interface SeriesTail {
@@ -21,10 +20,7 @@ export function planSeriesEnd(
   return {
     series: [createChange(series, endSeriesBefore(series, date))],
     items: records.map(record => {
-      const periodStart = getPeriodStart(
-        series.period,
-        getOccurrenceDate(record),
-      );
+      const periodStart = getRecordPeriodStart(record, series);
       // Only a period that the series still covers needs a hidden row.
       return createChange(
         record,
@@ -40,9 +36,8 @@ export function planFutureDeletion({
   series,
   laterRecords,
 }: SeriesTail): ChangeSet {
-  return planSeriesEnd(
-    series,
-    getPeriodStart(series.period, getOccurrenceDate(record)),
-    [record, ...laterRecords.filter(({ status }) => status === 'open')],
-  );
+  return planSeriesEnd(series, getRecordPeriodStart(record, series), [
+    record,
+    ...laterRecords.filter(({ status }) => status === 'open'),
+  ]);
 }

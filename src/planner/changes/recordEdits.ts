@@ -1,8 +1,9 @@
 import type { IsoDate, IsoDateTime } from '../../types/dates';
 import type { ItemFields, ItemTemplate } from '../../types/items';
-import type { ItemRecord } from '../../types/records';
+import type { ItemRecord, Series } from '../../types/records';
 import { addDaysToDate, countDaysBetween } from '../../utils/dates';
 import { isDeepEqual } from '../../utils/equality';
+import { getPeriodStart } from '../recurrence/periods';
 
 export function pickTemplate(fields: ItemTemplate): ItemTemplate {
   const { childId, title, kind, dueTime, amount, notes, assigneeId } = fields;
@@ -17,6 +18,13 @@ export function pickFields(fields: ItemFields): ItemFields {
 /** Returns the date that the rule gave an occurrence, or a one-off's due date. */
 export function getOccurrenceDate(record: ItemRecord): IsoDate {
   return record.occurrence?.date ?? record.dueDate;
+}
+
+export function getRecordPeriodStart(
+  record: ItemRecord,
+  { period }: Series,
+): IsoDate {
+  return getPeriodStart(period, getOccurrenceDate(record));
 }
 
 /** Marks an occurrence as modified if `changes` alters it. */

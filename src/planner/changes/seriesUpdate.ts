@@ -1,10 +1,20 @@
 import type { IsoDate } from '../../types/dates';
 import type { ItemFields, Recurrence } from '../../types/items';
-import type { Change, ItemRecord, Series } from '../../types/records';
+import type {
+  Change,
+  ItemRecord,
+  Series,
+  SeriesVersion,
+} from '../../types/records';
 import { getLatestDate } from '../../utils/dateOrder';
 import { isDeepEqual } from '../../utils/equality';
-import { findFirstOccurrence, findOccurrence } from '../recurrence/occurrences';
 import {
+  findFirstOccurrence,
+  findOccurrence,
+  isOffWeek,
+} from '../recurrence/occurrences';
+import {
+  getNextPeriodStart,
   getPeriodStart,
   getRulePeriod,
   moveRuleToDate,
@@ -24,7 +34,12 @@ import {
   planInsertion,
 } from './creation';
 import { planSeriesEnd, type SeriesTail } from './deletion';
-import { editRecord, getOccurrenceDate, pickTemplate } from './recordEdits';
+import {
+  editRecord,
+  getOccurrenceDate,
+  getRecordPeriodStart,
+  pickTemplate,
+} from './recordEdits';
 
 interface SeriesEdit {
   changes: Partial<ItemFields>;
@@ -77,7 +92,6 @@ export function planConversionToSeries(
 /** Ends the series, and continues from the occurrence as a one-off or a new series. */
 function planSeriesSplit(
   { record, series, laterRecords }: SeriesTail,
-  periodStart: IsoDate,
   edit: SeriesEdit,
   context: PlanContext,
 ): UpdatePlan {
@@ -85,49 +99,64 @@ function planSeriesSplit(
   const upcomingRecords = laterRecords.filter(
     later => later.status === 'open' && !isPast(later, today),
   );
+  const splitDate = getLatestDate([
+    getRecordPeriodStart(record, series),
+    today,
+  ]);
   const replacement = planReinsertion(record, edit, context);
   const changeSet = mergeChangeSets([
-    planSeriesEnd(series, getLatestDate([periodStart, today]), [
-      record,
-      ...upcomingRecords,
-    ]),
+    planSeriesEnd(series, splitDate, [record, ...upcomingRecords]),
     replacement,
   ]);
   return { ...changeSet, itemId: replacement.itemId };
 }
 
-/** Returns the edited occurrence under the new version, or `null` if it has none. */
+/** Returns the edited occurrence, or `null` if the new version removes its date. */
 function applyVersionToRecord(
-  record: ItemRecord,
+  { record, series }: SeriesTail,
   changes: Partial<ItemFields>,
-  series: Series,
+  updatedSeries: Series,
   { today, holidays }: PlanContext,
 ): ItemRecord | null {
   const edited = editRecord(record, changes);
   if (isPast(edited, today)) {
     return edited;
   }
-  const periodStart = getPeriodStart(series.period, getOccurrenceDate(record));
-  const generated = findOccurrence(series, holidays, periodStart);
+  const periodStart = getRecordPeriodStart(record, series);
+  const generated = findOccurrence(updatedSeries, holidays, periodStart);
   if (generated) {
     return { ...generated, status: record.status, doneAt: record.doneAt };
   }
-  return record.status === 'done' ? edited : null;
+  const wasScheduled = findOccurrence(series, holidays, periodStart) !== null;
+  return wasScheduled && record.status === 'open' ? null : edited;
+}
+
+/** Returns the first period from `periodStart` that `version` is scheduled in. */
+function getResumeDate(
+  { period }: Series,
+  version: SeriesVersion,
+  periodStart: IsoDate,
+): IsoDate {
+  const date = getLatestDate([
+    periodStart,
+    getPeriodStart(period, version.anchorDate),
+  ]);
+  return isOffWeek(version, date) ? getNextPeriodStart(period, date) : date;
 }
 
 function planNewVersion(
-  { record, series, laterRecords }: SeriesTail,
-  periodStart: IsoDate,
+  tail: SeriesTail,
   { changes, recurrences }: SeriesEdit,
   recurrence: Recurrence,
   context: PlanContext,
 ): UpdatePlan {
+  const { record, series, laterRecords } = tail;
+  const periodStart = getRecordPeriodStart(record, series);
   const current = getCurrentVersion(series, getOccurrenceDate(record));
   const template = pickTemplate({ ...current.template, ...changes });
-  const anchorPeriodStart = getPeriodStart(series.period, current.anchorDate);
   const anchorDate = getAnchorDate(
     recurrences,
-    changes.dueDate ?? getLatestDate([periodStart, anchorPeriodStart]),
+    changes.dueDate ?? getResumeDate(series, current, periodStart),
   );
   const updatedSeries = appendVersion(
     series,
@@ -139,7 +168,7 @@ function planNewVersion(
       createSeries({ ...record, ...template }, other, anchorDate, context),
     );
   const updatedRecord = applyVersionToRecord(
-    record,
+    tail,
     changes,
     updatedSeries,
     context,
@@ -172,9 +201,10 @@ export function planFutureUpdate(
 ): UpdatePlan {
   const { record, series } = tail;
   const { dueDate } = changes;
-  const occurrenceDate = getOccurrenceDate(record);
-  const periodStart = getPeriodStart(series.period, occurrenceDate);
-  const current = getCurrentVersion(series, occurrenceDate).recurrence;
+  const current = getCurrentVersion(
+    series,
+    getOccurrenceDate(record),
+  ).recurrence;
   const recurrences = newRecurrences ?? [
     dueDate
       ? { ...current, rule: moveRuleToDate(current.rule, dueDate) }
@@ -184,9 +214,10 @@ export function planFutureUpdate(
     recurrences.find(({ rule }) => isDeepEqual(rule, current.rule)) ??
     recurrences.find(({ rule }) => getRulePeriod(rule) === series.period);
   // An earlier period may already have its one occurrence in this series.
-  const isMovedToEarlierPeriod = dueDate !== undefined && dueDate < periodStart;
+  const isMovedToEarlierPeriod =
+    dueDate !== undefined && dueDate < getRecordPeriodStart(record, series);
   const edit = { changes, recurrences };
   return continued && !isMovedToEarlierPeriod
-    ? planNewVersion(tail, periodStart, edit, continued, context)
-    : planSeriesSplit(tail, periodStart, edit, context);
+    ? planNewVersion(tail, edit, continued, context)
+    : planSeriesSplit(tail, edit, context);
 }

@@ -8,8 +8,14 @@ import type {
   Series,
 } from '../../types/records';
 import { indexById } from '../../utils/collections';
+import { MAX_DATE } from '../../utils/dateOrder';
 import { isDeepEqual } from '../../utils/equality';
-import { applyCurrentSchools } from '../recurrence/versions';
+import { isGenerated } from '../recurrence/occurrences';
+import {
+  applyCurrentSchools,
+  getCurrentVersion,
+  getSchoolId,
+} from '../recurrence/versions';
 import { pickFields } from './recordEdits';
 
 /** The present state of everything that a change set refers to. */
@@ -78,9 +84,7 @@ function restoreRecord(
     return null;
   }
   if (!after) {
-    const isUnchanged =
-      !current || (current.status === 'open' && !current.isModified);
-    return isUnchanged ? before : current;
+    return !current || isGenerated(current) ? before : current;
   }
   if (current) {
     return restoreFields(before, after, current);
@@ -98,11 +102,13 @@ function restoreSeries(before: Series, context: UndoContext): Series {
     ...version,
     template: clearDeletedAssignee(context, version.template),
   }));
-  return applyCurrentSchools(
-    { ...before, versions },
-    context.children,
-    context.today,
-  );
+  const series = { ...before, versions };
+  const { schoolId, template } = getCurrentVersion(series, MAX_DATE);
+  const hasSchoolChanged =
+    schoolId !== getSchoolId(context.children, template.childId);
+  return hasSchoolChanged
+    ? applyCurrentSchools(series, context.children, context.today)
+    : series;
 }
 
 /**

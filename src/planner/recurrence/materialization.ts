@@ -2,12 +2,7 @@ import type { IsoDate } from '../../types/dates';
 import type { ItemRecord, Series } from '../../types/records';
 import { indexById } from '../../utils/collections';
 import { isDeepEqual } from '../../utils/equality';
-import { iterateOccurrences, type Holidays } from './occurrences';
-
-/** A generated occurrence is one that the user has not completed, changed or deleted. */
-function isGenerated(record: ItemRecord): boolean {
-  return record.status === 'open' && !record.isModified;
-}
+import { isGenerated, iterateOccurrences, type Holidays } from './occurrences';
 
 function isUpcomingBefore(
   record: ItemRecord,

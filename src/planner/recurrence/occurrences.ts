@@ -15,30 +15,52 @@ export type Holidays = readonly Omit<HolidayInput, 'name'>[];
 
 const DAYS_PER_FORTNIGHT = 14;
 
-function isOccurrenceDate(
-  { startDate, anchorDate, recurrence, schoolId }: SeriesVersion,
+/** True in the weeks between the occurrences of a fortnightly version. */
+export function isOffWeek(
+  { recurrence, anchorDate }: SeriesVersion,
+  date: IsoDate,
+): boolean {
+  return (
+    recurrence.rule.frequency === 'fortnightly' &&
+    countDaysBetween(getWeekStart(anchorDate), date) % DAYS_PER_FORTNIGHT >= 7
+  );
+}
+
+function isSkippedHoliday(
+  { recurrence, schoolId }: SeriesVersion,
   holidays: Holidays,
   date: IsoDate,
 ): boolean {
-  if (
-    date < startDate ||
-    date < anchorDate ||
-    date > (recurrence.endDate ?? MAX_DATE)
-  ) {
-    return false;
-  }
-  const isOffWeek =
-    recurrence.rule.frequency === 'fortnightly' &&
-    countDaysBetween(getWeekStart(anchorDate), date) % DAYS_PER_FORTNIGHT >= 7;
-  const isHoliday =
+  return (
     recurrence.isTermTimeOnly &&
     holidays.some(
       holiday =>
         date <= holiday.endDate &&
         date >= holiday.startDate &&
         holiday.schoolId === schoolId,
-    );
-  return !isOffWeek && !isHoliday;
+    )
+  );
+}
+
+function isOccurrenceDate(
+  version: SeriesVersion,
+  holidays: Holidays,
+  date: IsoDate,
+): boolean {
+  return (
+    date >= version.startDate &&
+    date >= version.anchorDate &&
+    date <= (version.recurrence.endDate ?? MAX_DATE) &&
+    !isOffWeek(version, date) &&
+    !isSkippedHoliday(version, holidays, date)
+  );
+}
+
+/** True for an occurrence that the user has not completed, changed or deleted. */
+export function isGenerated(record: ItemRecord): boolean {
+  return (
+    record.occurrence !== null && record.status === 'open' && !record.isModified
+  );
 }
 
 /**

@@ -1,48 +1,107 @@
 import type { IsoDate } from '../../types/dates';
-import type { ItemFields, Recurrence } from '../../types/items';
+import type { Item, ItemFields, Recurrence } from '../../types/items';
+import type { ChangeSet, ItemRecord } from '../../types/records';
+import { MAX_DATE } from '../../utils/dateOrder';
 import type { PlanContext } from '../changes/changeSet';
-import { NO_SOURCE, planCreation } from '../changes/creation';
-import { iterateOccurrences } from './occurrences';
+import { createSeries, NO_SOURCE, planCreation } from '../changes/creation';
+import {
+  planConversionToSeries,
+  planFutureUpdate,
+} from '../changes/seriesUpdate';
+import { getRuleDate, parseOccurrenceId } from './periods';
+import { iterateUnstoredOccurrences } from './projection';
 
 interface PreviewInput extends Omit<PlanContext, 'createId'> {
   childId: string;
   dueDate: IsoDate;
-  recurrences: readonly Recurrence[];
+  recurrences: Recurrence[];
+  /** The item that is being edited, as last saved. Omit it for a new item. */
+  item?: Item | null;
 }
 
-/** Returns the first `dateCount` dates that saving these recurrences would give. */
+const BLANK_FIELDS: Omit<ItemFields, 'childId' | 'dueDate'> = {
+  title: '',
+  kind: 'other',
+  endDate: null,
+  dueTime: null,
+  amount: null,
+  notes: null,
+  assigneeId: null,
+};
+
+/** Plans what `createItem` or `updateItem` would write. */
+function planSave({
+  childId,
+  dueDate,
+  recurrences,
+  item,
+  ...inputs
+}: PreviewInput): ChangeSet {
+  let idCount = 0;
+  const context = { ...inputs, createId: () => `preview-${idCount++}` };
+  if (!item) {
+    return planCreation(
+      { ...BLANK_FIELDS, childId, dueDate },
+      recurrences,
+      NO_SOURCE,
+      context,
+    );
+  }
+  const record: ItemRecord = {
+    ...item,
+    ...NO_SOURCE,
+    occurrence: null,
+    isModified: false,
+  };
+  const changes = dueDate === item.dueDate ? { childId } : { childId, dueDate };
+  const key = parseOccurrenceId(item.id);
+  if (!item.recurrence || !key) {
+    return planConversionToSeries(record, { changes, recurrences }, context);
+  }
+  // Earlier occurrences do not affect the result, so the series starts at this one.
+  const { seriesId } = key;
+  const date = getRuleDate(item.recurrence.rule, key.periodStart);
+  const series = createSeries(record, item.recurrence, date, {
+    ...context,
+    today: date,
+    createId: () => seriesId,
+  });
+  const tail = {
+    record: { ...record, occurrence: { seriesId, date } },
+    series,
+    laterRecords: [],
+  };
+  return planFutureUpdate(tail, changes, recurrences, context);
+}
+
+/** Returns the first `dateCount` dates, from today on, that saving would give. */
 export function previewOccurrenceDates(
-  { childId, dueDate, recurrences, ...context }: PreviewInput,
+  input: PreviewInput,
   dateCount: number,
 ): IsoDate[] {
-  const fields: ItemFields = {
-    childId,
-    dueDate,
-    title: '',
-    kind: 'other',
-    endDate: null,
-    dueTime: null,
-    amount: null,
-    notes: null,
-    assigneeId: null,
-  };
-  const plan = planCreation(fields, recurrences, NO_SOURCE, {
-    ...context,
-    createId: () => 'preview',
-  });
-  const dates = plan.items.flatMap(({ after }) => after?.dueDate ?? []);
-  for (const series of plan.series.flatMap(({ after }) => after ?? [])) {
-    const limit = dates.length + dateCount;
-    for (const occurrence of iterateOccurrences(
+  const { items, series: seriesChanges } = planSave(input);
+  const records = items.flatMap(({ after }) => after ?? []);
+  const storedIds = new Set(records.map(({ id }) => id));
+  const range = { startDate: input.today, endDate: MAX_DATE };
+  for (const series of seriesChanges.flatMap(({ after }) => after ?? [])) {
+    const occurrences = iterateUnstoredOccurrences(
       series,
-      context.holidays,
-      dueDate,
-    )) {
-      if (dates.length === limit) {
-        break;
+      input.holidays,
+      storedIds,
+      range,
+    );
+    for (let index = 0; index < dateCount; index++) {
+      const { value } = occurrences.next();
+      if (value) {
+        records.push(value);
       }
-      dates.push(occurrence.dueDate);
     }
   }
-  return dates.sort().slice(0, dateCount);
+  return records
+    .filter(
+      ({ status, dueDate }) => status !== 'deleted' && dueDate >= input.today,
+    )
+    .map(({ dueDate }) => dueDate)
+    .sort()
+    .slice(0, dateCount);
 }

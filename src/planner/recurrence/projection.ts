@@ -11,7 +11,7 @@ export interface ResolvedRecords {
   projected: ItemRecord[];
 }
 
-function* iterateUnstoredOccurrences(
+export function* iterateUnstoredOccurrences(
   series: Series,
   holidays: Holidays,
   storedIds: ReadonlySet<string>,
@@ -73,7 +73,10 @@ function compareStrings(left: string, right: string): number {
 }
 
 /** Orders by date, then time (untimed first), then title. */
-function compareItems(left: Item, right: Item): number {
+function compareItems(
+  left: Item | ItemRecord,
+  right: Item | ItemRecord,
+): number {
   return (
     compareStrings(left.dueDate, right.dueDate) ||
     compareStrings(left.dueTime ?? '', right.dueTime ?? '') ||
@@ -113,9 +116,7 @@ export function summarizeSeries(
   seriesList: readonly Series[],
   upcomingRecords: readonly ItemRecord[],
 ): SeriesSummary[] {
-  const recordsByDate = [...upcomingRecords].sort((left, right) =>
-    compareStrings(left.dueDate, right.dueDate),
-  );
+  const recordsByDate = [...upcomingRecords].sort(compareItems);
   return seriesList
     .flatMap(series => {
       const next = recordsByDate.find(
