@@ -3,6 +3,7 @@ import type { DevServices } from '../createDevServices';
 import { CalendarSection } from './CalendarSection';
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
+import { LettersSection } from './LettersSection';
 import { NotificationsSection } from './NotificationsSection';
 import { OutboxSection } from './OutboxSection';
 import { StoreSection } from './StoreSection';
@@ -17,6 +18,7 @@ interface PanelProps {
 export function Panel({ services, getCore }: PanelProps) {
   return (
     <>
+      <LettersSection letters={services.letters} />
       <DataSection getCore={getCore} />
       <ClockSection
         clock={services.clock}

@@ -37,6 +37,5 @@ export function createDevLetterServices(clock: Clock) {
       }));
       await receiveShare(await Promise.all(contents));
     },
-    deleteAllFiles: async () => records.deleteMany(await records.listPaths()),
   };
 }

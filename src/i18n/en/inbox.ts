@@ -1,1 +1,61 @@
-export const inbox = {} as const;
+export const inbox = {
+  import: 'Import',
+  importTitle: 'Import a letter',
+  importFailed: 'That couldn’t be imported. Please try again.',
+  waiting: 'Waiting for review',
+  history: 'Past imports',
+  showEarlier: 'Show earlier imports',
+  itemCount_one: '{{count}} item',
+  itemCount_other: '{{count}} items',
+  emptyTitle: 'No letters yet',
+  emptyMessage:
+    'Import a letter, or share one to Coatpeg from another app. It’s read on this phone, then deleted.',
+  names: {
+    photo_one: 'Photo',
+    photo_other: '{{count}} photos',
+    text: 'Shared text',
+    letter: 'Letter',
+    withOthers: '{{name}} and {{count}} more',
+  },
+  sources: {
+    camera: 'Take a photo',
+    cameraHint: 'Of a paper letter',
+    photos: 'Choose photos',
+    photosHint: 'Pages or screenshots of one letter',
+    file: 'Choose a file',
+    fileHint: 'PDF, Word or a saved email',
+    text: 'Paste text',
+    textHint: 'From an email, a message or the school’s app',
+  },
+  camera: {
+    title_one: '{{count}} page taken',
+    title_other: '{{count}} pages taken',
+    read: 'Read the letter',
+    addPage: 'Add another page',
+    discard: 'Discard',
+    failed:
+      'The camera couldn’t be used. Check that Coatpeg is allowed to in your phone’s Settings.',
+  },
+  tips: {
+    title: 'Sharing from other apps',
+    attachment: 'An attachment',
+    attachmentHint: 'Open it, tap Share and choose Coatpeg.',
+    email: 'An email or message',
+    emailHint:
+      'Select its text and tap Share, or copy it and paste it here. Printing it to PDF works too.',
+    portal: 'The school’s app or website',
+    portalHint: 'Share the letter itself or a screenshot, not its link.',
+  },
+  paste: {
+    label: 'Text of the letter',
+    placeholder: 'Touch and hold here, then choose Paste',
+    hint: 'From an email, include the subject and the date it was sent if you can.',
+    read: 'Read it',
+  },
+  detail: {
+    title: 'Letter',
+    deleted: 'The letter itself was deleted after review.',
+    items: 'Items from this letter',
+    empty: 'No items on your list came from this letter.',
+  },
+} as const;

@@ -1,3 +1,32 @@
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useAppState } from '../../hooks/useCore';
+import type { StackParamList } from '../../types/navigation';
+
+/** The routes that hold no unsaved input, so a review may open above them. */
+const INTERRUPTIBLE_ROUTES: string[] = [
+  'Tabs',
+  'ItemDetail',
+  'ImportDetail',
+  'SeriesList',
+  'School',
+  'Privacy',
+  'Terms',
+] satisfies (keyof StackParamList)[];
+
+/** Opens each newly arrived share for review, once. */
 export function IncomingShareListener() {
+  const navigation = useNavigation();
+  const shareId = useAppState(state => state.imports.unopenedShareId);
+  const isInterruptible = useNavigationState(({ routes }) =>
+    routes.every(route => INTERRUPTIBLE_ROUTES.includes(route.name)),
+  );
+
+  useEffect(() => {
+    if (shareId !== null && isInterruptible) {
+      navigation.navigate('Review', { shareId });
+    }
+  }, [isInterruptible, navigation, shareId]);
+
   return null;
 }

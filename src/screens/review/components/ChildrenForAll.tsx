@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { ChildDot } from '../../../components/common/ChildDot';
+import { Chip } from '../../../components/common/Chip';
+import { SPACING } from '../../../constants/theme';
+import { useAppState } from '../../../hooks/useCore';
+
+interface ChildrenForAllProps {
+  /** Empty while each draft keeps its guessed children. */
+  selectedIds: string[];
+  onChange(childIds: string[]): void;
+}
+
+/** Overrides the children of every draft. */
+export function ChildrenForAll({ selectedIds, onChange }: ChildrenForAllProps) {
+  const { t } = useTranslation();
+  const children = useAppState(state => state.children);
+
+  const toggleChild = (childId: string) =>
+    onChange(
+      selectedIds.includes(childId)
+        ? selectedIds.filter(id => id !== childId)
+        : [...selectedIds, childId],
+    );
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      <AppText aria-hidden variant="label" colour="textSecondary">
+        {t('review.children.forAll')}
+      </AppText>
+      {children.map(({ id, name, colour }) => (
+        <Chip
+          key={id}
+          role="checkbox"
+          label={name}
+          accessibilityLabel={t('review.children.forAllLabel', { name })}
+          leading={<ChildDot colour={colour} />}
+          isSelected={selectedIds.includes(id)}
+          onPress={() => toggleChild(id)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -SPACING.lg, marginTop: SPACING.xs },
+  content: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg + SPACING.xs,
+  },
+});

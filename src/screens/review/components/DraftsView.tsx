@@ -1,0 +1,135 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/common/Button';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { Screen } from '../../../components/layout/Screen';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { SPACING } from '../../../constants/theme';
+import { useToast } from '../../../hooks/useToast';
+import { joinDetails } from '../../../i18n/format';
+import { formatShareName } from '../../../i18n/formatShare';
+import { summarizeEntries } from '../../../planner/review/savePlan';
+import type { ShareReading } from '../../../store/imports/readShare';
+import { useReview } from '../hooks/useReview';
+import { useReviewCompletion } from '../hooks/useReviewCompletion';
+import { formatInvalidFields } from '../reviewText';
+import { DraftList, type DraftListHandle } from './DraftList';
+import { LetterView } from './LetterView';
+import { PrivacyLine } from './PrivacyLine';
+
+type ReviewTab = 'found' | 'letter';
+
+interface DraftsViewProps {
+  reading: ShareReading;
+}
+
+export function DraftsView({ reading }: DraftsViewProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const state = useReview(reading);
+  const { isSaving, saveReview, discardReview } = useReviewCompletion(
+    reading,
+    state,
+  );
+  const [tab, setTab] = useState<ReviewTab>('found');
+  const listRef = useRef<DraftListHandle>(null);
+  const { itemCount, hasChanges, invalidEntries } = summarizeEntries(
+    state.entries,
+  );
+
+  function selectTab(nextTab: ReviewTab) {
+    Keyboard.dismiss();
+    setTab(nextTab);
+  }
+
+  async function handleSavePress() {
+    const [firstInvalid] = invalidEntries;
+    if (!firstInvalid) {
+      await saveReview();
+      return;
+    }
+    const fields = formatInvalidFields(
+      invalidEntries.flatMap(entry => entry.invalidFields),
+    );
+    showToast({
+      message: t('review.invalid.toast', {
+        count: invalidEntries.length,
+        fields,
+      }),
+    });
+    selectTab('found');
+    listRef.current?.scrollToDraft(firstInvalid.draft.id);
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <ScreenHeader title={t('review.title')} />
+          <View style={styles.subheader}>
+            <PrivacyLine
+              numberOfLines={1}
+              text={joinDetails([
+                formatShareName(reading.share),
+                t('review.readOnPhone'),
+              ])}
+            />
+            <SegmentedControl
+              options={[
+                {
+                  value: 'found',
+                  label: t('review.foundTab', {
+                    count: state.result.drafts.length,
+                  }),
+                },
+                { value: 'letter', label: t('review.letterTab') },
+              ]}
+              selectedValue={tab}
+              onSelect={selectTab}
+            />
+          </View>
+        </>
+      }
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            label={t('review.discard')}
+            variant="neutral"
+            isDisabled={isSaving}
+            onPress={discardReview}
+          />
+          <Button
+            label={
+              itemCount === 0 && hasChanges
+                ? t('review.saveChanges')
+                : t('review.save', { count: itemCount })
+            }
+            isDisabled={!hasChanges}
+            isBusy={isSaving}
+            onPress={handleSavePress}
+            style={styles.fill}
+          />
+        </View>
+      }
+    >
+      {/* The list stays laid out below the letter, and so keeps its offset. */}
+      <View aria-hidden={tab !== 'found'} style={styles.fill}>
+        <DraftList ref={listRef} state={state} />
+      </View>
+      {tab === 'letter' && <LetterView letter={reading.letter} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  subheader: {
+    gap: SPACING.md,
+    marginTop: -SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+  fill: { flex: 1 },
+});
