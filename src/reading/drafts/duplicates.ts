@@ -1,38 +1,27 @@
+import { intersects, listStems } from '../mentions/stems';
 import { canOverlap } from '../subjects/audiences';
+import { isSchoolDayType } from '../subjects/events/events';
 import { listBefore, measureProximity } from '../subjects/neighbours';
 import type { EventStatement, RequestStatement } from '../subjects/types';
 import type { Candidate } from './candidates';
 import { sharesStem } from './wording';
 
 const END_OF_DAY_TYPES = new Set(['earlyFinish', 'termEnd']);
-const NAMED_TYPES = new Set(['outing', 'occasion', 'routine']);
+
 const MAX_GROUP_SIZE = 12;
 
 function isSameEvent(first: EventStatement, second: EventStatement): boolean {
+  const isRelated = measureProximity(first, second) > 0;
   if (!first.isClear || !second.isClear) {
-    return (
-      measureProximity(first, second) > 0 ||
-      sharesStem(first.name ?? '', second.name ?? '')
-    );
+    return isRelated || intersects(first.stems, second.stems);
   }
-  if (!NAMED_TYPES.has(first.type) || !NAMED_TYPES.has(second.type)) {
-    return (
-      first.type === second.type ||
-      (END_OF_DAY_TYPES.has(first.type) && END_OF_DAY_TYPES.has(second.type))
-    );
+  if (isSchoolDayType(first.type) || isSchoolDayType(second.type)) {
+    return first.type === second.type || (END_OF_DAY_TYPES.has(first.type) && END_OF_DAY_TYPES.has(second.type));
   }
-  const describe = ({ name, section }: EventStatement) =>
-    `${name} ${
-      measureProximity(first, second) > 0 ? '' : section.subject.topic ?? ''
-    }`;
-  return (
-    (first.type === 'outing' && second.type === 'outing') ||
-    sharesStem(describe(first), describe(second)) ||
-    (measureProximity(first, second) > 0 &&
-      first.section.subject.topic !== null &&
-      first.clause.line.type !== 'tableRow' &&
-      !(second.time && first.time !== second.time))
-  );
+  const { topic } = first.section.subject;
+  const hasOtherTime = second.time && first.time !== second.time;
+  const isRestated = topic && (isRelated ? first.name?.form !== 'entry' && !hasOtherTime : intersects(listStems(topic), second.stems));
+  return Boolean((first.type === 'outing' && second.type === 'outing') || intersects(first.stems, second.stems) || isRestated || (first.time && first.time === second.time));
 }
 
 function isSameRequest(

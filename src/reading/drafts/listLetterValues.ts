@@ -4,7 +4,7 @@ import type { Money } from '../../types/items';
 import type { LetterDocument } from '../document';
 import { findMentions } from '../mentions/findMentions';
 import { inheritAudience } from '../subjects/audiences';
-import { buildOutline } from '../subjects/outline';
+import { buildOutline } from '../subjects/outline/outline';
 import { createChildMatcher } from './children';
 import { getSentenceText } from './notes';
 

@@ -1,13 +1,10 @@
 import { i18n } from '../../i18n';
 import { tokenize } from '../mentions/tokenize';
 import { collectTags } from '../mentions/tokens';
+import { classifyTags } from '../subjects/events/eventTypes';
 import { renderPhrase, splitSegments, trimPhrase } from '../subjects/phrases';
-import type {
-  EventStatement,
-  RequestStatement,
-  Statement,
-} from '../subjects/types';
-import { fitTitle, sharesStem, uncapitalize } from './wording';
+import type { EventStatement, RequestStatement, Statement } from '../subjects/types';
+import { fitTitle, MAX_DRAFT_TITLE_LENGTH, sharesStem, uncapitalize } from './wording';
 
 const MAX_TITLE_OBJECT_COUNT = 3;
 /** A last day that ends before this time is an early finish. */
@@ -24,25 +21,29 @@ function quoteClause({ clause }: Statement): string {
   );
 }
 
-function getEventName({ name, isDestination }: EventStatement): string | null {
-  return name && isDestination ? i18n.t('drafts.event.visit', { name }) : name;
+function getEventName({ name, topic }: EventStatement): string | null {
+  if (name?.form === 'generic' && topic && !/s$/.test(topic)) {
+    return `${topic} ${uncapitalize(name.text)}`;
+  }
+  return name?.form === 'destination' ? i18n.t('drafts.event.visit', { name: name.text }) : name?.text ?? null;
 }
 
 /** Returns what a statement concerns, such as "farm trip". */
 export function getSubjectName(statement: Statement): string | null {
   const event = statement.kind === 'event' ? statement : statement.event;
-  const name =
-    (event?.isClear || event === statement
-      ? event && getEventName(event)
-      : null) ?? statement.section.subject.topic;
+  const { topic, tags } = statement.section.subject;
+  const isNamedByTopic = event?.topic && event.name?.form !== 'generic' && classifyTags(tags);
+  const eventName = event && (event.isClear || event === statement) && !isNamedByTopic ? getEventName(event) : null;
+  const name = eventName ?? topic ?? (statement.kind === 'event' ? null : statement.theme);
   return name && uncapitalize(name);
 }
 
-function describeEvent(event: EventStatement): string {
+function createEventTitle(event: EventStatement): string {
   const { type, time } = event;
   const name = getEventName(event);
   if (type === 'outing' || type === 'occasion' || type === 'routine') {
-    return name ?? quoteClause(event);
+    const hasPrefix = name && event.topic && !name.startsWith(event.topic) && event.topic.length + name.length < MAX_DRAFT_TITLE_LENGTH - 2;
+    return hasPrefix ? `${event.topic}: ${name}` : name ?? quoteClause(event);
   }
   const title = name ?? i18n.t(`drafts.event.${type}`);
   const tags = collectTags(tokenize(title));
@@ -147,7 +148,7 @@ export function createTitle(
 ): string {
   return fitTitle(
     statement.kind === 'event'
-      ? [() => describeEvent(statement)]
+      ? [() => createEventTitle(statement)]
       : listRequestTitles(statement, subjectName),
   );
 }

@@ -1,8 +1,7 @@
+import { intersects, listStems } from '../mentions/stems';
 import { tokenize } from '../mentions/tokenize';
-import { isContentWord } from '../mentions/tokens';
 
 export const MAX_DRAFT_TITLE_LENGTH = 60;
-const STEM_LENGTH = 5;
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -40,20 +39,9 @@ export function fitTitle(candidates: (() => string)[]): string {
   return `${capitalize(head.slice(0, endIndex > 0 ? endIndex : -1))}…`;
 }
 
-/** Returns the stems of the content words of `text`. */
-export function listStems(text: string): string[] {
-  return tokenize(text)
-    .filter(isContentWord)
-    .flatMap(token => token.key.split(' '))
-    .filter(
-      word =>
-        word.length > 1 &&
-        !['day', 'school', 'the', 'and', 'of'].includes(word),
-    )
-    .map(word => word.replace(/(?:ie)?s$|y$/, '').slice(0, STEM_LENGTH));
+
+/** Whether two phrases have a content word in common. */
+export function sharesStem(first: string, second: string): boolean {
+  return intersects(listStems(first), listStems(second));
 }
 
-export function sharesStem(first: string, second: string): boolean {
-  const stems = listStems(first);
-  return listStems(second).some(stem => stems.includes(stem));
-}

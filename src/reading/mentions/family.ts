@@ -1,5 +1,5 @@
 import type { ChildProfile } from '../../types/drafts';
-import { parseLevels } from './parseLevels';
+import { parseLevels } from './parsers/parseLevels';
 import { splitWords, tokenize } from './tokenize';
 import type { Audience, ChildKeys } from './types';
 

@@ -1,17 +1,12 @@
 import type { ReadingContext } from '../../types/drafts';
 import type { LetterDocument } from '../document';
 import { detectDateOrder, detectDollarCurrency } from './conventions';
+import { extractSentDate } from './dates/sentDate';
 import { toChildKeys } from './family';
-import {
-  isTitleLike,
-  joinDateHeadings,
-  parseMonthHeading,
-  toLines,
-} from './lines';
+import { isTitleLike, joinDateHeadings, parseMonthHeading, toLines } from './lines';
 import { markMentions, type ParserOptions } from './markMentions';
-import { collectAudienceNames } from './parseAudience';
+import { collectAudienceNames } from './parsers/parseAudience';
 import { createDateScope, readClauses } from './readClauses';
-import { extractSentDate } from './sentDate';
 import { getToken } from './tokens';
 import type { LetterMentions, Line } from './types';
 

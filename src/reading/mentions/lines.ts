@@ -1,6 +1,6 @@
 import type { Block } from '../document';
-import { isYear } from './parseNumericDate';
-import { flattenTable } from './tables';
+import { isYear } from './parsers/parseNumericDate';
+import { flattenTable, isMonthName } from './tables';
 import { tokenize } from './tokenize';
 import { CELL_SEPARATOR, getToken, hasTag } from './tokens';
 import type { DateParts, Line } from './types';
@@ -18,18 +18,21 @@ export function toLines(blocks: Block[]): Line[] {
       lines.push({ index: lines.length, type, text, tokens });
     }
   };
-  let rows: string[][] = [];
-  blocks.forEach((block, index) => {
-    if (block.type !== 'tableRow') {
+  const rows: string[][] = [];
+  const endTable = () => flattenTable(rows.splice(0)).forEach(entry => addLine('tableRow', entry));
+  for (const block of blocks) {
+    if (block.type === 'tableRow') {
+      rows.push(block.cells);
+    } else if (rows.length === 0) {
       addLine(block.type, block.text);
-      return;
+    } else if (isMonthName(block.text)) {
+      rows.push([block.text]);
+    } else {
+      endTable();
+      addLine(block.type, block.text);
     }
-    rows.push(block.cells);
-    if (blocks[index + 1]?.type !== 'tableRow') {
-      flattenTable(rows).forEach(entry => addLine('tableRow', entry));
-      rows = [];
-    }
-  });
+  }
+  endTable();
   return lines;
 }
 

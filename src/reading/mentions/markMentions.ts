@@ -1,9 +1,9 @@
 import type { Tags } from '../vocabulary/lexicon';
-import { isCurrencyPrefix, parseAmount } from './parseAmount';
-import { parseAudience, type AudienceNames } from './parseAudience';
-import { parseDate } from './parseDate';
-import { parseRepeat } from './parseRepeat';
-import { parseTime } from './parseTime';
+import { isCurrencyPrefix, parseAmount } from './parsers/parseAmount';
+import { parseAudience, type AudienceNames } from './parsers/parseAudience';
+import { parseDate } from './parsers/parseDate';
+import { parseRepeat } from './parsers/parseRepeat';
+import { parseTime } from './parsers/parseTime';
 import type { Line, Match, MentionValue, Token } from './types';
 
 export interface ParserOptions {

@@ -1,11 +1,11 @@
 import type { IsoDate } from '../../types/dates';
 import { addDaysToDate, getWeekStart } from '../../utils/dates';
 import { splitClauses } from './clauses';
+import { getNextWeekStart, resolveDate, type DateScope } from './dates/resolveDate';
+import { isPastTense } from './dates/tense';
 import { isTitleLike, parseMonthHeading } from './lines';
 import { markNegation } from './negation';
-import { getNextWeekStart, resolveDate, type DateScope } from './resolveDate';
 import { splitSentences } from './sentences';
-import { isPastTense } from './tense';
 import { getToken, isContentWord } from './tokens';
 import type { Clause, DateMention, DateOrder, Line, Token } from './types';
 

@@ -1,9 +1,12 @@
-import { parseDate } from './parseDate';
-import { parseLevels } from './parseLevels';
+import { parseDate } from './parsers/parseDate';
+import { parseLevels } from './parsers/parseLevels';
 import { tokenize } from './tokenize';
 import { CELL_SEPARATOR, collectTags, getToken } from './tokens';
+import type { Token } from './types';
 
 const MAX_HEADER_CELL_LENGTH = 40;
+const MIN_AXIS_LENGTH = 3;
+const MAX_CARD_ROW_COUNT = 6;
 const BARE_LEVELS = /^[\dkr][\d\s,&/–-]*$/i;
 const BARE_DECIMAL = /^\d+\.\d\d$/;
 
@@ -11,111 +14,92 @@ function joinCells(cells: (string | undefined)[]): string {
   return cells.filter(Boolean).join(` ${CELL_SEPARATOR} `);
 }
 
+/** Returns no tokens for a cell that is too long to be a header or a key. */
+function tokenizeKey(cell: string): Token[] {
+  return cell.length <= MAX_HEADER_CELL_LENGTH ? tokenize(cell) : [];
+}
+
 function isDateCell(cell: string): boolean {
-  const tokens = tokenize(cell);
+  const tokens = tokenizeKey(cell);
   return parseDate(tokens, 0, false)?.endIndex === tokens.length;
 }
 
+function hasDate(cell: string): boolean {
+  return tokenizeKey(cell).some(({ tags }) => tags.weekday || tags.month);
+}
+
 function isLevelCell(cell: string): boolean {
-  const tokens = tokenize(cell);
+  const tokens = tokenizeKey(cell);
   return parseLevels(tokens, 0)?.endIndex === tokens.length;
 }
 
-function isMonthCell(cell: string): boolean {
-  return (
-    cell.length <= MAX_HEADER_CELL_LENGTH &&
-    getToken(tokenize(cell), 0).tags.month === true
-  );
+export function isMonthName(cell: string): boolean {
+  return /^[a-z]{3,9}(?: \d{4})?$/i.test(cell) && getToken(tokenize(cell), 0).tags.month === true;
 }
 
-/** Whether each column of the table under `cells` is one day or one year group. */
+/** Whether each column under `cells` is one day or one year group. */
 function isAxisHeader(cells: string[]): boolean {
-  const columns = cells.slice(1).filter(Boolean);
   const isAxis = (isKey: (cell: string) => boolean) =>
-    columns.every(isKey) &&
-    columns.length + (isKey(cells[0] ?? '') ? 1 : 0) >= 3;
-  return cells.length >= 3 && (isAxis(isDateCell) || isAxis(isLevelCell));
+    cells.every((cell, column) => column === 0 || !cell || isKey(cell)) && cells.filter(isKey).length >= MIN_AXIS_LENGTH;
+  return cells.length >= MIN_AXIS_LENGTH && (isAxis(isDateCell) || isAxis(isLevelCell));
+}
+
+/** Returns an entry for each cell: its column header, its row label and its text. */
+function flattenGrid([axis = [], ...rows]: string[][]): string[] {
+  const corner = axis[0] ?? '';
+  const hasRowLabels = !isDateCell(corner) && !isLevelCell(corner);
+  return rows.flatMap(cells => {
+    const rowLabel = hasRowLabels ? cells[0]?.slice(0, MAX_HEADER_CELL_LENGTH) : '';
+    return cells.flatMap((cell, column) => cell && (column > 0 || !hasRowLabels) ? joinCells([axis[column], rowLabel, cell]) : []);
+  });
+}
+
+/** Whether each column is a card: a title with its own date below it. */
+function isCardTable([titles = [], ...rows]: string[][]): boolean {
+  return (
+    rows.length < MAX_CARD_ROW_COUNT && titles.length > 1 && !titles.some(hasDate) &&
+    rows.filter(cells => cells.every(hasDate)).length === 1
+  );
 }
 
 /** Returns a function that writes a column's meaning into each of its cells. */
 function createCellLabeller(headerCell: string): (cell: string) => string {
-  const tags = collectTags(tokenize(headerCell));
-  const currencySymbol = /[£€$]/.exec(headerCell)?.[0];
+  const tags = collectTags(tokenizeKey(headerCell));
+  const isRequest = tags.deadline || tags.bringVerb || tags.wearVerb || tags.kitListLabel || tags.need || /\bby$/i.test(headerCell);
+  const namesDates = tags.noun && !tags.periodNoun || tags.closureName || tags.termStart || tags.termEnd;
   return cell => {
     if (tags.levelPrefix && BARE_LEVELS.test(cell)) {
       return `${headerCell.split(/[ (]/)[0]} ${cell}`;
     }
-    if (currencySymbol && BARE_DECIMAL.test(cell)) {
-      return currencySymbol + cell;
+    if (BARE_DECIMAL.test(cell)) {
+      return (/[£€$]/.exec(headerCell)?.[0] ?? '') + cell;
     }
-    const isRequest =
-      tags.deadline ||
-      tags.bringVerb ||
-      tags.wearVerb ||
-      tags.kitListLabel ||
-      tags.need ||
-      /\bby$/i.test(headerCell);
-    const isLesson = tags.routineNoun || tags.sportLessonNoun || tags.workNoun;
-    return /\w/.test(cell) &&
-      (isRequest || (isLesson && getToken(tokenize(cell), 0).tags.weekday))
-      ? `${headerCell}: ${cell}`
-      : cell;
+    return /\w/.test(cell) && (isRequest || (namesDates && hasDate(cell) && isDateCell(cell))) ? `${headerCell}: ${cell}` : cell;
   };
 }
 
-/**
- * Rewrites a table as entries that can each be read alone: one for each row,
- * or one for each cell if the columns are days or year groups.
- */
-export function flattenTable(rows: string[][]): string[] {
-  const entries: string[] = [];
-  let axis: string[] | null = null;
-  let hasRowLabels = false;
-  let labellers: ((cell: string) => string)[] = [];
+/** Returns an entry for each row. A date or month in the first column spans empty cells. */
+function flattenRows(rows: string[][]): string[] {
+  const [first = []] = rows;
+  const hasHeader = rows.length > 1 && first.every(cell => cell.length <= MAX_HEADER_CELL_LENGTH && !/[\d:]/.test(cell) && !hasDate(cell));
+  const labellers = hasHeader ? first.map(createCellLabeller) : [];
   let spanningCell = '';
-  rows.forEach((cells, rowIndex) => {
-    const [firstCell = ''] = cells;
-    const mayBeHeader = cells.every(
-      cell => cell.length <= MAX_HEADER_CELL_LENGTH,
-    );
-    if (mayBeHeader && isAxisHeader(cells)) {
-      axis = cells;
-      hasRowLabels = !isDateCell(firstCell) && !isLevelCell(firstCell);
-    } else if (axis) {
-      const rowLabel = hasRowLabels
-        ? firstCell.slice(0, MAX_HEADER_CELL_LENGTH)
-        : '';
-      cells.forEach((cell, column) => {
-        if (cell && (column > 0 || !hasRowLabels)) {
-          entries.push(joinCells([axis?.[column], rowLabel, cell]));
-        }
-      });
-    } else if (
-      rowIndex === 0 &&
-      rows.length > 1 &&
-      mayBeHeader &&
-      !cells.some(cell => /\d/.test(cell) || isDateCell(cell))
-    ) {
-      labellers = cells.map(createCellLabeller);
-    } else {
-      const labelled = cells.map(
-        (cell, column) => labellers[column]?.(cell) ?? cell,
-      );
-      if (firstCell) {
-        spanningCell = firstCell.slice(0, MAX_HEADER_CELL_LENGTH);
-      } else if (isMonthCell(spanningCell) || isDateCell(spanningCell)) {
-        labelled[0] = spanningCell;
-      }
-      // A month in its own cell becomes a heading over the row.
-      const hasMonthColumn =
-        !/\d/.test(labelled[0] ?? '') &&
-        isMonthCell(labelled[0] ?? '') &&
-        !labelled[0]?.includes(' ');
-      if (hasMonthColumn) {
-        entries.push(labelled.shift()!);
-      }
-      entries.push(joinCells(labelled));
-    }
+  return rows.slice(hasHeader && isLabelRow(first) ? 1 : 0).flatMap(cells => {
+    const [key = '', ...rest] = cells.map((cell, column) => labellers[column]?.(cell) ?? cell);
+    spanningCell = key || (hasDate(spanningCell) ? spanningCell : '');
+    return isMonthName(spanningCell) ? [spanningCell, joinCells(rest)] : joinCells([spanningCell, ...rest]);
   });
-  return entries;
+}
+
+function isLabelRow(cells: string[]): boolean {
+  return cells.some(cell => tokenizeKey(cell).every(({ tags }) => tags.detailLabel || tags.subjectLabel || tags.levelPrefix || tags.classWord || tags.functionWord));
+}
+
+/** Rewrites a table as entries that can each be read alone. */
+export function flattenTable(rows: string[][]): string[] {
+  const [first = []] = rows;
+  if (isAxisHeader(first)) {
+    return flattenGrid(rows);
+  }
+  return isCardTable(rows) ? first.map((_, column) => joinCells(rows.map(cells => cells[column]))) : flattenRows(rows);
 }

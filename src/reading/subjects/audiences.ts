@@ -1,13 +1,19 @@
 import { mergeAudiences } from '../mentions/family';
+import { intersects } from '../mentions/stems';
 import { getToken } from '../mentions/tokens';
 import type { Audience, Token } from '../mentions/types';
-import type { Source } from './types';
 import { listEarlierInLine } from './neighbours';
+import type { Source } from './types';
 
 const PRESENT_MARKERS = new Set(['current', 'currently', 'now', 'present']);
-/** Precede a group that runs an event, or a level that children will move into. */
-const NON_ADDRESSEE_MARKERS = new Set(['by', 'except']);
+/** Precede a group that is mentioned and not addressed: "run by Year 6". */
+const NON_ADDRESSEE_MARKERS = new Set(['by', 'except', 'including']);
+const NON_ADDRESSEE_SUFFIXES = new Set(['classroom', 'playground', 'included', 'block', 'gate', 'door', 'hall']);
+
+/** Precede a level that children may not have reached yet. */
 const NEXT_LEVEL_MARKERS = new Set(['into', 'entering', 'rising', 'incoming']);
+
+export const WHOLE_SCHOOL: Audience = { levels: [], classKeys: [], childIds: [] };
 
 function readAddressee(tokens: Token[], index: number): Audience | null {
   const audience = tokens[index]!.mention?.audience;
@@ -21,8 +27,7 @@ function readAddressee(tokens: Token[], index: number): Audience | null {
   const next = getToken(tokens, index + 1);
   if (
     NON_ADDRESSEE_MARKERS.has(marker.key) ||
-    next.key === 'classroom' ||
-    next.key === 'playground'
+    NON_ADDRESSEE_SUFFIXES.has(next.key)
   ) {
     return null;
   }
@@ -34,22 +39,26 @@ function readAddressee(tokens: Token[], index: number): Audience | null {
     : audience;
 }
 
-/** Returns the audience that `tokens` address. "Now Year 5" overrules "Year 6". */
+/** Returns the "Year 5" of "next year's Year 6 (currently Year 5)". */
+export function findPresentAudience(tokens: Token[]): Audience | null {
+  const token = tokens.find(
+    ({ tags }, index) => tags.audience && [1, 2].some(distance => PRESENT_MARKERS.has(getToken(tokens, index - distance).key)),
+  );
+  return token?.mention?.audience ?? null;
+}
+
+/** Returns the audience that `tokens` address. */
 export function findAudience(tokens: Token[]): Audience | null {
   const audiences: Audience[] = [];
   for (let index = 0; index < tokens.length; index++) {
     const audience = tokens[index]!.mention && readAddressee(tokens, index);
     if (audience) {
-      const isPresent = [1, 2].some(distance =>
-        PRESENT_MARKERS.has(getToken(tokens, index - distance).key),
-      );
-      if (isPresent || isWholeSchool(audience)) {
-        return audience;
-      }
       audiences.push(audience);
     }
   }
-  return mergeAudiences(audiences);
+  return audiences.length > 1
+    ? findPresentAudience(tokens) ?? audiences.find(isWholeSchool) ?? mergeAudiences(audiences)
+    : audiences[0] ?? null;
 }
 
 export function isWholeSchool({
@@ -61,23 +70,15 @@ export function isWholeSchool({
 }
 
 /** Whether one child can be in both audiences. */
-export function canOverlap(
-  first: Audience | null,
-  second: Audience | null,
-): boolean {
-  const isDisjoint = <Value>(left: Value[], right: Value[]) =>
-    left.length > 0 &&
-    right.length > 0 &&
-    !left.some(value => right.includes(value));
+export function canOverlap(first: Audience | null, second: Audience | null): boolean {
   return (
-    !first ||
-    !second ||
-    !(
-      isDisjoint(first.levels, second.levels) ||
-      isDisjoint(first.classKeys, second.classKeys) ||
-      isDisjoint(first.childIds, second.childIds)
-    )
+    !first || !second || first === second ||
+    !(isDisjoint(first.levels, second.levels) || isDisjoint(first.classKeys, second.classKeys) || isDisjoint(first.childIds, second.childIds))
   );
+}
+
+function isDisjoint<Value>(first: Value[], second: Value[]): boolean {
+  return first.length > 0 && second.length > 0 && !intersects(first, second);
 }
 
 /** Returns the audience of a clause, else of its paragraph, else of its heading. */

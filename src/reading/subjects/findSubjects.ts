@@ -1,47 +1,53 @@
 import type { IsoDate } from '../../types/dates';
 import type { LetterMentions } from '../mentions/types';
-import { removeBoilerplate } from './boilerplate';
-import { applyScheduleChanges } from './changes';
-import { linkDeadlines } from './linkDeadlines';
-import { linkEvents } from './linkEvents';
+import { applyScheduleChanges } from './events/changes';
+import { classifyTags } from './events/eventTypes';
+import { linkDeadlines } from './links/linkDeadlines';
+import { linkEvents } from './links/linkEvents';
+import { removeRedundantEvents } from './links/redundantEvents';
 import { hasDeadline } from './mood';
-import { buildOutline } from './outline';
+import { removeBoilerplate } from './outline/boilerplate';
+import { buildOutline } from './outline/outline';
 import { findStatements } from './statements';
-import type { LetterSubjects, Statement } from './types';
+import type { LetterSubjects, Outline, Statement } from './types';
 
-/** Whether a statement was already over when the letter was written. */
-function isNews(statement: Statement, baseDate: IsoDate): boolean {
-  const { date, schedule, kind, clause } = statement;
-  return (
-    date !== null &&
-    !schedule &&
-    (date.endDate ?? date.date) < baseDate &&
-    (kind === 'event' || !hasDeadline(clause))
-  );
+/** Removes what was already over when the letter was written. A debt stays, undated. */
+function removeNews(statements: Statement[], baseDate: IsoDate): Statement[] {
+  return statements.flatMap((statement): Statement | Statement[] => {
+    const { date, schedule, kind, clause } = statement;
+    const isOver = date && !schedule && (date.endDate ?? date.date) < baseDate;
+    if (!isOver || (kind !== 'event' && hasDeadline(clause))) {
+      return statement;
+    }
+    return kind === 'money' && clause.tags.nonPast && !clause.tags.past ? { ...statement, date: null } : [];
+  });
+}
+
+/** Removes the events whose date only starts or ends a repeat. */
+function removeScheduleBounds(statements: Statement[]): Statement[] {
+  const boundClauses = new Set(statements.flatMap(({ schedule }) => schedule?.boundClauses ?? []));
+  return statements.filter(({ kind, schedule, clause }) => kind !== 'event' || schedule || !boundClauses.has(clause));
+}
+
+/** In a letter about one event, a section with no event of its own is about that one. */
+function adoptSections({ sections, mainSubject, isNewsletter }: Outline, statements: Statement[]): void {
+  const subjectsWithEvents = new Set(statements.filter(({ kind, isClear }) => kind === 'event' && isClear).map(({ section }) => section.subject));
+  if (isNewsletter || !subjectsWithEvents.has(mainSubject) || !(classifyTags(mainSubject.tags) || subjectsWithEvents.size === 1)) {
+    return;
+  }
+  for (const section of sections) {
+    if (!subjectsWithEvents.has(section.subject) && !classifyTags(section.headingTags)) {
+      section.subject = mainSubject;
+    }
+  }
 }
 
 /** Finds the letter's events and requests, and completes each from its subject. */
-export function findSubjects({
-  clauses,
-  lines,
-  baseDate,
-}: LetterMentions): LetterSubjects {
+export function findSubjects({ clauses, lines, baseDate }: LetterMentions): LetterSubjects {
   const outline = buildOutline(removeBoilerplate(clauses));
   const stated = applyScheduleChanges(findStatements(outline, lines));
-  const boundClauses = new Set(
-    stated.flatMap(({ schedule }) => schedule?.boundClauses ?? []),
-  );
-  const current = stated.filter(
-    statement =>
-      !isNews(statement, baseDate) &&
-      !(
-        statement.kind === 'event' &&
-        !statement.schedule &&
-        boundClauses.has(statement.clause)
-      ),
-  );
-  return {
-    statements: linkDeadlines(linkEvents(current)),
-    audience: outline.audience,
-  };
+  const current = removeScheduleBounds(removeNews(stated, baseDate));
+  adoptSections(outline, current);
+  const linked = linkDeadlines(linkEvents(current));
+  return { statements: removeRedundantEvents(linked), audience: outline.audience };
 }

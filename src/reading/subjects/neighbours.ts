@@ -1,3 +1,4 @@
+import type { Candidate } from '../drafts/candidates';
 import type { Clause } from '../mentions/types';
 import type { Source } from './types';
 
@@ -32,13 +33,18 @@ export function listEarlierInLine({
   );
 }
 
-/** Returns the clauses of the section after `source`, up to the next date. */
+/** Returns the leading elements that satisfy `predicate`. */
+export function takeWhile<Element>(elements: Element[], predicate: (element: Element) => boolean): Element[] {
+  const endIndex = elements.findIndex(element => !predicate(element));
+  return endIndex < 0 ? elements : elements.slice(0, endIndex);
+}
+
+/** Returns the clauses of the section after `source`, up to the next date or the sign-off. */
 export function listFollowingDetails({ section, index }: Source): Clause[] {
-  const following = listAfter(section.clauses, index);
-  const endIndex = following.findIndex(clause =>
-    clause.dates.some(date => date.precision !== 'reference'),
+  return takeWhile(
+    listAfter(section.clauses, index),
+    ({ dates, tags }) => !tags.signOff && dates.every(date => date.precision === 'reference'),
   );
-  return endIndex < 0 ? following : following.slice(0, endIndex);
 }
 
 export const SAME_SENTENCE = 4;

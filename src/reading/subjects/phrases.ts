@@ -1,9 +1,5 @@
-import {
-  BOUNDARY,
-  getToken,
-  isContentWord,
-  isHyphen,
-} from '../mentions/tokens';
+import { isYear } from '../mentions/parsers/parseNumericDate';
+import { BOUNDARY, getToken, isContentWord, isHyphen } from '../mentions/tokens';
 import type { Line, Token } from '../mentions/types';
 
 const MAX_MODIFIER_COUNT = 4;
@@ -121,17 +117,14 @@ export function getObjectPhrase(tokens: Token[], index: number): Token[] {
   return tokens.slice(startIndex, endIndex);
 }
 
-/** Removes the function words and symbols at both ends of `tokens`. */
+/** Removes the function words, symbols and years at the ends of `tokens`. */
 export function trimPhrase(tokens: Token[]): Token[] {
-  const isKept = (token: Token) =>
-    isContentWord(token) || token.tags.people || token.tags.wearVerb;
-  const startIndex = tokens.findIndex(isKept);
+  const startIndex = tokens.findIndex(
+    (token, index) => !isYear(token) && (isContentWord(token) || token.tags.people || token.tags.wearVerb || isHyphen(tokens, index + 1)),
+  );
+  const canEnd = (index: number) => !isYear(tokens[index]!) && (continuesPhrase(tokens, index) || tokens[index]!.tags.start || tokens[index]!.tags.finish);
   let endIndex = tokens.length;
-  while (
-    endIndex > 0 &&
-    !isContentWord(tokens[endIndex - 1]!) &&
-    !tokens[endIndex - 1]!.tags.start
-  ) {
+  while (endIndex > 0 && !canEnd(endIndex - 1)) {
     endIndex--;
   }
   return startIndex < 0 ? [] : tokens.slice(startIndex, endIndex);

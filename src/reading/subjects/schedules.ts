@@ -1,9 +1,10 @@
 import type { Weekday } from '../../types/dates';
 import { addDaysToDate, getWeekday } from '../../utils/dates';
-import { getToken } from '../mentions/tokens';
+import { findTagIndex, getToken } from '../mentions/tokens';
 import type { Clause, DateMention, Repeat } from '../mentions/types';
 import { getDateIntroducer, hasDeadline } from './mood';
 import { listAfter, listBefore } from './neighbours';
+import { isProse } from './phrases';
 import type { Schedule, Source } from './types';
 
 const COURSE_UNITS = new Set(['weeks', 'week', 'lessons', 'sessions']);
@@ -35,62 +36,50 @@ function listWeekdays(dates: DateMention[]): Weekday[] {
   return [...new Set(dates.map(({ date }) => getWeekday(date)))];
 }
 
+function isRoutine({ clause, section }: Source): boolean {
+  return [clause.tags, section.subject.tags].some(tags => tags.routineNoun || tags.sportLessonNoun);
+}
+
+/** Whether a lone weekday is a timetable entry: "Our PE days are Monday and Friday". */
+function isTimetable(source: Source, { precision, endDate, token }: DateMention): boolean {
+  const { clause, section } = source;
+  const parts = token.mention?.date?.first;
+  if (!parts?.weekday || parts.day || parts.modifier || endDate) {
+    return false;
+  }
+  const namesDay = clause.tokens.some(({ key }) => key === 'day' || key === 'days');
+  const isHabit = !clause.tags.start && (namesDay || !isProse(clause.tokens) || (clause.tags.sportLessonNoun && clause.tags.nonPast));
+  return Boolean(section.headingTags.weekly || (precision === 'weekday' && isRoutine(source) && isHabit));
+}
+
+/** Whether a date starts a course: "Lessons begin on 4 May and run for six weeks". */
+function startsCourse(source: Source, { date, endDate, precision }: DateMention): boolean {
+  const { clause, section, index } = source;
+  if (!isRoutine(source) || precision === 'week' || hasDeadline(clause)) {
+    return false;
+  }
+  if (endDate) {
+    return endDate >= addDaysToDate(date, MIN_COURSE_DAY_COUNT) && getWeekday(endDate) === getWeekday(date);
+  }
+  const nearby = section.clauses.slice(Math.max(0, index - 2), index + 4);
+  const isStart = clause.tags.start || getDateIntroducer(clause, clause.dates[0]!).key === 'from';
+  return isStart && !nearby.some(other => other.tags.standing) && nearby.some(other => other.tags.weekly || findWeekCount(other));
+}
+
 /** Returns the repeat that a clause states, or that its wording implies. */
-function findRepeat({ clause, section, index }: Source): Repeat | null {
-  const { tags, tokens, dates } = clause;
+function findRepeat(source: Source): Repeat | null {
+  const { tags, tokens, dates, line } = source.clause;
   const [date] = dates;
-  const stated =
-    tags.repeat &&
-    tokens.find(token => token.tags.repeat && !token.isNegated)?.mention
-      ?.repeat;
-  if (stated) {
-    return tags.fortnightly ? { ...stated, frequency: 'fortnightly' } : stated;
+  const frequency = tags.fortnightly ? 'fortnightly' : 'weekly';
+  const stated = tags.repeat && getToken(tokens, findTagIndex(tokens, 'repeat')).mention?.repeat;
+  if (stated || !date) {
+    return stated ? { weekdays: stated.weekdays, frequency } : null;
   }
-  if (!date) {
-    return null;
-  }
-  if (tags.monthly) {
+  if (tags.monthly && date.token.mention?.date?.first.day && !tags.eventNoun) {
     return { frequency: 'monthly', weekdays: [] };
   }
-  const isRoutine = [tags, section.headingTags].some(
-    source => source.routineNoun || source.sportLessonNoun,
-  );
-  const isBareWeekday =
-    date.precision === 'weekday' ||
-    (date.precision === 'relative' && section.headingTags.weekly);
-  const isTimetable =
-    isBareWeekday &&
-    !date.endDate &&
-    (section.headingTags.weekly ||
-      (isRoutine &&
-        (tokens.some(({ key }) => key === 'day' || key === 'days') ||
-          clause.line.type === 'tableRow')));
-  const isCourse =
-    isRoutine &&
-    date.precision !== 'week' &&
-    !hasDeadline(clause) &&
-    (date.endDate
-      ? date.endDate >= addDaysToDate(date.date, MIN_COURSE_DAY_COUNT) &&
-        getWeekday(date.endDate) === getWeekday(date.date)
-      : tags.start &&
-        section.clauses
-          .slice(Math.max(0, index - 2), index + 3)
-          .some(
-            other =>
-              other.line === clause.line &&
-              !other.tags.standing &&
-              (other.tags.weekly || findWeekCount(other)),
-          ));
-  return isTimetable ||
-    isCourse ||
-    ((tags.weekly || tags.fortnightly) &&
-      date.precision !== 'week' &&
-      clause.line.type !== 'heading')
-    ? {
-        frequency: tags.fortnightly ? 'fortnightly' : 'weekly',
-        weekdays: listWeekdays(dates),
-      }
-    : null;
+  const isStated = (tags.weekly || tags.fortnightly) && date.precision !== 'week' && line.type !== 'heading' && !tags.newsletter;
+  return isStated || isTimetable(source, date) || startsCourse(source, date) ? { frequency, weekdays: listWeekdays(dates) } : null;
 }
 
 function isEndDate(clause: Clause, date: DateMention): boolean {

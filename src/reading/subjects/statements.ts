@@ -1,21 +1,15 @@
 import { getToken } from '../mentions/tokens';
 import type { Clause, Line } from '../mentions/types';
 import { inheritAudience } from './audiences';
-import { findDemands } from './demands';
-import { isEventWord } from './eventNames';
-import { findEvents } from './events';
-import { findKitList } from './kitDemand';
+import { isEventWord } from './events/eventNames';
+import { findEvents } from './events/events';
+import { findClauseTime } from './events/times';
 import { hasDeadline } from './mood';
+import { findDemands } from './requests/demands';
+import { findKitList } from './requests/kitLists';
+import { findTheme } from './requests/themes';
 import { findSchedule } from './schedules';
-import { findClauseTime } from './times';
-import type {
-  Demand,
-  Outline,
-  RequestStatement,
-  Schedule,
-  Source,
-  Statement,
-} from './types';
+import type { Demand, Outline, RequestStatement, Schedule, Source, Statement } from './types';
 
 /**
  * Whether a clause that makes a request also announces an event on its date,
@@ -79,6 +73,7 @@ function createRequest(
     audience: inheritAudience(source),
     isClear: true,
     event: null,
+    theme: source.section.subject.topic || demand.kind === 'kit' || demand.kind === 'other' ? null : findTheme(source),
     isDateInherited: false,
     listEntries: [],
   };
@@ -152,7 +147,7 @@ export function findStatements(outline: Outline, lines: Line[]): Statement[] {
     if (listedLines.has(line)) {
       return [];
     }
-    const kitList = findKitList(source, lines, indexByLine.get(line)!);
+    const kitList = findKitList(source.clause, lines, indexByLine.get(line)!);
     kitList.forEach(entry => listedLines.add(entry));
     return readClause(source, kitList);
   });

@@ -29,6 +29,8 @@ export interface Section {
 
 export interface Outline {
   sections: Section[];
+  /** The subject that the letter's title names. */
+  mainSubject: Subject;
   /** Whom the whole letter addresses. */
   audience: Audience | null;
   isNewsletter: boolean;
@@ -70,13 +72,23 @@ export type EventType =
   | 'termEnd'
   | 'termStart';
 
+export interface EventName {
+  text: string;
+  /**
+   * "entry" is the text of a diary line, "topic" that of a heading,
+   * "destination" a place to visit, and "generic" a lone noun such as "meeting".
+   */
+  form: 'entry' | 'topic' | 'phrase' | 'destination' | 'generic';
+}
+
 export interface EventStatement extends StatementFields {
   kind: 'event';
   type: EventType;
-  /** The event's name in the letter's words. */
-  name: string | null;
-  /** `name` is the place that an outing goes to. */
-  isDestination: boolean;
+  name: EventName | null;
+  /** The topic of its heading, if that says more than `name`. */
+  topic: string | null;
+  /** The stems of `name` and `topic`, by which other sentences refer to it. */
+  stems: string[];
   change: ScheduleChange | null;
 }
 
@@ -114,6 +126,8 @@ export interface Demand {
 export interface RequestStatement extends StatementFields, Demand {
   /** The event that the request is for. */
   event: EventStatement | null;
+  /** What its paragraph is about, for a request with no event or topic. */
+  theme: string | null;
   isDateInherited: boolean;
   /** The entries of a list of kit under the request. */
   listEntries: string[];

@@ -52,7 +52,8 @@ export const AUDIENCES = {
   wholeSchool: `whole school, all years, all year groups, all classes, all grades,
     every class, every year group, school wide, schoolwide, all school`,
   /** Everyone in the audience that is already being addressed. */
-  everyone: `everyone, everybody, all welcome`,
+  everyone: `everyone, everybody, all welcome, all children, all pupils,
+    all students, all families, all parents, every child`,
   /** Words that schools commonly name classes after. */
   commonClassName: `acorn, acorns, ash, beech, birch, cedar, cherry, chestnut, elm,
     hawthorn, hazel, holly, juniper, larch, maple, oak, pine, rowan, sycamore,

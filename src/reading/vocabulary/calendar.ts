@@ -58,7 +58,8 @@ export const CALENDAR = {
   /** Refers to the date of an event that is stated elsewhere. */
   sameDay: `on the day, that day, on this day, that morning, that afternoon,
     on the morning, on the night, on the door, at the door, at the gate,
-    on these days, on those days, both days, for the trip, for the day`,
+    on these days, on those days, both days, for the trip, for the day,
+    same afternoon, same morning, same evening, that evening, that night`,
   /** Refers to a deadline that is stated elsewhere. */
   sameDeadline: `same date, same day, by then, by this date, by that date`,
   urgent: `asap, as soon as possible, as soon as you can, immediately, urgently,

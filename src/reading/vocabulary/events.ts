@@ -31,8 +31,12 @@ export const EVENT_CUES = {
   termStart: `term starts, term begins, start of term, first day of term, reopen,
     reopens, re open, re opens, resume, resumes, back to school, return to school,
     school starts, children return, pupils return, students return, returns`,
-  travelVerb: `visit, visiting, visits, going to, go to, travel to, travelling to,
-    traveling to, off to, heading to, walk to, walking to, day at`,
+  travelVerb: `visit, visiting, visits, going to, go to, travel to,
+    travelling to, traveling to, off to, heading to, walk to, walking to,
+    spend the day at, spending the day at, head to`,
+  /** Precedes the name of an event. */
+  invitation: `invited, invite, join us, come along, hosting, host, holding,
+    celebrating, celebrate, taking part, take part in, participating, attending`,
   /** A date on which the family has nothing to do. */
   nonEvent: `open as normal, open as usual, is open, be open, stay open, stays open,
     remain open, remains open, in session, staff only, opens, will open, go live,

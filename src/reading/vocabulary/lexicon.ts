@@ -108,6 +108,7 @@ function addTables(tables: Record<string, string>, sharedTags: Tags): void {
 addTables(NOUN_TABLES, { noun: true });
 addTables(FUNCTION_WORD_TABLES, { functionWord: true });
 addTables(CUE_TABLES, {});
+addPhrases(AUDIENCES.everyone, { functionWord: true, people: true });
 for (const [tag, names] of Object.entries(ORDERED_TABLES)) {
   names.forEach((phrases, index) =>
     addPhrases(phrases, { [tag]: true }, index + 1),

@@ -25,13 +25,16 @@ export const REQUEST_VERBS = {
   arriveInVerb: `come in, come to school, come into school, comes to school,
     arrive in, be in, attend in, attend school in, to school in`,
   buyVerb: `buy, purchase, purchased`,
-  donateVerb: `donate, donating, collecting`,
+  donateVerb: `donate, donating, collecting, in return for, in exchange for`,
 };
 
 /** Words that say what an amount is. */
 export const AMOUNT_CUES = {
   charge: `cost, costs, costing, price, priced, charge, charges, amount, each,
     per child, per pupil, per student, per person, per family, a head, entry`,
+  /** Follows a unit price, as opposed to the sum to pay. */
+  rate: `a week, per week, a lesson, per lesson, a session, per session, a day,
+    per day, per meal, a meal, per hour, an hour, per night`,
   total: `total, in total, full amount, full cost, overall, altogether, true cost,
     actual cost`,
   /** The amount is not a charge. */

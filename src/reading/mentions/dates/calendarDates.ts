@@ -1,12 +1,8 @@
-import type { IsoDate, Weekday } from '../../types/dates';
-import type { DraftWarning } from '../../types/drafts';
-import {
-  addDaysToDate,
-  countDaysBetween,
-  getWeekday,
-  toIsoDate,
-} from '../../utils/dates';
-import type { DateOrder, DateParts } from './types';
+import type { IsoDate, Weekday } from '../../../types/dates';
+import type { DraftWarning } from '../../../types/drafts';
+import { addDaysToDate, countDaysBetween, getWeekday, toIsoDate } from '../../../utils/dates';
+import type { DateOrder, DateParts } from '../types';
+import { isPastTense } from './tense';
 
 export interface ResolvedDate {
   date: IsoDate;

@@ -1,23 +1,8 @@
-import type { Weekday } from '../../types/dates';
+import type { Weekday } from '../../../types/dates';
+import { getToken, isAttached, isContentWord, isListConnector, isOrdinalSuffix, isRangeConnector, isSeparator, skipKey } from '../tokens';
+import { RELATIVE_DATES, type DateExpression, type DateParts, type Match, type Token } from '../types';
 import { isYear, parseNumericDate } from './parseNumericDate';
 import { parseTime } from './parseTime';
-import {
-  getToken,
-  isAttached,
-  isContentWord,
-  isListConnector,
-  isOrdinalSuffix,
-  isRangeConnector,
-  isSeparator,
-  skipKey,
-} from './tokens';
-import {
-  RELATIVE_DATES,
-  type DateExpression,
-  type DateParts,
-  type Match,
-  type Token,
-} from './types';
 
 const WEEKDAY_MODIFIERS = new Set(['this', 'next', 'last', 'coming']);
 /** Abbreviations that are also ordinary words. */
@@ -197,9 +182,10 @@ function isPartialDate(
   const previous = getToken(tokens, index - 1);
   const next = getToken(tokens, endIndex);
   const { weekday, day, modifier } = value.first;
-  if (weekday) {
-    return (
-      Boolean(day || modifier) ||
+  if (weekday && previous.tags.ordinalName) {
+    return Boolean(day);
+  }
+  if (weekday) { return ( Boolean(day || modifier) ||
       !AMBIGUOUS_WEEKDAYS.has(getToken(tokens, index).key) ||
       (previous.key !== 'the' && DAY_INTRODUCERS.has(previous.key)) ||
       (isSeparator(previous) && isSeparator(next))

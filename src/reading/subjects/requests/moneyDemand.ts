@@ -1,16 +1,13 @@
-import { CELL_SEPARATOR, collectTags, getToken } from '../mentions/tokens';
-import type { Clause, Token } from '../mentions/types';
-import { findDirective, hasDirective } from './mood';
-import {
-  findPhraseStart,
-  getNounPhrase,
-  getObjectPhrase,
-  renderPhrase,
-} from './phrases';
-import type { Demand } from './types';
+import { CELL_SEPARATOR, collectTags, findTagIndex, getToken } from '../../mentions/tokens';
+import type { Clause, Token } from '../../mentions/types';
+import type { Tag } from '../../vocabulary/lexicon';
+import { findDirective, hasDirective } from '../mood';
+import { findPhraseStart, getNounPhrase, getObjectPhrase, renderPhrase } from '../phrases';
+import type { Demand } from '../types';
 
 const PHRASE_PUNCTUATION = new Set([',', '(', ')', CELL_SEPARATOR]);
-const COPULAS = new Set(['is', 'are', 'cost', 'costs', 'costing', '(']);
+const COPULAS = new Set(['is', 'are', 'cost', 'costs', 'costing']);
+const GENERIC_PAYMENT = /^(?:payments?|money|monies|contributions?)$/;
 
 /** Whether the amount at `index` is one that every family pays. */
 function isCharge(tokens: Token[], index: number): boolean {
@@ -39,7 +36,7 @@ function isCharge(tokens: Token[], index: number): boolean {
       tags.bringVerb ||
       tags.deliverVerb ||
       key === 'pay' ||
-      (COPULAS.has(key) && key !== '(')
+      COPULAS.has(key)
     ) {
       return true;
     }
@@ -50,58 +47,43 @@ function isCharge(tokens: Token[], index: number): boolean {
   return true;
 }
 
-/** Returns the full rate among the amounts of a clause, and a part before a total. */
+/** Chooses a part before a total, and a sum before a unit price. */
 function chooseAmount({ tokens }: Clause): Token | undefined {
-  const charges = tokens.filter(
-    (token, index) => token.tags.amount && isCharge(tokens, index),
+  const charges = tokens.filter((token, index) => token.tags.amount && isCharge(tokens, index));
+  const hasNeighbour = (token: Token, offsets: number[], tag: Tag) =>
+    offsets.some(offset => getToken(tokens, tokens.indexOf(token) + offset).tags[tag]);
+  return (
+    charges.find(token => hasNeighbour(token, [-2, -1, 1], 'instalmentNoun')) ??
+    charges.find(token => !hasNeighbour(token, [1], 'rate')) ??
+    charges[0]
   );
-  const isInstalment = (token: Token) => {
-    const index = tokens.indexOf(token);
-    return [-2, -1, 1].some(
-      offset => getToken(tokens, index + offset).tags.instalmentNoun,
-    );
-  };
-  return charges.find(isInstalment) ?? charges[0];
 }
 
-/** Returns what the money is or buys: "deposit", "dinner money", "hoodies". */
-function findPurpose({ tokens }: Clause, trigger: Token): Token[] {
-  const triggerIndex = tokens.indexOf(trigger);
-  const isMoneyNoun = (token: Token) =>
-    !token.isNegated && (token.tags.moneyNoun || token.tags.ticketNoun);
-  const instalmentIndex = tokens.findIndex(token => token.tags.instalmentNoun);
-  const nounIndex =
-    instalmentIndex >= 0 ? instalmentIndex : tokens.findIndex(isMoneyNoun);
-  const named = nounIndex >= 0 ? getNounPhrase(tokens, nounIndex) : [];
-  const number = getToken(tokens, nounIndex + 1);
-  if (
-    instalmentIndex >= 0 ||
-    named.length > 1 ||
-    named[0]?.key.includes(' ') ||
-    (named[0] && number.tags.number)
-  ) {
-    return number.tags.number ? [...named, number] : named;
+/** Returns the name of a payment, if it says more than "payment": "dinner money". */
+function findPaymentName(tokens: Token[]): Token[] {
+  const instalmentIndex = findTagIndex(tokens, 'instalmentNoun');
+  const index = instalmentIndex >= 0 ? instalmentIndex : tokens.findIndex(({ tags, isNegated }) => !isNegated && (tags.moneyNoun || tags.ticketNoun));
+  if (index < 0) {
+    return [];
   }
+  const phrase = getNounPhrase(tokens, index);
+  const next = getToken(tokens, index + 1);
+  if (next.tags.number) {
+    return [...phrase, next];
+  }
+  return phrase.length === 1 && GENERIC_PAYMENT.test(phrase[0]!.key) ? [] : phrase;
+}
+
+/** Returns what is paid for: "hoodies cost £16", "£4 for a display board". */
+function findGoods(tokens: Token[], triggerIndex: number): Token[] {
   const previous = getToken(tokens, triggerIndex - 1);
-  if (COPULAS.has(previous.key) || PHRASE_PUNCTUATION.has(previous.key)) {
-    const goods = tokens.slice(
-      findPhraseStart(tokens, triggerIndex - 1),
-      triggerIndex - 1,
-    );
-    if (
-      goods.length > 0 &&
-      !goods.some(({ tags }) => tags.charge || tags.total)
-    ) {
-      return goods;
-    }
-  }
-  const object =
-    getToken(tokens, triggerIndex + 1).key === 'for'
-      ? getObjectPhrase(tokens, triggerIndex + 1)
-      : [];
-  return object.length > 0 && !['term', 'year'].includes(object[0]!.key)
-    ? object
-    : named;
+  const subject = COPULAS.has(previous.key) || PHRASE_PUNCTUATION.has(previous.key)
+    ? tokens.slice(findPhraseStart(tokens, triggerIndex - 1), triggerIndex - 1)
+    : [];
+  const object = getToken(tokens, triggerIndex + 1).key === 'for' ? getObjectPhrase(tokens, triggerIndex + 1) : [];
+  const isGoods = (phrase: Token[]) =>
+    phrase.length > 0 && !phrase.some(({ tags }) => tags.charge || tags.total || tags.moneyNoun || tags.levelPrefix) && !phrase.every(({ tags }) => tags.detailLabel || tags.outingNoun);
+  return [subject, object].find(isGoods) ?? [];
 }
 
 function findTrigger(clause: Clause, isDeadline: boolean): Token | undefined {
@@ -156,7 +138,8 @@ export function findMoneyDemand(
   if (!trigger) {
     return null;
   }
-  const purpose = findPurpose(clause, trigger);
+  const name = findPaymentName(clause.tokens);
+  const purpose = name.length > 0 ? name : findGoods(clause.tokens, clause.tokens.indexOf(trigger));
   return {
     kind: 'money',
     action: 'pay',

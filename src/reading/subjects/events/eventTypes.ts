@@ -1,8 +1,8 @@
-import { getToken } from '../mentions/tokens';
-import type { Clause, Token } from '../mentions/types';
-import type { Tags } from '../vocabulary/lexicon';
-import { findPhraseStart } from './phrases';
-import type { EventType } from './types';
+import { getToken } from '../../mentions/tokens';
+import type { Clause, Token } from '../../mentions/types';
+import type { Tags } from '../../vocabulary/lexicon';
+import { findPhraseStart } from '../phrases';
+import type { EventType } from '../types';
 
 const FINISHING_VERBS = new Set([
   'close',

@@ -1,5 +1,5 @@
-import { getToken, isAttached, isContentWord, isSeparator } from './tokens';
-import type { DateParts, Match, Token } from './types';
+import { getToken, isAttached, isContentWord, isListConnector, isSeparator } from '../tokens';
+import type { DateParts, Match, Token } from '../types';
 
 const DATE_INTRODUCERS = new Set(
   'on by before until till from to through is are for and , ('.split(' '),
@@ -39,7 +39,7 @@ function isInDatePosition(tokens: Token[], index: number): boolean {
   const isFraction =
     ['2', '3', '4', '8'].includes(denominator.key) &&
     numerator.value < denominator.value &&
-    (isContentWord(next) || ['of', 'a', 'an', '"'].includes(next.key));
+    (isContentWord(next) || isListConnector(previous) || ['of', 'a', 'an', '"'].includes(next.key));
   return (
     !isFraction &&
     (DATE_INTRODUCERS.has(previous.key) ||

@@ -1,14 +1,10 @@
-import { isTitleLike } from '../mentions/lines';
-import {
-  collectTags,
-  getToken,
-  isContentWord,
-  isHyphen,
-} from '../mentions/tokens';
-import type { Audience, Line, Token } from '../mentions/types';
-import type { Tags } from '../vocabulary/lexicon';
-import { findAudience } from './audiences';
-import { isProse, renderPhrase, splitSegments, trimPhrase } from './phrases';
+import { isTitleLike } from '../../mentions/lines';
+import { collectTags, getToken, isContentWord, isHyphen } from '../../mentions/tokens';
+import type { Audience, Line, Token } from '../../mentions/types';
+import type { Tags } from '../../vocabulary/lexicon';
+import { findAudience } from '../audiences';
+import { isEventWord } from '../events/eventNames';
+import { isProse, renderPhrase, splitSegments, trimPhrase } from '../phrases';
 
 export interface Heading {
   line: Line;
@@ -23,63 +19,48 @@ export interface Heading {
 const MAX_LABEL_TOKEN_COUNT = 8;
 const MAX_HEADING_TOKEN_COUNT = 30;
 
+function isLabelWord(token: Token): boolean {
+  const { detailLabel, kitListLabel, subjectLabel, sentLabel, number, month, periodNoun } = token.tags;
+  return !isContentWord(token) || Boolean(detailLabel || kitListLabel || subjectLabel || sentLabel || number || month || periodNoun);
+}
+
+/** Whether `phrase` names a part of a letter, a person or a school, and no subject. */
 function isGeneric(phrase: Token[]): boolean {
   const tags = collectTags(phrase);
-  const namesEvent = tags.eventNoun || tags.outingNoun;
+  const namesEvent = tags.eventNoun || tags.outingNoun || tags.routineNoun;
+  const namesSchool = phrase.length > 1 && tags.schoolType && !tags.noun && !tags.closed && !phrase[0]!.tags.schoolType;
   return Boolean(
-    phrase.every(
-      token =>
-        !isContentWord(token) ||
-        token.tags.detailLabel ||
-        token.tags.kitListLabel ||
-        token.tags.subjectLabel ||
-        token.tags.sentLabel ||
-        token.tags.number ||
-        token.tags.month,
-    ) ||
-      tags.salutation ||
-      tags.signOff ||
-      (!namesEvent &&
-        (tags.newsletter ||
-          tags.diaryHeading ||
-          tags.honorific ||
-          getToken(phrase, phrase.length - 1).tags.schoolType)),
+    phrase.every(isLabelWord) || tags.salutation || tags.signOff || tags.kitListLabel || tags.bringVerb ||
+    (!namesEvent && (tags.newsletter || tags.diaryHeading || namesSchool)),
   );
+}
+
+/** Returns the subject of a heading's segment: "Picture Day" in "Picture Day is coming". */
+function getSubjectPhrase(segment: Token[]): Token[] {
+  const verbIndex = segment.findIndex(({ tags }) => tags.auxiliary || tags.moved || tags.cancelled);
+  const subject = verbIndex > 0 ? segment.slice(0, verbIndex) : segment;
+  const tags = collectTags(subject);
+  const isChatter = isProse(subject) || (!tags.noun && (tags.honorific || tags.subordinator || subject[0]!.tags.preposition));
+  const phrase = isChatter ? [] : trimPhrase(subject);
+  // "Camp information" and "Disco reminder" are about the camp and the disco.
+  return getToken(phrase, phrase.length - 1).tags.noticeNoun ? trimPhrase(phrase.slice(0, -1)) : phrase;
 }
 
 /** Returns the words of a heading that name its subject. */
 function findTopic(line: Line, tokens: Token[]): string | null {
-  const phrases = splitSegments(tokens)
-    .map(segment => {
-      const verbIndex = segment.findIndex(
-        ({ tags }) => tags.auxiliary || tags.moved || tags.cancelled,
-      );
-      return trimPhrase(verbIndex > 0 ? segment.slice(0, verbIndex) : segment);
-    })
-    .filter(phrase => !isGeneric(phrase) && !isProse(phrase));
-  const phrase =
-    phrases.find(candidate =>
-      candidate.some(
-        ({ tags }) => tags.eventNoun || tags.outingNoun || tags.periodNoun,
-      ),
-    ) ?? phrases[0];
+  const phrases = splitSegments(tokens).map(getSubjectPhrase).filter(phrase => !isGeneric(phrase));
+  const phrase = phrases.find(candidate => candidate.some(token => isEventWord(token) || token.tags.periodNoun)) ?? phrases[0];
   if (!phrase) {
     return null;
   }
-  // In "Excursion: Tinpot Creek", the next segment says which excursion.
-  const qualifier =
-    phrase.length === 1 &&
-    phrase[0]!.tags.outingNoun &&
-    phrases.find(other => other !== phrase);
+  // In "Excursion: Science Museum", the other segment says which excursion.
+  const qualifier = phrase.length === 1 && phrase[0]!.tags.outingNoun && phrases.find(other => other !== phrase);
   return qualifier
-    ? `${renderPhrase(line, qualifier)} ${renderPhrase(
-        line,
-        phrase,
-      ).toLowerCase()}`
+    ? `${renderPhrase(line, qualifier)} ${renderPhrase(line, phrase).toLowerCase()}`
     : renderPhrase(line, phrase);
 }
 
-/** Returns the label of "Yearbooks - these cost £8" or "Passports. I need a copy". */
+/** Returns the label of "Hoodies - these cost £8" or "Photos. Order online". */
 function findInlineLabel({ tokens }: Line): Token[] | null {
   const endIndex = tokens
     .slice(0, MAX_LABEL_TOKEN_COUNT)
@@ -122,7 +103,8 @@ function isHeadingLine(line: Line, next: Line | undefined): boolean {
   const isValue = ({ tags }: Token) =>
     tags.date || tags.time || tags.amount || tags.link;
   if (type === 'heading') {
-    return !tokens.some(isValue) || tokens.some(isContentWord);
+    const isDetail = ({ tags }: Token) => tags.venueNoun || tags.weekday;
+    return !tokens.some(isValue) || tokens.some(token => token.tags.weekly || (isContentWord(token) && !isDetail(token)));
   }
   return (
     type === 'paragraph' &&

@@ -1,7 +1,8 @@
-import type { Clause } from '../mentions/types';
-import { getDateIntroducer } from './mood';
-import { listAfter, listBefore, measureProximity } from './neighbours';
-import type { EventStatement, Statement } from './types';
+import { intersects } from '../../mentions/stems';
+import type { Clause } from '../../mentions/types';
+import { getDateIntroducer } from '../mood';
+import { listAfter, listBefore, measureProximity } from '../neighbours';
+import type { EventStatement, Statement } from '../types';
 
 function listSentenceClauses({
   section,
@@ -89,7 +90,7 @@ export function applyScheduleChanges(statements: Statement[]): Statement[] {
       .filter(
         other =>
           other.date?.date === previousDate &&
-          (other.name === event.name ||
+          (intersects(other.stems, event.stems) ||
             other.clause.line === other.section.heading),
       )
       .forEach(other => removed.add(other));
@@ -101,11 +102,8 @@ export function applyScheduleChanges(statements: Statement[]): Statement[] {
         !successor.clause.tags.eventNoun &&
         !successor.clause.tags.outingNoun
       ) {
-        Object.assign(successor, {
-          name: event.name,
-          type: event.type,
-          isDestination: event.isDestination,
-        });
+        const { name, type, stems } = event;
+        Object.assign(successor, { name, type, stems });
       }
       successor.isClear = successor.name !== null;
       removed.add(event);

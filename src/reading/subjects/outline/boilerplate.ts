@@ -1,5 +1,5 @@
-import { getToken } from '../mentions/tokens';
-import type { Clause, Line } from '../mentions/types';
+import { getToken } from '../../mentions/tokens';
+import type { Clause, Line } from '../../mentions/types';
 
 const BLANK = /_{3}|\.{5}|…{2}|[☐□❑]|\by(?:es)? ?\/ ?no?\b/i;
 const CUT_LINE = /✂|(?:- ?){12}/;

@@ -1,5 +1,5 @@
-import { getToken } from './tokens';
-import type { Token } from './types';
+import { getToken } from '../tokens';
+import type { Token } from '../types';
 
 /** The number of tokens on each side of a date that can set its tense. */
 const TENSE_WINDOW = 24;

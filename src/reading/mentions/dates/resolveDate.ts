@@ -1,32 +1,9 @@
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import type { IsoDate, Weekday } from '../../types/dates';
-import {
-  addDaysToDate,
-  countDaysBetween,
-  getWeekday,
-  getWeekStart,
-  toIsoDate,
-  toLocalDate,
-} from '../../utils/dates';
-import {
-  applyDateOrder,
-  checkWeekday,
-  createDate,
-  findNextDate,
-  findNextWeekday,
-  getYear,
-  listMonthDays,
-  resolveFullDate,
-  resolveYear,
-  type ResolvedDate,
-} from './calendarDates';
-import type {
-  DateExpression,
-  DateMention,
-  DateOrder,
-  DateParts,
-  RelativeDate,
-} from './types';
+import type { IsoDate, Weekday } from '../../../types/dates';
+import { addDaysToDate, countDaysBetween, getWeekday, getWeekStart, toIsoDate, toLocalDate } from '../../../utils/dates';
+import type { DateExpression, DateMention, DateOrder, DateParts, RelativeDate } from '../types';
+import { applyDateOrder, checkWeekday, createDate, findNextDate, findNextWeekday, getYear, listMonthDays, resolveFullDate, resolveYear, type ResolvedDate } from './calendarDates';
+import { isPastTense } from './tense';
 
 /** What the letter has established by the time a date is read. */
 export interface DateScope {

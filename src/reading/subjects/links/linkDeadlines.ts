@@ -1,14 +1,8 @@
-import { canOverlap } from './audiences';
+import { canOverlap } from '../audiences';
+import { hasDeadline, hasDirective } from '../mood';
+import { findClosest, listAfter, listBefore, measureProximity, SAME_LINE } from '../neighbours';
+import type { RequestStatement, Statement } from '../types';
 import { takeEventDate } from './linkEvents';
-import { hasDeadline } from './mood';
-import {
-  findClosest,
-  listAfter,
-  listBefore,
-  measureProximity,
-  SAME_LINE,
-} from './neighbours';
-import type { RequestStatement, Statement } from './types';
 
 function isDated({ date, schedule }: RequestStatement): boolean {
   return date !== null || schedule !== null;
@@ -70,7 +64,7 @@ function linkCharge(
     return null;
   }
   const { tags } = charge.clause;
-  const isPaidOnTheDay = tags.sameDay || tags.bringVerb;
+  const isPaidOnTheDay = tags.sameDay || hasDirective(charge.clause, 'bringVerb');
   const kit = findClosest(
     charge,
     dated.filter(other => other.kind === 'kit' && !other.schedule),
@@ -117,8 +111,10 @@ function linkRequest(
   if (request.amountToken) {
     return linkCharge(request, dated, absorbed);
   }
-  if (request.kind === 'kit') {
-    const kit = findClosest(
+  if (request.clause.tags.urgent) {
+    return request;
+  }
+  if (request.kind === 'kit') { const kit = findClosest(
       request,
       dated.filter(other => other.kind === 'kit' || !hasDeadline(other.clause)),
     );

@@ -1,15 +1,7 @@
-import { toClassKey } from './family';
+import { toClassKey } from '../family';
+import { getToken, isAttached, isListConnector, isOrdinalSuffix, isRangeConnector, isSeparator, skipKey } from '../tokens';
+import type { Audience, ChildKeys, Line, Match, Token } from '../types';
 import { parseLevels } from './parseLevels';
-import {
-  getToken,
-  isAttached,
-  isListConnector,
-  isOrdinalSuffix,
-  isRangeConnector,
-  isSeparator,
-  skipKey,
-} from './tokens';
-import type { Audience, ChildKeys, Line, Match, Token } from './types';
 
 /** The names that one letter may use for children and classes, by token key. */
 export interface AudienceNames {

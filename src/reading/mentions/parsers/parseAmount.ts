@@ -1,6 +1,6 @@
-import type { Money } from '../../types/items';
-import { getToken, isAttached } from './tokens';
-import type { Match, Token } from './types';
+import type { Money } from '../../../types/items';
+import { getToken, isAttached } from '../tokens';
+import type { Match, Token } from '../types';
 
 /** "$" stands for the letter's dollar currency. */
 const CURRENCY_BY_UNIT = new Map([

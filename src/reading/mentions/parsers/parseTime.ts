@@ -1,6 +1,6 @@
-import type { TimeOfDay } from '../../types/dates';
-import { getToken, isAttached, isRangeConnector, isSeparator } from './tokens';
-import type { Match, Token } from './types';
+import type { TimeOfDay } from '../../../types/dates';
+import { getToken, isAttached, isRangeConnector, isSeparator } from '../tokens';
+import type { Match, Token } from '../types';
 
 interface ClockReading {
   hour: number;

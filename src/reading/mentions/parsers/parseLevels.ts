@@ -1,14 +1,7 @@
-import { NAMED_LEVELS } from '../vocabulary/audiences';
+import { NAMED_LEVELS } from '../../vocabulary/audiences';
+import { getToken, isAttached, isListConnector, isOrdinalSuffix, isRangeConnector, skipKey } from '../tokens';
+import type { Match, Token } from '../types';
 import { parseTime } from './parseTime';
-import {
-  getToken,
-  isAttached,
-  isListConnector,
-  isOrdinalSuffix,
-  isRangeConnector,
-  skipKey,
-} from './tokens';
-import type { Match, Token } from './types';
 
 const MAX_LEVEL = 14;
 /** Scottish S1 follows P7, and Irish 1st Year follows 6th Class. */

@@ -1,9 +1,9 @@
-import { findTagIndex, getToken } from '../mentions/tokens';
-import type { Clause } from '../mentions/types';
-import type { Tag } from '../vocabulary/lexicon';
-import { findDirective, hasDirective } from './mood';
-import { getNounPhrase, getObjectPhrase, renderPhrase } from './phrases';
-import type { Action, Demand } from './types';
+import { findTagIndex, getToken } from '../../mentions/tokens';
+import type { Clause } from '../../mentions/types';
+import type { Tag } from '../../vocabulary/lexicon';
+import { findDirective, hasDirective } from '../mood';
+import { getNounPhrase, getObjectPhrase, renderPhrase } from '../phrases';
+import type { Action, Demand } from '../types';
 
 const ACTION_BY_VERB: [Tag, Action][] = [
   ['bookVerb', 'book'],

@@ -1,6 +1,6 @@
-import type { Weekday } from '../../types/dates';
-import { getToken, isListConnector, skipKey } from './tokens';
-import type { Line, Match, Repeat, Token } from './types';
+import type { Weekday } from '../../../types/dates';
+import { getToken, isListConnector, skipKey } from '../tokens';
+import type { Line, Match, Repeat, Token } from '../types';
 
 const DAYS_IN_WEEK = 7;
 

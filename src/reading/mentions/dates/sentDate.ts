@@ -1,13 +1,8 @@
-import type { IsoDate } from '../../types/dates';
-import { addDaysToDate } from '../../utils/dates';
-import {
-  applyDateOrder,
-  createDate,
-  findNextDate,
-  RECENT_DAY_COUNT,
-} from './calendarDates';
-import { collectTags, findTagIndex, getToken, isContentWord } from './tokens';
-import type { DateOrder, Line, Token } from './types';
+import type { IsoDate } from '../../../types/dates';
+import { addDaysToDate } from '../../../utils/dates';
+import { collectTags, findTagIndex, getToken, isContentWord } from '../tokens';
+import type { DateOrder, Line, Token } from '../types';
+import { applyDateOrder, createDate, findNextDate, RECENT_DAY_COUNT } from './calendarDates';
 
 export interface SentDateResult {
   sentDate: IsoDate | null;

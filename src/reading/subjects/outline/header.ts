@@ -1,0 +1,53 @@
+import { getToken } from '../../mentions/tokens';
+import type { Line } from '../../mentions/types';
+import { isProse } from '../phrases';
+import type { Heading } from './headings';
+
+/** What stands above the body of a letter. */
+export interface Header {
+  headings: Heading[];
+  salutations: Line[];
+  /** The heading that names the subject of a letter that has only one. */
+  title: Heading | undefined;
+  /** The heading that names a newsletter. */
+  masthead: Heading | undefined;
+  isNewsletter: boolean;
+}
+
+/** A letter with this many topics is a newsletter, whatever it is called. */
+const NEWSLETTER_TOPIC_COUNT = 5;
+const MIN_BODY_TOKEN_COUNT = 12;
+const MAX_HEADER_LINE_COUNT = 30;
+
+function isSalutation({ tokens }: Line): boolean {
+  return getToken(tokens, 0).tags.salutation === true;
+}
+
+function isBody({ type, tokens }: Line): boolean {
+  return type !== 'heading' && tokens.length >= MIN_BODY_TOKEN_COUNT && isProse(tokens);
+}
+
+function findTitle(headings: Heading[], salutation: Line | undefined): Heading | undefined {
+  const candidates = headings.filter(heading => heading.topic);
+  return (
+    candidates.find(({ tags }) => tags.eventNoun || tags.outingNoun) ??
+    candidates.find(({ line }) => salutation && line.index > salutation.index) ??
+    candidates.find(({ tags }) => tags.noun || tags.placeNoun || tags.audience || tags.subjectLabel)
+  );
+}
+
+/** Reads the header. Under a covering email, it ends at the attachment's body. */
+export function readHeader(lines: Line[], allHeadings: Heading[]): Header {
+  const top = lines.slice(0, MAX_HEADER_LINE_COUNT);
+  const salutations = top.filter(isSalutation);
+  const salutation = salutations[salutations.length - 1];
+  const bodyLine = top.find(line => line.index >= (salutation?.index ?? 0) && isBody(line));
+  const bodyIndex = bodyLine?.index ?? MAX_HEADER_LINE_COUNT;
+  const blockHeadings = allHeadings.filter(heading => !heading.isInline);
+  const headings = blockHeadings.filter(({ line }) => line.index < bodyIndex);
+  const masthead = headings.find(({ tags, topic }) => tags.newsletter && !(topic && tags.noun));
+  const title = findTitle(headings, salutation);
+  const topicCount = blockHeadings.filter(({ topic, line }) => topic && line.index > bodyIndex).length;
+  const isNewsletter = masthead !== undefined || (topicCount >= NEWSLETTER_TOPIC_COUNT && !title?.tags.outingNoun);
+  return { headings, salutations, masthead, isNewsletter, title: isNewsletter ? undefined : title };
+}

@@ -1,0 +1,33 @@
+import type { Clause, Token } from '../../mentions/types';
+import { isEventWord, nameEventInProse } from '../events/eventNames';
+import { listEarlierInLine } from '../neighbours';
+import { getNounPhrase, getObjectPhrase, renderPhrase } from '../phrases';
+import type { Source } from '../types';
+
+function isThemeNoun({ tags, isNegated }: Token): boolean {
+  return !isNegated && Boolean(tags.kitNoun || tags.clothingNoun || tags.workNoun);
+}
+
+/** Returns what a request is for in its own words: "the deposit for the ski trip". */
+function findStatedPurpose({ tokens, line }: Clause): string | null {
+  const phrase = tokens
+    .map(({ key }, index) => (key === 'for' || key === 'towards' ? getObjectPhrase(tokens, index) : []))
+    .find(object => object.some(token => isEventWord(token) || isThemeNoun(token)));
+  return phrase ? renderPhrase(line, phrase) : null;
+}
+
+/** Returns the nearest event or thing that the paragraph of a request names. */
+export function findTheme(source: Source): string | null {
+  const stated = findStatedPurpose(source.clause);
+  if (stated) {
+    return stated;
+  }
+  for (const clause of [source.clause, ...listEarlierInLine(source)]) {
+    const nounIndex = clause.tokens.findIndex(isThemeNoun);
+    const theme = nameEventInProse(clause)?.text ?? (nounIndex >= 0 ? renderPhrase(clause.line, getNounPhrase(clause.tokens, nounIndex)) : null);
+    if (theme) {
+      return theme;
+    }
+  }
+  return null;
+}
