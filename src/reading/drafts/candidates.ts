@@ -1,6 +1,10 @@
 import type { IsoDate } from '../../types/dates';
 import type { Recurrence, RecurrenceRule } from '../../types/items';
-import { findNextWeekday, getMonthDay, listMonthDays } from '../mentions/dates/calendarDates';
+import {
+  findNextWeekday,
+  getMonthDay,
+  listMonthDays,
+} from '../mentions/dates/calendarDates';
 import type { Statement } from '../subjects/types';
 
 /** One dated occurrence of a statement, before duplicates are merged. */

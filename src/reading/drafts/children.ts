@@ -22,8 +22,13 @@ function inferRecipients({ children, clauses }: LetterMentions): ChildKeys[] {
       ({ levels, classKeys, childIds }) =>
         levels.length + classKeys.length + childIds.length > 0,
     );
-  const mentioned = children.filter(child =>
-    audiences.some(audience => isInAudience(child, audience)),
+  const mentioned = children.filter(({ id, level, classKey }) =>
+    audiences.some(
+      ({ childIds, levels, classKeys }) =>
+        childIds.includes(id) ||
+        (level !== null && levels.includes(level)) ||
+        (classKey !== null && classKeys.includes(classKey)),
+    ),
   );
   const inPhase = children.filter(({ level }) =>
     audiences.some(

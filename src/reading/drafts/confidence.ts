@@ -1,5 +1,6 @@
 import type { IsoDate } from '../../types/dates';
 import type { Draft, DraftWarning } from '../../types/drafts';
+import { isRolledOver } from '../mentions/dates/calendarDates';
 import type { RequestStatement } from '../subjects/types';
 import type { Candidate } from './candidates';
 
@@ -61,7 +62,11 @@ export function assessCandidate(
   };
   const { date, kind } = statement;
   if (date?.warning && !recurrence) {
-    limitConfidence(CONFIDENCE.doubtfulDate, date.warning);
+    const isLikelyOver = kind === 'event' && isRolledOver(date);
+    limitConfidence(
+      isLikelyOver ? CONFIDENCE.unclear : CONFIDENCE.doubtfulDate,
+      date.warning,
+    );
   }
   if (dueDate && !recurrence && (date?.endDate ?? dueDate) < today) {
     const isStillOwed =

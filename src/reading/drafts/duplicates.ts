@@ -16,12 +16,24 @@ function isSameEvent(first: EventStatement, second: EventStatement): boolean {
     return isRelated || intersects(first.stems, second.stems);
   }
   if (isSchoolDayType(first.type) || isSchoolDayType(second.type)) {
-    return first.type === second.type || (END_OF_DAY_TYPES.has(first.type) && END_OF_DAY_TYPES.has(second.type));
+    return (
+      first.type === second.type ||
+      (END_OF_DAY_TYPES.has(first.type) && END_OF_DAY_TYPES.has(second.type))
+    );
   }
   const { topic } = first.section.subject;
   const hasOtherTime = second.time && first.time !== second.time;
-  const isRestated = topic && (isRelated ? first.name?.form !== 'entry' && !hasOtherTime : intersects(listStems(topic), second.stems));
-  return Boolean((first.type === 'outing' && second.type === 'outing') || intersects(first.stems, second.stems) || isRestated || (first.time && first.time === second.time));
+  const isRestated =
+    topic &&
+    (isRelated
+      ? first.name?.form !== 'entry' && !hasOtherTime
+      : intersects(listStems(topic), second.stems));
+  return Boolean(
+    (first.type === 'outing' && second.type === 'outing') ||
+      intersects(first.stems, second.stems) ||
+      isRestated ||
+      (first.time && first.time === second.time),
+  );
 }
 
 function isSameRequest(

@@ -3,8 +3,17 @@ import { tokenize } from '../mentions/tokenize';
 import { collectTags } from '../mentions/tokens';
 import { classifyTags } from '../subjects/events/eventTypes';
 import { renderPhrase, splitSegments, trimPhrase } from '../subjects/phrases';
-import type { EventStatement, RequestStatement, Statement } from '../subjects/types';
-import { fitTitle, MAX_DRAFT_TITLE_LENGTH, sharesStem, uncapitalize } from './wording';
+import type {
+  EventStatement,
+  RequestStatement,
+  Statement,
+} from '../subjects/types';
+import {
+  fitTitle,
+  MAX_DRAFT_TITLE_LENGTH,
+  sharesStem,
+  uncapitalize,
+} from './wording';
 
 const MAX_TITLE_OBJECT_COUNT = 3;
 /** A last day that ends before this time is an early finish. */
@@ -25,16 +34,23 @@ function getEventName({ name, topic }: EventStatement): string | null {
   if (name?.form === 'generic' && topic && !/s$/.test(topic)) {
     return `${topic} ${uncapitalize(name.text)}`;
   }
-  return name?.form === 'destination' ? i18n.t('drafts.event.visit', { name: name.text }) : name?.text ?? null;
+  return name?.form === 'destination' || name?.form === 'place'
+    ? i18n.t('drafts.event.visit', { name: name.text })
+    : name?.text ?? null;
 }
 
 /** Returns what a statement concerns, such as "farm trip". */
 export function getSubjectName(statement: Statement): string | null {
   const event = statement.kind === 'event' ? statement : statement.event;
   const { topic, tags } = statement.section.subject;
-  const isNamedByTopic = event?.topic && event.name?.form !== 'generic' && classifyTags(tags);
-  const eventName = event && (event.isClear || event === statement) && !isNamedByTopic ? getEventName(event) : null;
-  const name = eventName ?? topic ?? (statement.kind === 'event' ? null : statement.theme);
+  const isNamedByTopic =
+    event?.topic && event.name?.form !== 'generic' && classifyTags(tags);
+  const eventName =
+    event && (event.isClear || event === statement) && !isNamedByTopic
+      ? getEventName(event)
+      : null;
+  const name =
+    eventName ?? topic ?? (statement.kind === 'event' ? null : statement.theme);
   return name && uncapitalize(name);
 }
 
@@ -42,7 +58,11 @@ function createEventTitle(event: EventStatement): string {
   const { type, time } = event;
   const name = getEventName(event);
   if (type === 'outing' || type === 'occasion' || type === 'routine') {
-    const hasPrefix = name && event.topic && !name.startsWith(event.topic) && event.topic.length + name.length < MAX_DRAFT_TITLE_LENGTH - 2;
+    const hasPrefix =
+      name &&
+      event.topic &&
+      !name.startsWith(event.topic) &&
+      event.topic.length + name.length < MAX_DRAFT_TITLE_LENGTH - 2;
     return hasPrefix ? `${event.topic}: ${name}` : name ?? quoteClause(event);
   }
   const title = name ?? i18n.t(`drafts.event.${type}`);

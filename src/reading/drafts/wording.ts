@@ -39,9 +39,7 @@ export function fitTitle(candidates: (() => string)[]): string {
   return `${capitalize(head.slice(0, endIndex > 0 ? endIndex : -1))}…`;
 }
 
-
 /** Whether two phrases have a content word in common. */
 export function sharesStem(first: string, second: string): boolean {
   return intersects(listStems(first), listStems(second));
 }
-

@@ -3,7 +3,12 @@ import type { LetterDocument } from '../document';
 import { detectDateOrder, detectDollarCurrency } from './conventions';
 import { extractSentDate } from './dates/sentDate';
 import { toChildKeys } from './family';
-import { isTitleLike, joinDateHeadings, parseMonthHeading, toLines } from './lines';
+import {
+  isTitleLike,
+  joinDateHeadings,
+  parseMonthHeading,
+  toLines,
+} from './lines';
 import { markMentions, type ParserOptions } from './markMentions';
 import { collectAudienceNames } from './parsers/parseAudience';
 import { createDateScope, readClauses } from './readClauses';

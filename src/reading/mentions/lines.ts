@@ -3,9 +3,10 @@ import { isYear } from './parsers/parseNumericDate';
 import { flattenTable, isMonthName } from './tables';
 import { tokenize } from './tokenize';
 import { CELL_SEPARATOR, getToken, hasTag } from './tokens';
-import type { DateParts, Line } from './types';
+import type { DateParts, Line, Token } from './types';
 
 const MAX_TITLE_TOKEN_COUNT = 10;
+const MAX_MONTH_HEADING_TOKEN_COUNT = 4;
 const CALENDAR_GRID_ROW = /^(?:(?:\d\d?|[a-z]{1,2})(?:[\s·]+|$)){4}/i;
 
 /** Tokenizes `blocks`, with tables flattened and calendar grids left out. */
@@ -19,7 +20,8 @@ export function toLines(blocks: Block[]): Line[] {
     }
   };
   const rows: string[][] = [];
-  const endTable = () => flattenTable(rows.splice(0)).forEach(entry => addLine('tableRow', entry));
+  const endTable = () =>
+    flattenTable(rows.splice(0)).forEach(entry => addLine('tableRow', entry));
   for (const block of blocks) {
     if (block.type === 'tableRow') {
       rows.push(block.cells);
@@ -36,13 +38,18 @@ export function toLines(blocks: Block[]): Line[] {
   return lines;
 }
 
-/** Returns the month of a line such as "October" or "October 2027". */
+/** Returns the month of a line such as "October 2027" or "Dates for October". */
 export function parseMonthHeading({ tokens }: Line): DateParts | null {
-  const [month, year] = tokens;
-  return tokens.length <= 2 &&
-    month?.tags.month &&
-    (!year || isYear(year) || year.key === ':')
-    ? { month: month.value, year: year?.value || undefined }
+  const month =
+    tokens.length <= MAX_MONTH_HEADING_TOKEN_COUNT &&
+    tokens.find(token => token.tags.month);
+  const isFiller = (token: Token) =>
+    token.tags.diaryHeading ||
+    token.tags.preposition ||
+    token.tags.punctuation ||
+    isYear(token);
+  return month && tokens.every(token => token === month || isFiller(token))
+    ? { month: month.value, year: tokens.find(isYear)?.value }
     : null;
 }
 
@@ -90,6 +97,7 @@ function awaitsDate(line: Line): boolean {
     !tokens.some(
       ({ tags }) =>
         tags.date ||
+        tags.month ||
         tags.diaryHeading ||
         tags.nextWeek ||
         tags.thisWeek ||
@@ -109,6 +117,14 @@ export function joinDateHeadings(lines: Line[]): Line[] {
     const isEntry =
       dateLine === lines[index - 1] ||
       (line.type === 'listItem' && !hasTag(line.tokens, 'date'));
+    const isWeekdayOfNext =
+      next &&
+      isDateOnly(line) &&
+      line.tokens[0]!.mention?.date?.first.day === undefined &&
+      isDateOnly(next);
+    if (isWeekdayOfNext) {
+      return;
+    }
     if (dateLine && isEntry) {
       joined.push(prefixLine(dateLine, line));
     } else if (

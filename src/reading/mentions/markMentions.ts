@@ -4,6 +4,7 @@ import { parseAudience, type AudienceNames } from './parsers/parseAudience';
 import { parseDate } from './parsers/parseDate';
 import { parseRepeat } from './parsers/parseRepeat';
 import { parseTime } from './parsers/parseTime';
+import { getToken, isAttached, isOrdinalSuffix } from './tokens';
 import type { Line, Match, MentionValue, Token } from './types';
 
 export interface ParserOptions {
@@ -48,6 +49,14 @@ function parseMention(
   const token = tokens[index]!;
   const { tags } = token;
   if (tags.number) {
+    if (
+      getToken(tokens, index - 1).tags.counter &&
+      !isOrdinalSuffix(tokens, index + 1) &&
+      !getToken(tokens, index + 1).tags.month &&
+      !isAttached(tokens, index + 1)
+    ) {
+      return null;
+    }
     const allowsBareDay = options.isUnderMonthHeading && index === 0;
     return (
       toMention('audience', parseAudience(line, index, options.names)) ??

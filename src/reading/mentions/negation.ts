@@ -1,4 +1,4 @@
-import { getToken, isHyphen, isSeparator } from './tokens';
+import { getToken, isContentWord, isHyphen, isSeparator } from './tokens';
 import type { Token } from './types';
 
 const SCOPE_PUNCTUATION = new Set([',', '(', ')']);
@@ -18,8 +18,36 @@ function endsScope(tokens: Token[], index: number): boolean {
       tags.condition ||
       key === 'please' ||
       key === 'just' ||
+      key === 'we' ||
       (key === 'and' && !getToken(tokens, index + 1).tags.noun),
   );
+}
+
+/** Negates the subject of the waiver at `index`: "lunch and drinks are provided". */
+function negateSubject(
+  sentence: Token[],
+  index: number,
+  scopeStart: number,
+): void {
+  // "The form provided" and "the bag provided" are noun phrases, not waivers.
+  if (
+    sentence[index]!.key === 'provided' &&
+    getToken(sentence, index - 2).key === 'the'
+  ) {
+    return;
+  }
+  let hasSubject = false;
+  for (let cursor = index - 1; cursor >= scopeStart; cursor--) {
+    const token = sentence[cursor]!;
+    if (
+      hasSubject &&
+      (token.mention || token.tags.auxiliary || token.tags.need)
+    ) {
+      return;
+    }
+    hasSubject ||= isContentWord(token);
+    token.isNegated = true;
+  }
 }
 
 /**
@@ -27,6 +55,11 @@ function endsScope(tokens: Token[], index: number): boolean {
  * precede a waiver ("lunch is provided"), up to the nearest phrase boundary.
  */
 export function markNegation(sentence: Token[]): void {
+  if (
+    !sentence.some(({ tags }) => tags.negator || tags.waiver || tags.provision)
+  ) {
+    return;
+  }
   let scopeStart = 0;
   let isNegating = false;
   sentence.forEach((token, index) => {
@@ -34,12 +67,7 @@ export function markNegation(sentence: Token[]): void {
       scopeStart = index + 1;
       isNegating = false;
     } else if (token.tags.waiver) {
-      // "The form provided" is a noun phrase, not a waiver.
-      const isAttributive =
-        token.key === 'provided' && getToken(sentence, index - 1).tags.formNoun;
-      for (; !isAttributive && scopeStart < index; scopeStart++) {
-        sentence[scopeStart]!.isNegated = true;
-      }
+      negateSubject(sentence, index, scopeStart);
     } else {
       token.isNegated = isNegating;
       isNegating ||= Boolean(token.tags.negator || token.tags.provision);

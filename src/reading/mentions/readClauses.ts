@@ -1,7 +1,11 @@
 import type { IsoDate } from '../../types/dates';
 import { addDaysToDate, getWeekStart } from '../../utils/dates';
 import { splitClauses } from './clauses';
-import { getNextWeekStart, resolveDate, type DateScope } from './dates/resolveDate';
+import {
+  getNextWeekStart,
+  resolveDate,
+  type DateScope,
+} from './dates/resolveDate';
 import { isPastTense } from './dates/tense';
 import { isTitleLike, parseMonthHeading } from './lines';
 import { markNegation } from './negation';
@@ -123,7 +127,7 @@ export function readClauses(lines: Line[], scope: DateScope): Clause[] {
       if (first?.endDate && isEntry) {
         agendaWeekStart = getSchoolWeekStart(first.date);
       }
-      if (first && isEntry) {
+      if (first && isEntry && !first.warning) {
         scope.previousEntryDate = first.date;
       }
       clauses.push(...splitClauses(line, sentence, dates));

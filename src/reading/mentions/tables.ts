@@ -34,14 +34,21 @@ function isLevelCell(cell: string): boolean {
 }
 
 export function isMonthName(cell: string): boolean {
-  return /^[a-z]{3,9}(?: \d{4})?$/i.test(cell) && getToken(tokenize(cell), 0).tags.month === true;
+  return (
+    /^[a-z]{3,9}(?: \d{4})?$/i.test(cell) &&
+    getToken(tokenize(cell), 0).tags.month === true
+  );
 }
 
 /** Whether each column under `cells` is one day or one year group. */
 function isAxisHeader(cells: string[]): boolean {
   const isAxis = (isKey: (cell: string) => boolean) =>
-    cells.every((cell, column) => column === 0 || !cell || isKey(cell)) && cells.filter(isKey).length >= MIN_AXIS_LENGTH;
-  return cells.length >= MIN_AXIS_LENGTH && (isAxis(isDateCell) || isAxis(isLevelCell));
+    cells.every((cell, column) => column === 0 || !cell || isKey(cell)) &&
+    cells.filter(isKey).length >= MIN_AXIS_LENGTH;
+  return (
+    cells.length >= MIN_AXIS_LENGTH &&
+    (isAxis(isDateCell) || isAxis(isLevelCell))
+  );
 }
 
 /** Returns an entry for each cell: its column header, its row label and its text. */
@@ -49,15 +56,23 @@ function flattenGrid([axis = [], ...rows]: string[][]): string[] {
   const corner = axis[0] ?? '';
   const hasRowLabels = !isDateCell(corner) && !isLevelCell(corner);
   return rows.flatMap(cells => {
-    const rowLabel = hasRowLabels ? cells[0]?.slice(0, MAX_HEADER_CELL_LENGTH) : '';
-    return cells.flatMap((cell, column) => cell && (column > 0 || !hasRowLabels) ? joinCells([axis[column], rowLabel, cell]) : []);
+    const rowLabel = hasRowLabels
+      ? cells[0]?.slice(0, MAX_HEADER_CELL_LENGTH)
+      : '';
+    return cells.flatMap((cell, column) =>
+      cell && (column > 0 || !hasRowLabels)
+        ? joinCells([axis[column], rowLabel, cell])
+        : [],
+    );
   });
 }
 
 /** Whether each column is a card: a title with its own date below it. */
 function isCardTable([titles = [], ...rows]: string[][]): boolean {
   return (
-    rows.length < MAX_CARD_ROW_COUNT && titles.length > 1 && !titles.some(hasDate) &&
+    rows.length < MAX_CARD_ROW_COUNT &&
+    titles.length > 1 &&
+    !titles.some(hasDate) &&
     rows.filter(cells => cells.every(hasDate)).length === 1
   );
 }
@@ -65,8 +80,18 @@ function isCardTable([titles = [], ...rows]: string[][]): boolean {
 /** Returns a function that writes a column's meaning into each of its cells. */
 function createCellLabeller(headerCell: string): (cell: string) => string {
   const tags = collectTags(tokenizeKey(headerCell));
-  const isRequest = tags.deadline || tags.bringVerb || tags.wearVerb || tags.kitListLabel || tags.need || /\bby$/i.test(headerCell);
-  const namesDates = tags.noun && !tags.periodNoun || tags.closureName || tags.termStart || tags.termEnd;
+  const isRequest =
+    tags.deadline ||
+    tags.bringVerb ||
+    tags.wearVerb ||
+    tags.kitListLabel ||
+    tags.need ||
+    /\bby$/i.test(headerCell);
+  const namesDates =
+    (tags.noun && !tags.periodNoun) ||
+    tags.closureName ||
+    tags.termStart ||
+    tags.termEnd;
   return cell => {
     if (tags.levelPrefix && BARE_LEVELS.test(cell)) {
       return `${headerCell.split(/[ (]/)[0]} ${cell}`;
@@ -74,25 +99,48 @@ function createCellLabeller(headerCell: string): (cell: string) => string {
     if (BARE_DECIMAL.test(cell)) {
       return (/[£€$]/.exec(headerCell)?.[0] ?? '') + cell;
     }
-    return /\w/.test(cell) && (isRequest || (namesDates && hasDate(cell) && isDateCell(cell))) ? `${headerCell}: ${cell}` : cell;
+    return /\w/.test(cell) &&
+      (isRequest || (namesDates && hasDate(cell) && isDateCell(cell)))
+      ? `${headerCell}: ${cell}`
+      : cell;
   };
 }
 
 /** Returns an entry for each row. A date or month in the first column spans empty cells. */
 function flattenRows(rows: string[][]): string[] {
   const [first = []] = rows;
-  const hasHeader = rows.length > 1 && first.every(cell => cell.length <= MAX_HEADER_CELL_LENGTH && !/[\d:]/.test(cell) && !hasDate(cell));
+  const hasHeader =
+    rows.length > 1 &&
+    first.every(
+      cell =>
+        cell.length <= MAX_HEADER_CELL_LENGTH &&
+        !/[\d:]/.test(cell) &&
+        !hasDate(cell),
+    );
   const labellers = hasHeader ? first.map(createCellLabeller) : [];
   let spanningCell = '';
   return rows.slice(hasHeader && isLabelRow(first) ? 1 : 0).flatMap(cells => {
-    const [key = '', ...rest] = cells.map((cell, column) => labellers[column]?.(cell) ?? cell);
+    const [key = '', ...rest] = cells.map(
+      (cell, column) => labellers[column]?.(cell) ?? cell,
+    );
     spanningCell = key || (hasDate(spanningCell) ? spanningCell : '');
-    return isMonthName(spanningCell) ? [spanningCell, joinCells(rest)] : joinCells([spanningCell, ...rest]);
+    return isMonthName(spanningCell)
+      ? [spanningCell, joinCells(rest)]
+      : joinCells([spanningCell, ...rest]);
   });
 }
 
 function isLabelRow(cells: string[]): boolean {
-  return cells.some(cell => tokenizeKey(cell).every(({ tags }) => tags.detailLabel || tags.subjectLabel || tags.levelPrefix || tags.classWord || tags.functionWord));
+  return cells.some(cell =>
+    tokenizeKey(cell).every(
+      ({ tags }) =>
+        tags.detailLabel ||
+        tags.subjectLabel ||
+        tags.levelPrefix ||
+        tags.classWord ||
+        tags.functionWord,
+    ),
+  );
 }
 
 /** Rewrites a table as entries that can each be read alone. */
@@ -101,5 +149,7 @@ export function flattenTable(rows: string[][]): string[] {
   if (isAxisHeader(first)) {
     return flattenGrid(rows);
   }
-  return isCardTable(rows) ? first.map((_, column) => joinCells(rows.map(cells => cells[column]))) : flattenRows(rows);
+  return isCardTable(rows)
+    ? first.map((_, column) => joinCells(rows.map(cells => cells[column])))
+    : flattenRows(rows);
 }

@@ -63,7 +63,7 @@ export function splitWords(text: string): Token[] {
 
 /**
  * Splits `text` into tokens. The longest vocabulary phrase at each position
- * becomes one tagged token; a hyphen inside a phrase counts as a space.
+ * becomes one tagged token; a hyphen, or the last stop of "P.E.", counts as a space.
  */
 export function tokenize(text: string): Token[] {
   const words = splitWords(text);
@@ -81,7 +81,11 @@ export function tokenize(text: string): Token[] {
         index = cursor;
       }
       let next = words[++cursor];
-      if (next?.key === '-' && next.start === words[cursor - 1]!.end) {
+      const { end } = words[cursor - 1]!;
+      const isJoiner =
+        next?.key === '-' ||
+        (next?.key === '.' && text.charAt(end - 2) === '.');
+      if (isJoiner && next!.start === end) {
         next = words[++cursor];
       }
       node = next && node.children?.get(next.key);

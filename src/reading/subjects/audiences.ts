@@ -8,12 +8,24 @@ import type { Source } from './types';
 const PRESENT_MARKERS = new Set(['current', 'currently', 'now', 'present']);
 /** Precede a group that is mentioned and not addressed: "run by Year 6". */
 const NON_ADDRESSEE_MARKERS = new Set(['by', 'except', 'including']);
-const NON_ADDRESSEE_SUFFIXES = new Set(['classroom', 'playground', 'included', 'block', 'gate', 'door', 'hall']);
+const NON_ADDRESSEE_SUFFIXES = new Set([
+  'classroom',
+  'playground',
+  'included',
+  'block',
+  'gate',
+  'door',
+  'hall',
+]);
 
 /** Precede a level that children may not have reached yet. */
 const NEXT_LEVEL_MARKERS = new Set(['into', 'entering', 'rising', 'incoming']);
 
-export const WHOLE_SCHOOL: Audience = { levels: [], classKeys: [], childIds: [] };
+export const WHOLE_SCHOOL: Audience = {
+  levels: [],
+  classKeys: [],
+  childIds: [],
+};
 
 function readAddressee(tokens: Token[], index: number): Audience | null {
   const audience = tokens[index]!.mention?.audience;
@@ -42,7 +54,11 @@ function readAddressee(tokens: Token[], index: number): Audience | null {
 /** Returns the "Year 5" of "next year's Year 6 (currently Year 5)". */
 export function findPresentAudience(tokens: Token[]): Audience | null {
   const token = tokens.find(
-    ({ tags }, index) => tags.audience && [1, 2].some(distance => PRESENT_MARKERS.has(getToken(tokens, index - distance).key)),
+    ({ tags }, index) =>
+      tags.audience &&
+      [1, 2].some(distance =>
+        PRESENT_MARKERS.has(getToken(tokens, index - distance).key),
+      ),
   );
   return token?.mention?.audience ?? null;
 }
@@ -57,7 +73,9 @@ export function findAudience(tokens: Token[]): Audience | null {
     }
   }
   return audiences.length > 1
-    ? findPresentAudience(tokens) ?? audiences.find(isWholeSchool) ?? mergeAudiences(audiences)
+    ? findPresentAudience(tokens) ??
+        audiences.find(isWholeSchool) ??
+        mergeAudiences(audiences)
     : audiences[0] ?? null;
 }
 
@@ -70,10 +88,19 @@ export function isWholeSchool({
 }
 
 /** Whether one child can be in both audiences. */
-export function canOverlap(first: Audience | null, second: Audience | null): boolean {
+export function canOverlap(
+  first: Audience | null,
+  second: Audience | null,
+): boolean {
   return (
-    !first || !second || first === second ||
-    !(isDisjoint(first.levels, second.levels) || isDisjoint(first.classKeys, second.classKeys) || isDisjoint(first.childIds, second.childIds))
+    !first ||
+    !second ||
+    first === second ||
+    !(
+      isDisjoint(first.levels, second.levels) ||
+      isDisjoint(first.classKeys, second.classKeys) ||
+      isDisjoint(first.childIds, second.childIds)
+    )
   );
 }
 

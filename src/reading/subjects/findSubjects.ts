@@ -2,6 +2,7 @@ import type { IsoDate } from '../../types/dates';
 import type { LetterMentions } from '../mentions/types';
 import { applyScheduleChanges } from './events/changes';
 import { classifyTags } from './events/eventTypes';
+import { mergeReturnDates } from './events/returns';
 import { linkDeadlines } from './links/linkDeadlines';
 import { linkEvents } from './links/linkEvents';
 import { removeRedundantEvents } from './links/redundantEvents';
@@ -19,35 +20,65 @@ function removeNews(statements: Statement[], baseDate: IsoDate): Statement[] {
     if (!isOver || (kind !== 'event' && hasDeadline(clause))) {
       return statement;
     }
-    return kind === 'money' && clause.tags.nonPast && !clause.tags.past ? { ...statement, date: null } : [];
+    return kind === 'money' && clause.tags.nonPast && !clause.tags.past
+      ? { ...statement, date: null }
+      : [];
   });
 }
 
 /** Removes the events whose date only starts or ends a repeat. */
 function removeScheduleBounds(statements: Statement[]): Statement[] {
-  const boundClauses = new Set(statements.flatMap(({ schedule }) => schedule?.boundClauses ?? []));
-  return statements.filter(({ kind, schedule, clause }) => kind !== 'event' || schedule || !boundClauses.has(clause));
+  const boundClauses = new Set(
+    statements.flatMap(({ schedule }) => schedule?.boundClauses ?? []),
+  );
+  return statements.filter(
+    ({ kind, schedule, clause }) =>
+      kind !== 'event' || schedule || !boundClauses.has(clause),
+  );
 }
 
 /** In a letter about one event, a section with no event of its own is about that one. */
-function adoptSections({ sections, mainSubject, isNewsletter }: Outline, statements: Statement[]): void {
-  const subjectsWithEvents = new Set(statements.filter(({ kind, isClear }) => kind === 'event' && isClear).map(({ section }) => section.subject));
-  if (isNewsletter || !subjectsWithEvents.has(mainSubject) || !(classifyTags(mainSubject.tags) || subjectsWithEvents.size === 1)) {
+function adoptSections(
+  { sections, mainSubject, isNewsletter }: Outline,
+  statements: Statement[],
+): void {
+  const subjectsWithEvents = new Set(
+    statements
+      .filter(({ kind, isClear }) => kind === 'event' && isClear)
+      .map(({ section }) => section.subject),
+  );
+  if (
+    isNewsletter ||
+    !subjectsWithEvents.has(mainSubject) ||
+    !(classifyTags(mainSubject.tags) || subjectsWithEvents.size === 1)
+  ) {
     return;
   }
   for (const section of sections) {
-    if (!subjectsWithEvents.has(section.subject) && !classifyTags(section.headingTags)) {
+    if (
+      !subjectsWithEvents.has(section.subject) &&
+      !classifyTags(section.headingTags)
+    ) {
       section.subject = mainSubject;
     }
   }
 }
 
 /** Finds the letter's events and requests, and completes each from its subject. */
-export function findSubjects({ clauses, lines, baseDate }: LetterMentions): LetterSubjects {
+export function findSubjects({
+  clauses,
+  lines,
+  baseDate,
+}: LetterMentions): LetterSubjects {
   const outline = buildOutline(removeBoilerplate(clauses));
   const stated = applyScheduleChanges(findStatements(outline, lines));
-  const current = removeScheduleBounds(removeNews(stated, baseDate));
+  const current = mergeReturnDates(
+    removeScheduleBounds(removeNews(stated, baseDate)),
+  );
   adoptSections(outline, current);
   const linked = linkDeadlines(linkEvents(current));
-  return { statements: removeRedundantEvents(linked), audience: outline.audience };
+  return {
+    statements: removeRedundantEvents(linked),
+    audience: outline.audience,
+  };
 }

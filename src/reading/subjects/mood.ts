@@ -53,7 +53,8 @@ export function hasDeadline(clause: Clause): boolean {
     tags.registerVerb ||
     tags.workNoun ||
     tags.payVerb ||
-    tags.replyVerb;
+    tags.replyVerb ||
+    tokens.some(({ key }) => key === 'sales');
   return Boolean(
     DEADLINE_PREPOSITIONS.has(introducer.key) ||
       tags.deadline ||
@@ -78,12 +79,19 @@ export function isDirective(clause: Clause, index: number): boolean {
   const { tags, key } = getToken(tokens, cursor);
   const subject = getToken(tokens, cursor - 1);
   const isNoun =
-    tags.determiner && key !== 'all' && key !== 'each' && key !== 'both';
+    (tags.determiner || (tags.amount && verb.tags.noun)) &&
+    key !== 'all' &&
+    key !== 'each' &&
+    key !== 'both';
   const isReport =
     ['been', 'has', 'have', 'was', 'were', 'who'].includes(key) ||
     SCHOOL_PRONOUNS.has(key) ||
     (SCHOOL_PRONOUNS.has(subject.key) && !verb.tags.donateVerb) ||
-    (key === 'be' && subject.key === 'will');
+    (key === 'be' &&
+      subject.key === 'will' &&
+      !verb.tags.wearVerb &&
+      !verb.tags.donateVerb) ||
+    (key === 'will' && isContentWord(subject));
   if (
     isNoun ||
     isReport ||

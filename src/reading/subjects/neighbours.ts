@@ -34,7 +34,10 @@ export function listEarlierInLine({
 }
 
 /** Returns the leading elements that satisfy `predicate`. */
-export function takeWhile<Element>(elements: Element[], predicate: (element: Element) => boolean): Element[] {
+export function takeWhile<Element>(
+  elements: Element[],
+  predicate: (element: Element) => boolean,
+): Element[] {
   const endIndex = elements.findIndex(element => !predicate(element));
   return endIndex < 0 ? elements : elements.slice(0, endIndex);
 }
@@ -43,7 +46,8 @@ export function takeWhile<Element>(elements: Element[], predicate: (element: Ele
 export function listFollowingDetails({ section, index }: Source): Clause[] {
   return takeWhile(
     listAfter(section.clauses, index),
-    ({ dates, tags }) => !tags.signOff && dates.every(date => date.precision === 'reference'),
+    ({ dates, tags }) =>
+      !tags.signOff && dates.every(date => date.precision === 'reference'),
   );
 }
 

@@ -1,5 +1,10 @@
 import { isYear } from '../mentions/parsers/parseNumericDate';
-import { BOUNDARY, getToken, isContentWord, isHyphen } from '../mentions/tokens';
+import {
+  BOUNDARY,
+  getToken,
+  isContentWord,
+  isHyphen,
+} from '../mentions/tokens';
 import type { Line, Token } from '../mentions/types';
 
 const MAX_MODIFIER_COUNT = 4;
@@ -120,9 +125,18 @@ export function getObjectPhrase(tokens: Token[], index: number): Token[] {
 /** Removes the function words, symbols and years at the ends of `tokens`. */
 export function trimPhrase(tokens: Token[]): Token[] {
   const startIndex = tokens.findIndex(
-    (token, index) => !isYear(token) && (isContentWord(token) || token.tags.people || token.tags.wearVerb || isHyphen(tokens, index + 1)),
+    (token, index) =>
+      !isYear(token) &&
+      (isContentWord(token) ||
+        token.tags.people ||
+        token.tags.wearVerb ||
+        isHyphen(tokens, index + 1)),
   );
-  const canEnd = (index: number) => !isYear(tokens[index]!) && (continuesPhrase(tokens, index) || tokens[index]!.tags.start || tokens[index]!.tags.finish);
+  const canEnd = (index: number) =>
+    !isYear(tokens[index]!) &&
+    (continuesPhrase(tokens, index) ||
+      tokens[index]!.tags.start ||
+      tokens[index]!.tags.finish);
   let endIndex = tokens.length;
   while (endIndex > 0 && !canEnd(endIndex - 1)) {
     endIndex--;

@@ -37,33 +37,68 @@ function listWeekdays(dates: DateMention[]): Weekday[] {
 }
 
 function isRoutine({ clause, section }: Source): boolean {
-  return [clause.tags, section.subject.tags].some(tags => tags.routineNoun || tags.sportLessonNoun);
+  return [clause.tags, section.subject.tags].some(
+    tags => tags.routineNoun || tags.sportLessonNoun,
+  );
 }
 
 /** Whether a lone weekday is a timetable entry: "Our PE days are Monday and Friday". */
-function isTimetable(source: Source, { precision, endDate, token }: DateMention): boolean {
+function isTimetable(
+  source: Source,
+  { precision, endDate, token }: DateMention,
+): boolean {
   const { clause, section } = source;
   const parts = token.mention?.date?.first;
   if (!parts?.weekday || parts.day || parts.modifier || endDate) {
     return false;
   }
-  const namesDay = clause.tokens.some(({ key }) => key === 'day' || key === 'days');
-  const isHabit = !clause.tags.start && (namesDay || !isProse(clause.tokens) || (clause.tags.sportLessonNoun && clause.tags.nonPast));
-  return Boolean(section.headingTags.weekly || (precision === 'weekday' && isRoutine(source) && isHabit));
+  const namesDay = clause.tokens.some(
+    ({ key }) => key === 'day' || key === 'days',
+  );
+  const isHabit =
+    !clause.tags.start &&
+    !clause.tags.past &&
+    (namesDay ||
+      !isProse(clause.tokens) ||
+      (clause.tags.sportLessonNoun && clause.tags.nonPast));
+  return Boolean(
+    section.headingTags.weekly ||
+      (precision === 'weekday' && isRoutine(source) && isHabit),
+  );
 }
 
 /** Whether a date starts a course: "Lessons begin on 4 May and run for six weeks". */
-function startsCourse(source: Source, { date, endDate, precision }: DateMention): boolean {
+function startsCourse(
+  source: Source,
+  { date, endDate, precision }: DateMention,
+): boolean {
   const { clause, section, index } = source;
   if (!isRoutine(source) || precision === 'week' || hasDeadline(clause)) {
     return false;
   }
   if (endDate) {
-    return endDate >= addDaysToDate(date, MIN_COURSE_DAY_COUNT) && getWeekday(endDate) === getWeekday(date);
+    return (
+      endDate >= addDaysToDate(date, MIN_COURSE_DAY_COUNT) &&
+      getWeekday(endDate) === getWeekday(date)
+    );
   }
   const nearby = section.clauses.slice(Math.max(0, index - 2), index + 4);
-  const isStart = clause.tags.start || getDateIntroducer(clause, clause.dates[0]!).key === 'from';
-  return isStart && !nearby.some(other => other.tags.standing) && nearby.some(other => other.tags.weekly || findWeekCount(other));
+  const isStart =
+    clause.tags.start ||
+    getDateIntroducer(clause, clause.dates[0]!).key === 'from';
+  return (
+    isStart &&
+    !nearby.some(other => other.tags.standing) &&
+    nearby.some(
+      other =>
+        other.tags.weekly ||
+        (other.tags.finish &&
+          other.dates[0] &&
+          getWeekday(other.dates[0].date) === getWeekday(date) &&
+          other.dates[0].date > date) ||
+        findWeekCount(other),
+    )
+  );
 }
 
 /** Returns the repeat that a clause states, or that its wording implies. */
@@ -71,15 +106,24 @@ function findRepeat(source: Source): Repeat | null {
   const { tags, tokens, dates, line } = source.clause;
   const [date] = dates;
   const frequency = tags.fortnightly ? 'fortnightly' : 'weekly';
-  const stated = tags.repeat && getToken(tokens, findTagIndex(tokens, 'repeat')).mention?.repeat;
+  const stated =
+    tags.repeat &&
+    getToken(tokens, findTagIndex(tokens, 'repeat')).mention?.repeat;
   if (stated || !date) {
     return stated ? { weekdays: stated.weekdays, frequency } : null;
   }
   if (tags.monthly && date.token.mention?.date?.first.day && !tags.eventNoun) {
     return { frequency: 'monthly', weekdays: [] };
   }
-  const isStated = (tags.weekly || tags.fortnightly) && date.precision !== 'week' && line.type !== 'heading' && !tags.newsletter;
-  return isStated || isTimetable(source, date) || startsCourse(source, date) ? { frequency, weekdays: listWeekdays(dates) } : null;
+  const isStated =
+    !tags.monthly &&
+    (tags.weekly || tags.fortnightly) &&
+    date.precision !== 'week' &&
+    line.type !== 'heading' &&
+    !tags.newsletter;
+  return isStated || isTimetable(source, date) || startsCourse(source, date)
+    ? { frequency, weekdays: listWeekdays(dates) }
+    : null;
 }
 
 function isEndDate(clause: Clause, date: DateMention): boolean {
@@ -120,8 +164,7 @@ export function findSchedule(source: Source): Schedule | null {
     ...listBefore(section.clauses, index),
   ].filter(
     other =>
-      other.line === clause.line ||
-      (!other.tags.repeat && !other.tags.eventNoun),
+      other.line === clause.line || !other.tags.eventNoun || other.tags.repeat,
   );
   let weekCount: number | null = null;
   for (const other of [clause, ...neighbours]) {

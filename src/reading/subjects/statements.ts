@@ -9,7 +9,14 @@ import { findDemands } from './requests/demands';
 import { findKitList } from './requests/kitLists';
 import { findTheme } from './requests/themes';
 import { findSchedule } from './schedules';
-import type { Demand, Outline, RequestStatement, Schedule, Source, Statement } from './types';
+import type {
+  Demand,
+  Outline,
+  RequestStatement,
+  Schedule,
+  Source,
+  Statement,
+} from './types';
 
 /**
  * Whether a clause that makes a request also announces an event on its date,
@@ -73,7 +80,12 @@ function createRequest(
     audience: inheritAudience(source),
     isClear: true,
     event: null,
-    theme: source.section.subject.topic || demand.kind === 'kit' || demand.kind === 'other' ? null : findTheme(source),
+    theme:
+      source.section.subject.topic ||
+      demand.kind === 'kit' ||
+      demand.kind === 'other'
+        ? null
+        : findTheme(source),
     isDateInherited: false,
     listEntries: [],
   };

@@ -74,11 +74,13 @@ export type EventType =
 
 export interface EventName {
   text: string;
-  /**
-   * "entry" is the text of a diary line, "topic" that of a heading,
-   * "destination" a place to visit, and "generic" a lone noun such as "meeting".
-   */
-  form: 'entry' | 'topic' | 'phrase' | 'destination' | 'generic';
+  form:
+    | 'entry' // The text of a diary line.
+    | 'topic' // The text of a heading.
+    | 'phrase' // A noun with modifiers: "spring concert".
+    | 'generic' // A lone noun: "meeting".
+    | 'destination' // The object of a verb of travel.
+    | 'place'; // Where an unnamed event is held.
 }
 
 export interface EventStatement extends StatementFields {

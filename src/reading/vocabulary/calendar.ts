@@ -38,6 +38,7 @@ export const CALENDAR = {
   endOfWeek: `end of the week, end of this week, end of week`,
   endOfNextWeek: `end of next week`,
   endOfMonth: `end of the month, end of this month`,
+  endOf: `end of`,
   weekPrefix: `w/c, w/b, wc, wb, week commencing, week beginning, week starting,
     week of, wk beginning, wk commencing, wk of`,
   noon: `noon, midday`,
@@ -66,7 +67,7 @@ export const CALENDAR = {
     straight away, right away, earliest convenience`,
   /** Advice that always applies. */
   standing: `every day, each day, daily, everyday, at all times, always,
-    all weathers, as usual, all year, policy`,
+    all weathers, as usual, policy`,
   moved: `moved, moving to, moves to, postponed, postpone, rescheduled, reschedule,
     rearranged, rearrange, brought forward, put back, pushed back, new date,
     change of date, date change, changed to, changed from, will now, is now on,
@@ -74,7 +75,8 @@ export const CALENDAR = {
   cancelled: `cancelled, canceled, cancel, cancelling, canceling, called off,
     not go ahead, not be going ahead, not going ahead, no longer take place,
     no longer going ahead, not be running, not running, not take place,
-    not be taking place`,
+    not be taking place, cant go ahead, cannot go ahead, unable to go ahead,
+    wont go ahead, no longer be`,
   /** Introduces the date that an event had before it moved. */
   formerly: `originally, previously, was to, were to, was due, was going to,
     instead of, rather than, not, was, from`,

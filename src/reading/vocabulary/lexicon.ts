@@ -53,6 +53,7 @@ const DATE_START_TAGS: Tag[] = [
   'endOfWeek',
   'endOfNextWeek',
   'endOfMonth',
+  'endOf',
   'noon',
   'midnight',
 ];

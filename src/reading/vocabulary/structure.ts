@@ -4,8 +4,9 @@ export const STRUCTURE = {
     tena koutou, annwyl, a chairde, greetings, to the parents, to parents`,
   signOff: `yours sincerely, yours faithfully, sincerely, kind regards, regards,
     best wishes, warm regards, many thanks, yours truly, nga mihi, le meas`,
-  newsletter: `newsletter, bulletin, news, news sheet, gazette, chronicle, digest,
-    round up, roundup, issue, edition, panui, week at a glance, update, updates`,
+  newsletter: `newsletter, bulletin, news, news sheet, gazette, chronicle,
+    digest, round up, roundup, issue, edition, panui, week at a glance, update,
+    updates, vol, volume, happenings, week ahead`,
   /** A heading over a list of unrelated dates. */
   diaryHeading: `dates, diary, calendar, key dates, coming up, looking ahead,
     upcoming, forthcoming, whats on, reminders, notices, save the date, term dates,
@@ -26,7 +27,9 @@ export const STRUCTURE = {
     dates, meet, staff, supervision, medication, medical, accommodation,
     included, weather, parking, safety, contact, contribution, contributions,
     money, spending money, uniform, reply slip, instructions, general, other,
-    help, class, classes, grades, term`,
+    help, class, classes, grades, term, am, pm, after school, before school,
+    lunchtime, mandatory, optional, tbc, tba, tbd, away, student, pupil, name,
+    teacher`,
   /** Ends a heading without being part of its subject. */
   noticeNoun: `information, info, reminder, update, news, notice, letter, details,
     arrangements, dates, invitation, announcement, season`,
@@ -39,7 +42,8 @@ export const STRUCTURE = {
   subjectLabel: `subject, re, fwd, fw, title, item, payment item, new payment item,
     event, activity`,
   /** Labels the letter's own date. */
-  sentLabel: `date, sent, issued, posted, published, dated, date issued`,
+  sentLabel: `date, sent, issued, posted, published, dated, date issued,
+    printed`,
   /** The parent's own words on a reply slip. */
   slipWording: `i give, i do not give, i do / do not, i would / would not, i / we,
     i enclose, i attach, i have paid, i agree, i consent, i accept, my child, my son,
@@ -47,7 +51,10 @@ export const STRUCTURE = {
   boilerplate: `unsubscribe, uses cookies, do not reply, you are receiving,
     tags, view in browser, sent from my, registered in england,
     registered charity, all rights reserved, intended only for, privacy policy,
-    ©, hesitate, click accept`,
+    ©, hesitate, click accept, in error, reply stop, not monitored, automated`,
+  /** The number after one of these is not a day or a time. */
+  counter: `issue, number, vol, volume, term, week, page, paper, unit, period, phase,
+    chapter, instalment, installment, payment`,
   codeLabel: `code, reference, ref, password, passcode, pin, access key`,
   /** Written in capitals in a title. */
   acronym: `pe, pta, pto, ptfa, pac, agm, inset, hpv, gcse, rsvp, bbq, stem, naplan,

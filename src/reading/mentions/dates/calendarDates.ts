@@ -1,6 +1,11 @@
 import type { IsoDate, Weekday } from '../../../types/dates';
 import type { DraftWarning } from '../../../types/drafts';
-import { addDaysToDate, countDaysBetween, getWeekday, toIsoDate } from '../../../utils/dates';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  getWeekday,
+  toIsoDate,
+} from '../../../utils/dates';
 import type { DateOrder, DateParts } from '../types';
 import { isPastTense } from './tense';
 
@@ -11,6 +16,8 @@ export interface ResolvedDate {
 
 /** A date this recent may be a deadline that has just passed. */
 export const RECENT_DAY_COUNT = 60;
+/** A date in the past tense is news if it is at most this old. */
+const NEWS_DAY_COUNT = 182;
 /** The longest gap between two occurrences of 29 February. */
 const LEAP_CYCLE_YEAR_COUNT = 4;
 
@@ -93,11 +100,22 @@ export function resolveFullDate(
     date < baseDate &&
     findNextDate(baseDate, getMonth(date), getMonthDay(date));
   return corrected && getWeekday(corrected) === weekday
-    ? {
-        date: corrected,
-        warning: { type: 'ambiguousDate', alternativeDate: date },
-      }
+    ? { date: corrected, warning: null }
     : checked;
+}
+
+/** A recent date whose weekday fits only the following month has the wrong month. */
+function correctMonth(
+  recent: ResolvedDate,
+  weekday: Weekday,
+  baseDate: IsoDate,
+): ResolvedDate {
+  const [date] = recent.warning
+    ? listMonthDays(recent.date, getMonthDay(recent.date), [1])
+    : [];
+  return date && date >= baseDate && getWeekday(date) === weekday
+    ? { date, warning: { type: 'ambiguousDate', alternativeDate: recent.date } }
+    : recent;
 }
 
 /**
@@ -111,35 +129,40 @@ export function resolveYear(
   isPastTense: boolean,
 ): ResolvedDate {
   const next = checkWeekday(nextDate, weekday);
-  if (weekday ? !next.warning : !isPastTense) {
-    return next;
-  }
-  const day = getMonthDay(nextDate);
-  const previousDate = createDate(
-    getYear(nextDate) - 1,
-    getMonth(nextDate),
-    day,
-  );
+  const previousDate =
+    weekday && !next.warning
+      ? null
+      : createDate(
+          getYear(nextDate) - 1,
+          getMonth(nextDate),
+          getMonthDay(nextDate),
+        );
   if (!previousDate) {
     return next;
   }
   const previous = checkWeekday(previousDate, weekday);
   const age = countDaysBetween(previousDate, baseDate);
-  if (isPastTense && (age < 365 / 2 || (weekday && !previous.warning))) {
+  if (
+    isPastTense &&
+    (age <= NEWS_DAY_COUNT || (weekday && !previous.warning))
+  ) {
     return previous;
   }
   if (age > RECENT_DAY_COUNT) {
     return next;
   }
-  // A recent date whose weekday fits only the following month has the wrong month.
-  const [followingDate] = listMonthDays(previousDate, day, [1]);
-  return previous.warning &&
-    followingDate &&
-    followingDate >= baseDate &&
-    getWeekday(followingDate) === weekday
-    ? {
-        date: followingDate,
+  return weekday
+    ? correctMonth(previous, weekday, baseDate)
+    : {
+        date: nextDate,
         warning: { type: 'ambiguousDate', alternativeDate: previousDate },
-      }
-    : previous;
+      };
+}
+
+/** Whether a date was rolled into next year although it has only just passed. */
+export function isRolledOver({ date, warning }: ResolvedDate): boolean {
+  return (
+    warning?.type === 'ambiguousDate' &&
+    warning.alternativeDate.slice(4) === date.slice(4)
+  );
 }

@@ -1,8 +1,32 @@
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import type { IsoDate, Weekday } from '../../../types/dates';
-import { addDaysToDate, countDaysBetween, getWeekday, getWeekStart, toIsoDate, toLocalDate } from '../../../utils/dates';
-import type { DateExpression, DateMention, DateOrder, DateParts, RelativeDate } from '../types';
-import { applyDateOrder, checkWeekday, createDate, findNextDate, findNextWeekday, getYear, listMonthDays, resolveFullDate, resolveYear, type ResolvedDate } from './calendarDates';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  getWeekday,
+  getWeekStart,
+  toIsoDate,
+  toLocalDate,
+} from '../../../utils/dates';
+import type {
+  DateExpression,
+  DateMention,
+  DateOrder,
+  DateParts,
+  RelativeDate,
+} from '../types';
+import {
+  applyDateOrder,
+  checkWeekday,
+  createDate,
+  findNextDate,
+  findNextWeekday,
+  getYear,
+  listMonthDays,
+  resolveFullDate,
+  resolveYear,
+  type ResolvedDate,
+} from './calendarDates';
 import { isPastTense } from './tense';
 
 /** What the letter has established by the time a date is read. */
@@ -132,6 +156,15 @@ function resolveCalendarDate(
   const nextDate = findNextDate(baseDate, month, day);
   if (!nextDate) {
     return null;
+  }
+  const continuesList =
+    previousEntryDate &&
+    previousEntryDate >= baseDate &&
+    previousEntryDate <= nextDate &&
+    !weekday &&
+    !isPastTense;
+  if (continuesList) {
+    return { date: nextDate, warning: null };
   }
   const laterDate =
     previousEntryDate &&

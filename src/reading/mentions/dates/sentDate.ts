@@ -2,7 +2,13 @@ import type { IsoDate } from '../../../types/dates';
 import { addDaysToDate } from '../../../utils/dates';
 import { collectTags, findTagIndex, getToken, isContentWord } from '../tokens';
 import type { DateOrder, Line, Token } from '../types';
-import { applyDateOrder, createDate, findNextDate, RECENT_DAY_COUNT } from './calendarDates';
+import {
+  applyDateOrder,
+  createDate,
+  findNextDate,
+  getYear,
+  RECENT_DAY_COUNT,
+} from './calendarDates';
 
 export interface SentDateResult {
   sentDate: IsoDate | null;
@@ -14,6 +20,8 @@ const MAX_DATELINE_TOKEN_COUNT = 16;
 /** A dateline below this line needs a label or an adjacent salutation. */
 const MAX_DATELINE_INDEX = 30;
 const MAX_SALUTATION_DISTANCE = 2;
+/** An older date is a date of birth or of a policy. */
+const MAX_AGE_YEAR_COUNT = 2;
 /** A letter may be dated for the day on which it goes home. */
 const MAX_POSTDATED_DAY_COUNT = 3;
 
@@ -105,7 +113,11 @@ function readDateline(
     isBySalutation && hasYear
       ? addDaysToDate(today, MAX_POSTDATED_DAY_COUNT)
       : today;
-  return date && date <= latestDate ? date : null;
+  return date &&
+    date <= latestDate &&
+    getYear(date) >= getYear(today) - MAX_AGE_YEAR_COUNT
+    ? date
+    : null;
 }
 
 /** Finds the letter's own date, in a dateline or in a chat's first timestamp. */

@@ -1,5 +1,14 @@
 import { toClassKey } from '../family';
-import { getToken, isAttached, isListConnector, isOrdinalSuffix, isRangeConnector, isSeparator, skipKey } from '../tokens';
+import {
+  getToken,
+  isAttached,
+  isContentWord,
+  isListConnector,
+  isOrdinalSuffix,
+  isRangeConnector,
+  isSeparator,
+  skipKey,
+} from '../tokens';
 import type { Audience, ChildKeys, Line, Match, Token } from '../types';
 import { parseLevels } from './parseLevels';
 
@@ -11,7 +20,7 @@ export interface AudienceNames {
 
 const MAX_ROOM_COUNT = 40;
 const UNIT_SUFFIXES = new Set(
-  'am pm p g kg ml l cm mm m km x d s k oz lb ft hr'.split(' '),
+  'am pm min h p g kg ml l cm mm m km x d s k oz lb ft hr'.split(' '),
 );
 
 /** Whether the word at `index` is defined as a class: "Oak Class", "Oak (Year 6)". */
@@ -96,10 +105,12 @@ function parseClassCode(
     return null;
   }
   const classKey = toClassKey([level.key, initials]);
+  const previous = getToken(tokens, index - 1);
   const isClass =
     children.some(child => child.classKey === classKey) ||
     !(
       UNIT_SUFFIXES.has(initials) ||
+      (isContentWord(previous) && !previous.tags.classWord) ||
       isOrdinalSuffix(tokens, index + 1) ||
       getToken(tokens, index + 1).tags.month
     );

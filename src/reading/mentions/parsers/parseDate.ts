@@ -1,6 +1,22 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import type { Weekday } from '../../../types/dates';
-import { getToken, isAttached, isContentWord, isListConnector, isOrdinalSuffix, isRangeConnector, isSeparator, skipKey } from '../tokens';
-import { RELATIVE_DATES, type DateExpression, type DateParts, type Match, type Token } from '../types';
+import {
+  getToken,
+  isAttached,
+  isContentWord,
+  isListConnector,
+  isOrdinalSuffix,
+  isRangeConnector,
+  isSeparator,
+  skipKey,
+} from '../tokens';
+import {
+  RELATIVE_DATES,
+  type DateExpression,
+  type DateParts,
+  type Match,
+  type Token,
+} from '../types';
 import { isYear, parseNumericDate } from './parseNumericDate';
 import { parseTime } from './parseTime';
 
@@ -9,6 +25,7 @@ const WEEKDAY_MODIFIERS = new Set(['this', 'next', 'last', 'coming']);
 const AMBIGUOUS_WEEKDAYS = new Set(['sat', 'sun', 'wed']);
 const DAY_INTRODUCERS = new Set(['the', 'on', 'by', 'until', 'before', 'due']);
 const MAX_LIST_LENGTH = 8;
+const COMMON_YEAR = 2001;
 
 function skipPunctuation(tokens: Token[], index: number, keys: string): number {
   const { key, tags } = getToken(tokens, index);
@@ -173,6 +190,30 @@ function findListEnd(tokens: Token[], index: number): DateParts | null {
   return null;
 }
 
+/** Parses "end of September". */
+function parseMonthEnd(
+  tokens: Token[],
+  index: number,
+): Match<DateExpression> | null {
+  const { tags, value: month } = getToken(tokens, index + 1);
+  const isDeadline =
+    ['by', 'before'].includes(getToken(tokens, index - 2).key) ||
+    getToken(tokens, index - 1).key === 'by';
+  return tags.month && isDeadline
+    ? {
+        value: {
+          first: {
+            month,
+            day: getDaysInMonth(new Date(COMMON_YEAR, month - 1)),
+          },
+          last: null,
+          isWeek: false,
+        },
+        endIndex: index + 2,
+      }
+    : null;
+}
+
 /** Whether a weekday or day number with no month is a date. */
 function isPartialDate(
   tokens: Token[],
@@ -185,7 +226,9 @@ function isPartialDate(
   if (weekday && previous.tags.ordinalName) {
     return Boolean(day);
   }
-  if (weekday) { return ( Boolean(day || modifier) ||
+  if (weekday) {
+    return (
+      Boolean(day || modifier) ||
       !AMBIGUOUS_WEEKDAYS.has(getToken(tokens, index).key) ||
       (previous.key !== 'the' && DAY_INTRODUCERS.has(previous.key)) ||
       (isSeparator(previous) && isSeparator(next))
@@ -216,6 +259,9 @@ export function parseDate(
       value: { first: { relative }, last: null, isWeek: false },
       endIndex: index + 1,
     };
+  }
+  if (tags.endOf) {
+    return parseMonthEnd(tokens, index);
   }
   const isWeek = tags.weekPrefix === true;
   const startIndex = isWeek ? skipPunctuation(tokens, index + 1, '/:.') : index;

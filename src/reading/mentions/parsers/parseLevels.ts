@@ -1,5 +1,12 @@
 import { NAMED_LEVELS } from '../../vocabulary/audiences';
-import { getToken, isAttached, isListConnector, isOrdinalSuffix, isRangeConnector, skipKey } from '../tokens';
+import {
+  getToken,
+  isAttached,
+  isListConnector,
+  isOrdinalSuffix,
+  isRangeConnector,
+  skipKey,
+} from '../tokens';
 import type { Match, Token } from '../types';
 import { parseTime } from './parseTime';
 

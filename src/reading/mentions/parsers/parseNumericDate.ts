@@ -1,4 +1,10 @@
-import { getToken, isAttached, isContentWord, isListConnector, isSeparator } from '../tokens';
+import {
+  getToken,
+  isAttached,
+  isContentWord,
+  isListConnector,
+  isSeparator,
+} from '../tokens';
 import type { DateParts, Match, Token } from '../types';
 
 const DATE_INTRODUCERS = new Set(
@@ -31,6 +37,9 @@ function isInDatePosition(tokens: Token[], index: number): boolean {
   const previous = getToken(tokens, index - 1);
   const next = getToken(tokens, index + 3);
   const { weekday, deadline, weekPrefix, start } = previous.tags;
+  if (isAttached(tokens, index + 3) && !next.tags.punctuation) {
+    return false;
+  }
   if (weekday || deadline || weekPrefix || start || previous.key === '.') {
     return true;
   }
@@ -39,7 +48,10 @@ function isInDatePosition(tokens: Token[], index: number): boolean {
   const isFraction =
     ['2', '3', '4', '8'].includes(denominator.key) &&
     numerator.value < denominator.value &&
-    (isContentWord(next) || isListConnector(previous) || ['of', 'a', 'an', '"'].includes(next.key));
+    (isContentWord(next) ||
+      isListConnector(previous) ||
+      (previous.key === '(' && next.key !== ')') ||
+      ['of', 'a', 'an', '"'].includes(next.key));
   return (
     !isFraction &&
     (DATE_INTRODUCERS.has(previous.key) ||

@@ -2,7 +2,10 @@ import { intersects } from '../../mentions/stems';
 import type { Clause } from '../../mentions/types';
 import { getDateIntroducer } from '../mood';
 import { listAfter, listBefore, measureProximity } from '../neighbours';
+import { getObjectPhrase } from '../phrases';
 import type { EventStatement, Statement } from '../types';
+import { isEventWord } from './eventNames';
+import { classifyTags } from './eventTypes';
 
 function listSentenceClauses({
   section,
@@ -16,6 +19,20 @@ function listSentenceClauses({
   ].filter(other => other.sentence === clause.sentence);
 }
 
+/** Whether a clause says that an event is not on: "No swimming on 4 May". */
+function isDenied({ tokens, tags }: Clause): boolean {
+  return (
+    !classifyTags(tags) &&
+    !tags.earlyFinish &&
+    !tags.termEnd &&
+    !tags.periodNoun &&
+    tokens.some(
+      ({ key }, index) =>
+        key === 'no' && getObjectPhrase(tokens, index).some(isEventWord),
+    )
+  );
+}
+
 /** Whether the date of `event` is one on which it will no longer happen. */
 function isFormerDate(event: EventStatement): boolean {
   const { clause, date } = event;
@@ -27,6 +44,9 @@ function isFormerDate(event: EventStatement): boolean {
   );
   const introducer = getDateIntroducer(clause, date);
   if (!cue) {
+    if (isDenied(clause)) {
+      return true;
+    }
     const isMarked = clause.tokens.some(
       ({ tags, key, start }) =>
         tags.formerly &&

@@ -1,52 +1,116 @@
-import { findTagIndex, getToken, isContentWord, isSeparator } from '../../mentions/tokens';
+import {
+  findTagIndex,
+  getToken,
+  isContentWord,
+  isSeparator,
+} from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
-import { getNounPhrase, getObjectPhrase, isProse, renderPhrase, splitSegments, trimPhrase } from '../phrases';
+import {
+  getNounPhrase,
+  getObjectPhrase,
+  isProse,
+  renderPhrase,
+  splitSegments,
+  trimPhrase,
+} from '../phrases';
 import type { EventName } from '../types';
 
 const COMPLEMENT_PREPOSITIONS = new Set(['to', 'of', 'about']);
 
 export function isEventWord({ tags }: Token): boolean {
-  return Boolean(tags.eventNoun || tags.outingNoun || tags.routineNoun || tags.sportLessonNoun);
+  return Boolean(
+    tags.eventNoun ||
+      tags.outingNoun ||
+      tags.routineNoun ||
+      tags.sportLessonNoun,
+  );
 }
 
 function isCalendarWord({ tags }: Token): boolean {
-  return Boolean(tags.periodNoun || tags.closureName || tags.earlyFinish || tags.termEnd || tags.termStart);
+  return Boolean(
+    tags.periodNoun ||
+      tags.closureName ||
+      tags.earlyFinish ||
+      tags.termEnd ||
+      tags.termStart,
+  );
 }
 
 function isNameWord(token: Token): boolean {
   const { detailLabel, number, closed } = token.tags;
-  return isContentWord(token) && !detailLabel && !number && !closed && token.key !== 'school';
+  return (
+    isContentWord(token) &&
+    !detailLabel &&
+    !number &&
+    !closed &&
+    token.key !== 'school'
+  );
 }
 
 /** Whether a clause is a diary entry and not a sentence or a "Date:" field. */
 function isEntry({ tokens, line, dates, tags }: Clause): boolean {
-  const dateIndex = dates[0] ? tokens.indexOf(dates[0].token) : findTagIndex(tokens, 'repeat');
+  const dateIndex = dates[0]
+    ? tokens.indexOf(dates[0].token)
+    : findTagIndex(tokens, 'repeat');
   const previous = getToken(tokens, dateIndex - 1);
   const startsLine = tokens[0] === line.tokens[0];
-  if (line.tokens[0]!.tags.detailLabel && isSeparator(getToken(line.tokens, 1))) {
+  if (
+    line.tokens[0]!.tags.detailLabel &&
+    isSeparator(getToken(line.tokens, 1))
+  ) {
     return false;
   }
-  const isSetApart = isSeparator(previous) && (isSeparator(getToken(tokens, dateIndex + 1)) || (startsLine && dateIndex === 0));
-  const isSentence = isProse(tokens) || tags.permission || (previous.tags.preposition && (tags.generalVerb || tags.start || tags.people || tags.determiner || !startsLine));
+  const isSetApart =
+    isSeparator(previous) &&
+    (isSeparator(getToken(tokens, dateIndex + 1)) ||
+      (startsLine && dateIndex === 0));
+  const isSentence =
+    isProse(tokens) ||
+    tags.permission ||
+    (previous.tags.preposition &&
+      (tags.generalVerb ||
+        tags.start ||
+        tags.people ||
+        tags.determiner ||
+        !startsLine));
   return isSetApart || !isSentence;
 }
 
 /** Names a diary entry: "Fri 21 May · Spring concert, 11am". */
 function nameEntry({ tokens, line }: Clause): EventName | null {
   const segments = splitSegments(tokens).filter(
-    segment => !isProse(segment) && !['in', 'at'].includes(segment[0]!.key) && trimPhrase(segment).some(isNameWord),
+    segment =>
+      !isProse(segment) &&
+      !['in', 'at'].includes(segment[0]!.key) &&
+      trimPhrase(segment).some(isNameWord),
   );
-  const segment = segments.find(candidate => candidate.some(token => (isEventWord(token) && !token.tags.venueNoun) || isCalendarWord(token))) ?? segments[0];
+  const segment =
+    segments.find(candidate =>
+      candidate.some(
+        token =>
+          (isEventWord(token) && !token.tags.venueNoun) ||
+          isCalendarWord(token),
+      ),
+    ) ?? segments[0];
   if (!segment) {
     return null;
   }
   const phrase = trimPhrase(segment);
   const head = phrase[phrase.length - 1]!.tags;
-  const isPlace = head.placeNoun && phrase.every(token => isContentWord(token) && (token.tags.placeNoun || !isEventWord(token)));
-  const isDestination = segment[0]!.key === 'to' || (isPlace && !head.venueNoun);
+  const isPlace =
+    head.placeNoun &&
+    phrase.every(
+      token =>
+        isContentWord(token) && (token.tags.placeNoun || !isEventWord(token)),
+    );
+  const isDestination =
+    segment[0]!.key === 'to' || (isPlace && !head.venueNoun);
   return isPlace && !isDestination && !head.routineNoun
     ? null
-    : { text: renderPhrase(line, phrase), form: isDestination ? 'destination' : 'entry' };
+    : {
+        text: renderPhrase(line, phrase),
+        form: isDestination ? 'destination' : 'entry',
+      };
 }
 
 /** Returns `phrase` with its complement: "trip to the zoo". */
@@ -54,38 +118,72 @@ function addComplement(tokens: Token[], phrase: Token[]): Token[] {
   const startIndex = tokens.indexOf(phrase[0]!);
   const endIndex = startIndex + phrase.length;
   const { key } = getToken(tokens, endIndex);
-  const takesComplement = COMPLEMENT_PREPOSITIONS.has(key) && (key !== 'to' || tokens[endIndex - 1]!.tags.outingNoun);
+  const takesComplement =
+    COMPLEMENT_PREPOSITIONS.has(key) &&
+    (key !== 'to' || tokens[endIndex - 1]!.tags.outingNoun);
   const complement = takesComplement ? getObjectPhrase(tokens, endIndex) : [];
-  return complement.length > 0 ? tokens.slice(startIndex, tokens.indexOf(complement[complement.length - 1]!) + 1) : phrase;
+  return complement.length > 0
+    ? tokens.slice(
+        startIndex,
+        tokens.indexOf(complement[complement.length - 1]!) + 1,
+      )
+    : phrase;
 }
 
 function isTravelVerb(tokens: Token[], index: number): boolean {
   const previous = getToken(tokens, index - 1);
-  return Boolean(tokens[index]!.tags.travelVerb && !previous.tags.determiner && !isContentWord(previous));
+  return Boolean(
+    tokens[index]!.tags.travelVerb &&
+      !previous.tags.determiner &&
+      !isContentWord(previous),
+  );
 }
 
 /** Names the event whose noun or verb is at `index`. */
-function nameEventAt({ tokens, line }: Clause, index: number): EventName | null {
+function nameEventAt(
+  { tokens, line }: Clause,
+  index: number,
+): EventName | null {
   const token = tokens[index]!;
   if (isTravelVerb(tokens, index)) {
     const place = getObjectPhrase(tokens, index);
     const isEvent = isEventWord(getToken(place, place.length - 1));
-    return place.some(isNameWord) ? { text: renderPhrase(line, place), form: isEvent ? 'phrase' : 'destination' } : null;
+    return place.some(isNameWord)
+      ? {
+          text: renderPhrase(line, place),
+          form: isEvent ? 'phrase' : 'destination',
+        }
+      : null;
   }
   const nounPhrase = getNounPhrase(tokens, index);
   const head = nounPhrase[nounPhrase.length - 1]!;
   const before = getToken(tokens, tokens.indexOf(nounPhrase[0]!) - 1);
-  const isVenue = (token.tags.placeNoun && before.tags.determiner) || getToken(tokens, index + 1).tags.venueNoun;
-  const isVerb = nounPhrase[0] === token && (before.key === 'will' || before.tags.pronoun) && !token.tags.routineNoun;
+  const isVenue =
+    (token.tags.placeNoun && before.tags.determiner) ||
+    getToken(tokens, index + 1).tags.venueNoun;
+  const isVerb =
+    nounPhrase[0] === token &&
+    (before.key === 'will' || before.tags.pronoun) &&
+    !token.tags.routineNoun;
   if (isVenue || isVerb || !(isEventWord(head) || head.tags.periodNoun)) {
     return null;
   }
   const phrase = addComplement(tokens, nounPhrase);
-  const isQualified = token.key.includes(' ') || phrase.some(word => word !== token && isNameWord(word) && !word.tags.numberName && !word.tags.ordinalName);
+  const isQualified =
+    token.key.includes(' ') ||
+    phrase.some(
+      word =>
+        word !== token &&
+        isNameWord(word) &&
+        !word.tags.numberName &&
+        !word.tags.ordinalName,
+    );
   if (isQualified) {
     return { text: renderPhrase(line, phrase), form: 'phrase' };
   }
-  return token.tags.periodNoun ? null : { text: renderPhrase(line, [token]), form: 'generic' };
+  return token.tags.periodNoun
+    ? null
+    : { text: renderPhrase(line, [token]), form: 'generic' };
 }
 
 /** Names the event of a sentence by its first specific noun, else its first noun. */
@@ -93,36 +191,82 @@ export function nameEventInProse(clause: Clause): EventName | null {
   const { tokens, tags, dates } = clause;
   const dateStart = dates[0]?.token.start ?? Infinity;
   let generic: EventName | null = null;
-  for (let index = 0; (tags.noun || tags.travelVerb) && index < tokens.length; index++) {
+  for (
+    let index = 0;
+    (tags.noun || tags.travelVerb) && index < tokens.length;
+    index++
+  ) {
     const token = tokens[index]!;
     if (generic && token.start > dateStart) {
       break;
     }
-    const isCue = token.tags.travelVerb || (token.tags.noun && (isEventWord(token) || token.tags.periodNoun));
+    const isCue =
+      token.tags.travelVerb ||
+      (token.tags.noun && (isEventWord(token) || token.tags.periodNoun));
     const name = isCue && !token.isNegated ? nameEventAt(clause, index) : null;
     if (name && name.form !== 'generic') {
       return name;
     }
     generic ??= name;
   }
-  return generic;
+  return generic ?? namePlace(clause);
+}
+
+/** Names an outing by where it is: "we will be at Hill Farm". */
+function namePlace({ tokens, tags, line }: Clause): EventName | null {
+  for (let index = 0; tags.placeNoun && index < tokens.length; index++) {
+    const place = ['at', 'to'].includes(tokens[index]!.key)
+      ? getObjectPhrase(tokens, index)
+      : [];
+    const head = getToken(place, place.length - 1);
+    if (head.tags.placeNoun && !head.tags.venueNoun && !head.isNegated) {
+      return { text: renderPhrase(line, place), form: 'place' };
+    }
+  }
+  return null;
 }
 
 /** Returns the name that a clause gives its own event. */
 export function nameEvent(clause: Clause): EventName | null {
-  return (isEntry(clause) ? nameEntry(clause) : null) ?? nameEventInProse(clause);
+  return (
+    (isEntry(clause) ? nameEntry(clause) : null) ?? nameEventInProse(clause)
+  );
 }
 
 /**
  * Names an event that has no known noun by its place in the sentence:
  * "Book Bonanza is on 4 May", "you are invited to our Pop-up Gallery".
  */
-export function nameEventByPosition({ tokens, line, tags }: Clause): EventName | null {
+export function nameEventByPosition({
+  tokens,
+  line,
+  tags,
+}: Clause): EventName | null {
   const hostIndex = tags.invitation ? findTagIndex(tokens, 'invitation') : -1;
-  const objectIndex = tokens.findIndex((token, index) => hostIndex >= 0 && index >= hostIndex && !token.tags.mention && getObjectPhrase(tokens, index).some(isNameWord) && token.key !== 'in' && token.key !== 'the');
-  const verbIndex = tokens.findIndex(token => token.tags.nonPast || token.tags.start);
-  const subject = splitSegments(tokens.slice(0, Math.max(0, verbIndex))).pop() ?? [];
-  const isPerson = subject.some(token => token.tags.people || token.tags.honorific || token.tags.pronoun);
-  const phrase = objectIndex >= 0 ? getObjectPhrase(tokens, objectIndex) : isPerson ? [] : trimPhrase(subject);
-  return phrase.some(isNameWord) && !isProse(phrase) ? { text: renderPhrase(line, phrase), form: 'phrase' } : null;
+  const objectIndex = tokens.findIndex(
+    (token, index) =>
+      hostIndex >= 0 &&
+      index >= hostIndex &&
+      !token.tags.mention &&
+      getObjectPhrase(tokens, index).some(isNameWord) &&
+      token.key !== 'in' &&
+      token.key !== 'the',
+  );
+  const verbIndex = tokens.findIndex(
+    token => token.tags.nonPast || token.tags.start,
+  );
+  const subject =
+    splitSegments(tokens.slice(0, Math.max(0, verbIndex))).pop() ?? [];
+  const isPerson = subject.some(
+    token => token.tags.people || token.tags.honorific || token.tags.pronoun,
+  );
+  const phrase =
+    objectIndex >= 0
+      ? getObjectPhrase(tokens, objectIndex)
+      : isPerson
+      ? []
+      : trimPhrase(subject);
+  return phrase.some(isNameWord) && !isProse(phrase)
+    ? { text: renderPhrase(line, phrase), form: 'phrase' }
+    : null;
 }

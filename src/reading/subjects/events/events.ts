@@ -10,64 +10,123 @@ import { classifyTags } from './eventTypes';
 import { findClauseTime, findEventTime, listSittings } from './times';
 
 const NON_EVENT_INTRODUCERS = new Set(['until', 'since', 'after', 'before']);
-const SCHOOL_DAY_TYPES = new Set<EventType>(['closure', 'earlyFinish', 'termEnd', 'termStart']);
+const SCHOOL_DAY_TYPES = new Set<EventType>([
+  'closure',
+  'earlyFinish',
+  'termEnd',
+  'termStart',
+]);
 
 export function isSchoolDayType(type: EventType): boolean {
   return SCHOOL_DAY_TYPES.has(type);
 }
 
 /** False for "on the Friday", "Monday to Friday" and "coming home today". */
-function isEventDate({ tags }: Clause, { precision, endDate, token }: DateMention): boolean {
+function isEventDate(
+  { tags }: Clause,
+  { precision, endDate, token }: DateMention,
+): boolean {
   const isToday = token.mention?.date?.first.relative === 'today';
-  return precision !== 'reference' && !(endDate && precision === 'weekday') && !(isToday && !tags.time && !tags.closed && !tags.cancelled);
+  return (
+    precision !== 'reference' &&
+    !(endDate && precision === 'weekday') &&
+    !(isToday && !tags.time && !tags.closed && !tags.cancelled)
+  );
 }
 
 /** A weekday alone, or a repeat, is often a remark about staff or opening hours. */
-function isRemark({ clause, section }: Source, { type, name }: EventDescription, schedule: Schedule | null): boolean {
-  if (isSchoolDayType(type) || !(schedule || clause.dates[0]?.precision === 'weekday')) {
+function isRemark(
+  { clause, section }: Source,
+  { type, name }: EventDescription,
+  schedule: Schedule | null,
+): boolean {
+  if (
+    isSchoolDayType(type) ||
+    !(schedule || clause.dates[0]?.precision === 'weekday')
+  ) {
     return false;
   }
-  const isNamed = classifyTags(clause.tags) ? name !== null : !isProse(clause.tokens) && classifyTags(section.subject.tags) !== null;
-  return !(isNamed || (!schedule && name?.form !== 'topic' && clause.tags.periodNoun)) || clause.tokens[0]!.tags.honorific === true;
+  const isNamed = classifyTags(clause.tags)
+    ? name !== null
+    : !isProse(clause.tokens) && classifyTags(section.subject.tags) !== null;
+  return (
+    !(
+      isNamed ||
+      (!schedule && name?.form !== 'topic' && clause.tags.periodNoun)
+    ) || clause.tokens[0]!.tags.honorific === true
+  );
 }
 
-function findTime(source: Source, type: EventType, date: DateMention | null): TimeOfDay | null {
+function findTime(
+  source: Source,
+  type: EventType,
+  date: DateMention | null,
+): TimeOfDay | null {
   if (type === 'closure') {
     return null;
   }
-  return type === 'termEnd' || type === 'termStart' ? findClauseTime(source.clause, date) : findEventTime(source, date);
+  return type === 'termEnd' || type === 'termStart'
+    ? findClauseTime(source.clause, date)
+    : findEventTime(source, date);
 }
 
 /** Returns an event for each date and sitting of a clause, or one for its schedule. */
-export function findEvents(source: Source, schedule: Schedule | null): EventStatement[] {
+export function findEvents(
+  source: Source,
+  schedule: Schedule | null,
+): EventStatement[] {
   const { clause } = source;
-  const dates = schedule ? [clause.dates[0] ?? null] : clause.dates.filter(date => isEventDate(clause, date));
+  const dates = schedule
+    ? [clause.dates[0] ?? null]
+    : clause.dates.filter(date => isEventDate(clause, date));
   if (dates.length === 0) {
     return [];
   }
   const description = describeEvent(source);
   const { type, name, topic } = description;
   const isForWholeSchool = type === 'closure' || type === 'termEnd';
-  const audience = isForWholeSchool ? findAudience(clause.tokens) ?? WHOLE_SCHOOL : inheritAudience(source);
-  const isClear = description.isClear && (isSchoolDayType(type) || !clause.tags.nonEvent) && !isRemark(source, description, schedule);
-  const isChoice = dates.length > 1 && clause.tokens.some(({ key }) => key === 'or');
-  const events = dates.map((date, index): EventStatement => ({
-    ...source,
-    kind: 'event',
-    id: `${clause.line.index}.${(date?.token ?? clause.tokens[0]!).start}.event`,
-    type,
-    name,
-    topic,
-    stems: listStems(`${topic ?? ''} ${name?.text ?? ''}`),
-    date,
-    time: findTime(source, type, date),
-    schedule,
-    audience,
-    change: null,
-    isClear: isClear && !(isChoice && index > 0) && !(date && !schedule && !clause.tags.moved && NON_EVENT_INTRODUCERS.has(getDateIntroducer(clause, date).key)),
-  }));
+  const audience = isForWholeSchool
+    ? findAudience(clause.tokens) ?? WHOLE_SCHOOL
+    : inheritAudience(source);
+  const isClear =
+    description.isClear &&
+    (isSchoolDayType(type) || !clause.tags.nonEvent) &&
+    !isRemark(source, description, schedule);
+  const isChoice =
+    dates.length > 1 && clause.tokens.some(({ key }) => key === 'or');
+  const events = dates.map(
+    (date, index): EventStatement => ({
+      ...source,
+      kind: 'event',
+      id: `${clause.line.index}.${
+        (date?.token ?? clause.tokens[0]!).start
+      }.event`,
+      type,
+      name,
+      topic,
+      stems: listStems(`${topic ?? ''} ${name?.text ?? ''}`),
+      date,
+      time: findTime(source, type, date),
+      schedule,
+      audience,
+      change: null,
+      isClear:
+        isClear &&
+        !(isChoice && index > 0) &&
+        !(
+          date &&
+          !schedule &&
+          !clause.tags.moved &&
+          NON_EVENT_INTRODUCERS.has(getDateIntroducer(clause, date).key)
+        ),
+    }),
+  );
   const sittings = events.length === 1 ? listSittings(source) : [];
   return sittings.length > 1
-    ? sittings.map((sitting, index) => ({ ...events[0]!, ...sitting, id: `${events[0]!.id}.${index}` }))
+    ? sittings.map((sitting, index) => ({
+        ...events[0]!,
+        ...sitting,
+        id: `${events[0]!.id}.${index}`,
+      }))
     : events;
 }

@@ -1,7 +1,12 @@
 import type { TimeOfDay } from '../../../types/dates';
 import { mergeAudiences } from '../../mentions/family';
 import { getToken } from '../../mentions/tokens';
-import type { Audience, Clause, DateMention, Token } from '../../mentions/types';
+import type {
+  Audience,
+  Clause,
+  DateMention,
+  Token,
+} from '../../mentions/types';
 import { listEarlierInLine, listFollowingDetails } from '../neighbours';
 import type { Source } from '../types';
 
@@ -25,15 +30,24 @@ function findStartTime(tokens: Token[]): TimeOfDay | null {
 }
 
 /** Returns an event's start, from its clause or from the undated clauses around it. */
-export function findEventTime(source: Source, date: DateMention | null): TimeOfDay | null {
+export function findEventTime(
+  source: Source,
+  date: DateMention | null,
+): TimeOfDay | null {
   const { clause, section } = source;
   if (clause.tags.time) {
     return findClauseTime(clause, date);
   }
-  const isDiaryEntry = section.headingTags.diaryHeading || (clause.line.type === 'tableRow' && clause.tags.noun);
+  const isDiaryEntry =
+    section.headingTags.diaryHeading ||
+    (clause.line.type === 'tableRow' && clause.tags.noun);
   const details = [
-    ...listFollowingDetails(source).filter(other => !isDiaryEntry || other.line === clause.line),
-    ...listEarlierInLine(source).slice(0, 1).filter(other => other.dates.length === 0),
+    ...listFollowingDetails(source).filter(
+      other => !isDiaryEntry || other.line === clause.line,
+    ),
+    ...listEarlierInLine(source)
+      .slice(0, 1)
+      .filter(other => other.dates.length === 0),
   ];
   return (
     details
@@ -52,7 +66,9 @@ export interface Sitting {
 export function listSittings(source: Source): Sitting[] {
   const mentions = [source.clause, ...listFollowingDetails(source)]
     .filter(({ tags }) => tags.audience && tags.time)
-    .flatMap(clause => clause.tokens.filter(({ tags }) => tags.audience || tags.time));
+    .flatMap(clause =>
+      clause.tokens.filter(({ tags }) => tags.audience || tags.time),
+    );
   const times = mentions.flatMap(token => token.mention?.time ?? []);
   const groups: Audience[][] = [];
   mentions.forEach(({ mention }, index) => {
@@ -62,5 +78,10 @@ export function listSittings(source: Source): Sitting[] {
       groups.push([mention.audience]);
     }
   });
-  return groups.length === times.length ? groups.map((group, index) => ({ audience: mergeAudiences(group)!, time: times[index]! })) : [];
+  return groups.length === times.length
+    ? groups.map((group, index) => ({
+        audience: mergeAudiences(group)!,
+        time: times[index]!,
+      }))
+    : [];
 }

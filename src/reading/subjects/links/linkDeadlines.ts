@@ -1,6 +1,13 @@
+import { isContentWord } from '../../mentions/tokens';
 import { canOverlap } from '../audiences';
 import { hasDeadline, hasDirective } from '../mood';
-import { findClosest, listAfter, listBefore, measureProximity, SAME_LINE } from '../neighbours';
+import {
+  findClosest,
+  listAfter,
+  listBefore,
+  measureProximity,
+  SAME_LINE,
+} from '../neighbours';
 import type { RequestStatement, Statement } from '../types';
 import { takeEventDate } from './linkEvents';
 
@@ -22,7 +29,9 @@ function takeDeadline(
     date,
     time,
     schedule,
-    audience: request.audience ?? source.audience,
+    audience:
+      request.audience ??
+      (source.isDateInherited && !request.event ? null : source.audience),
     isDateInherited: true,
   };
 }
@@ -48,58 +57,85 @@ function isRestated(
   );
 }
 
+/** Whether an amount with no date is asked of the family, and is not just a price. */
+function isAskedFor(
+  charge: RequestStatement,
+  hasDatedCharge: boolean,
+): boolean {
+  const { clause, event } = charge;
+  const { tags, tokens } = clause;
+  const isRequested =
+    tags.obligation ||
+    tags.need ||
+    hasDirective(clause, 'payVerb', 'bringVerb', 'deliverVerb', 'donateVerb');
+  if (hasDatedCharge && charge.section.subject.topic) {
+    return Boolean(isRequested || /deposit/i.test(charge.objects[0] ?? ''));
+  }
+  const isStatedCost =
+    tags.charge ||
+    tags.moneyNoun ||
+    tags.instalmentNoun ||
+    tags.ticketNoun ||
+    tags.payVerb ||
+    tags.total ||
+    tags.deadline ||
+    tags.nonPast;
+  return Boolean(
+    isRequested ||
+      isStatedCost ||
+      (!tags.rate && (event?.clause === clause || !tokens.some(isContentWord))),
+  );
+}
+
 /** Dates an amount. Returns `null` if other requests already cover it. */
 function linkCharge(
-  charge: RequestStatement,
+  undated: RequestStatement,
   dated: RequestStatement[],
   absorbed: Set<Statement>,
 ): RequestStatement | null {
   const payments = dated.filter(other => other.kind === 'money');
-  if (
-    isRestated(
-      charge,
-      payments.filter(payment => payment.amountToken),
-    )
-  ) {
+  const datedCharges = payments.filter(payment => payment.amountToken);
+  if (isRestated(undated, datedCharges)) {
     return null;
   }
-  const { tags } = charge.clause;
-  const isPaidOnTheDay = tags.sameDay || hasDirective(charge.clause, 'bringVerb');
-  const kit = findClosest(
-    charge,
-    dated.filter(other => other.kind === 'kit' && !other.schedule),
-  );
-  const isInReach = (other: RequestStatement) =>
-    charge.section.subject.topic !== null ||
-    !other.event ||
-    !charge.event ||
-    other.event === charge.event;
-  const payment = findClosest(
-    charge,
-    payments.filter(other => !other.amountToken && isInReach(other)),
-  );
-  const deadline =
-    payment ??
+  if (!isAskedFor(undated, datedCharges.length > 0)) {
+    return { ...undated, isClear: false };
+  }
+  const { clause, event, section } = undated;
+  const findDeadline = (predicate: (other: RequestStatement) => boolean) =>
     findClosest(
-      charge,
-      dated.filter(other => other.kind === 'form' && isInReach(other)),
+      undated,
+      dated.filter(
+        other =>
+          predicate(other) &&
+          (section.subject.topic ||
+            !other.event ||
+            !event ||
+            other.event === event),
+      ),
     );
-  if (deadline && !(isPaidOnTheDay && (charge.event || kit))) {
+  const payment = findDeadline(
+    other => other.kind === 'money' && !other.amountToken,
+  );
+  const deadline = payment ?? findDeadline(other => other.kind === 'form');
+  const kit = findDeadline(other => other.kind === 'kit' && !other.schedule);
+  const isPaidOnTheDay =
+    (clause.tags.sameDay || hasDirective(clause, 'bringVerb')) &&
+    (event || kit);
+  if (deadline && !isPaidOnTheDay) {
+    const objects =
+      undated.objects.length === 0 && payment
+        ? payment.objects
+        : undated.objects;
     if (payment) {
       absorbed.add(payment);
     }
-    return {
-      ...takeDeadline(charge, deadline),
-      objects:
-        charge.objects.length > 0 || !payment
-          ? charge.objects
-          : payment.objects,
-    };
+    return { ...takeDeadline(undated, deadline), objects };
   }
-  if (charge.event && !charge.event.schedule) {
-    return takeEventDate(charge, charge.event);
+  if (event && !event.schedule) {
+    return takeEventDate(undated, event);
   }
-  return kit ? takeDeadline(charge, kit) : charge;
+  return kit ? takeDeadline(undated, kit) : undated;
 }
 
 function linkRequest(
@@ -114,7 +150,8 @@ function linkRequest(
   if (request.clause.tags.urgent) {
     return request;
   }
-  if (request.kind === 'kit') { const kit = findClosest(
+  if (request.kind === 'kit') {
+    const kit = findClosest(
       request,
       dated.filter(other => other.kind === 'kit' || !hasDeadline(other.clause)),
     );

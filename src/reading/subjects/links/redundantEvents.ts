@@ -5,24 +5,54 @@ import { listAfter, listBefore } from '../neighbours';
 import type { EventStatement, Statement } from '../types';
 
 /** Whether the kit for `event` says all that a parent needs: "Wear PJs for Pajama Day". */
-function isCoveredByKit(event: EventStatement, neighbours: Statement[]): boolean {
-  const kit = neighbours.filter(other => other.kind !== 'event').filter(other => other.event === event && (other.kind === 'kit' || other.kind === 'other'));
+function isCoveredByKit(
+  event: EventStatement,
+  neighbours: Statement[],
+): boolean {
+  const kit = neighbours
+    .filter(other => other.kind !== 'event')
+    .filter(
+      other =>
+        other.event === event &&
+        (other.kind === 'kit' || other.kind === 'other'),
+    );
   if (event.schedule) {
     return kit.some(request => request.schedule);
   }
-  const isThemeDay = event.type === 'occasion' && !event.time && !event.change && !event.clause.tags.eventNoun && !event.section.subject.tags.eventNoun;
-  return isThemeDay && kit.some(request => request.action === 'wear' && request.date?.date === event.date?.date);
+  const isThemeDay =
+    event.type === 'occasion' &&
+    !event.time &&
+    !event.change &&
+    !event.clause.tags.eventNoun &&
+    !event.section.subject.tags.eventNoun;
+  return (
+    isThemeDay &&
+    kit.some(
+      request =>
+        request.action === 'wear' && request.date?.date === event.date?.date,
+    )
+  );
 }
 
 /** Whether `event` is the week of other statements, as "Spirit Week" is of its days. */
 function isUmbrella(event: EventStatement, neighbours: Statement[]): boolean {
   const { date, clause, type } = event;
-  if (!date || type !== 'occasion' || !(date.precision === 'week' || (date.endDate && isTitleLike(clause.line)))) {
+  if (
+    !date ||
+    type !== 'occasion' ||
+    !(date.precision === 'week' || (date.endDate && isTitleLike(clause.line)))
+  ) {
     return false;
   }
   const endDate = date.endDate ?? addDaysToDate(date.date, 6);
   const days = neighbours.filter(
-    other => other.kind === 'event' && other.date && !other.date.endDate && other.date.precision !== 'week' && other.date.date >= date.date && other.date.date <= endDate &&
+    other =>
+      other.kind === 'event' &&
+      other.date &&
+      !other.date.endDate &&
+      other.date.precision !== 'week' &&
+      other.date.date >= date.date &&
+      other.date.date <= endDate &&
       (clause.line.type === 'heading' || intersects(event.stems, other.stems)),
   );
   return days.length >= (date.precision === 'week' ? 1 : 2);
@@ -34,7 +64,13 @@ export function removeRedundantEvents(statements: Statement[]): Statement[] {
     if (statement.kind !== 'event') {
       return true;
     }
-    const neighbours = [...listBefore(statements, index), ...listAfter(statements, index)];
-    return !isCoveredByKit(statement, neighbours) && !isUmbrella(statement, neighbours);
+    const neighbours = [
+      ...listBefore(statements, index),
+      ...listAfter(statements, index),
+    ];
+    return (
+      !isCoveredByKit(statement, neighbours) &&
+      !isUmbrella(statement, neighbours)
+    );
   });
 }

@@ -11,6 +11,8 @@ export interface Header {
   title: Heading | undefined;
   /** The heading that names a newsletter. */
   masthead: Heading | undefined;
+  /** The number of headings in the body that name a subject or a diary. */
+  topicCount: number;
   isNewsletter: boolean;
 }
 
@@ -24,15 +26,27 @@ function isSalutation({ tokens }: Line): boolean {
 }
 
 function isBody({ type, tokens }: Line): boolean {
-  return type !== 'heading' && tokens.length >= MIN_BODY_TOKEN_COUNT && isProse(tokens);
+  return (
+    type !== 'heading' &&
+    tokens.length >= MIN_BODY_TOKEN_COUNT &&
+    isProse(tokens)
+  );
 }
 
-function findTitle(headings: Heading[], salutation: Line | undefined): Heading | undefined {
+function findTitle(
+  headings: Heading[],
+  salutation: Line | undefined,
+): Heading | undefined {
   const candidates = headings.filter(heading => heading.topic);
   return (
     candidates.find(({ tags }) => tags.eventNoun || tags.outingNoun) ??
-    candidates.find(({ line }) => salutation && line.index > salutation.index) ??
-    candidates.find(({ tags }) => tags.noun || tags.placeNoun || tags.audience || tags.subjectLabel)
+    candidates.find(
+      ({ line }) => salutation && line.index > salutation.index,
+    ) ??
+    candidates.find(
+      ({ tags }) =>
+        tags.noun || tags.placeNoun || tags.audience || tags.subjectLabel,
+    )
   );
 }
 
@@ -41,13 +55,29 @@ export function readHeader(lines: Line[], allHeadings: Heading[]): Header {
   const top = lines.slice(0, MAX_HEADER_LINE_COUNT);
   const salutations = top.filter(isSalutation);
   const salutation = salutations[salutations.length - 1];
-  const bodyLine = top.find(line => line.index >= (salutation?.index ?? 0) && isBody(line));
+  const bodyLine = top.find(
+    line => line.index >= (salutation?.index ?? 0) && isBody(line),
+  );
   const bodyIndex = bodyLine?.index ?? MAX_HEADER_LINE_COUNT;
   const blockHeadings = allHeadings.filter(heading => !heading.isInline);
   const headings = blockHeadings.filter(({ line }) => line.index < bodyIndex);
-  const masthead = headings.find(({ tags, topic }) => tags.newsletter && !(topic && tags.noun));
+  const masthead = headings.find(
+    ({ tags, topic }) => tags.newsletter && !(topic && tags.noun),
+  );
   const title = findTitle(headings, salutation);
-  const topicCount = blockHeadings.filter(({ topic, line }) => topic && line.index > bodyIndex).length;
-  const isNewsletter = masthead !== undefined || (topicCount >= NEWSLETTER_TOPIC_COUNT && !title?.tags.outingNoun);
-  return { headings, salutations, masthead, isNewsletter, title: isNewsletter ? undefined : title };
+  const topicCount = blockHeadings.filter(
+    ({ topic, tags, line }) =>
+      (topic || tags.diaryHeading) && line.index > bodyIndex,
+  ).length;
+  const isNewsletter =
+    masthead !== undefined ||
+    (topicCount >= NEWSLETTER_TOPIC_COUNT && !title?.tags.outingNoun);
+  return {
+    headings,
+    salutations,
+    masthead,
+    topicCount,
+    isNewsletter,
+    title: isNewsletter ? undefined : title,
+  };
 }

@@ -1,10 +1,24 @@
 import { isTitleLike } from '../../mentions/lines';
-import { collectTags, getToken, isContentWord, isHyphen } from '../../mentions/tokens';
+import {
+  collectTags,
+  getToken,
+  hasTag,
+  isContentWord,
+  isHyphen,
+  isSeparator,
+} from '../../mentions/tokens';
 import type { Audience, Line, Token } from '../../mentions/types';
 import type { Tags } from '../../vocabulary/lexicon';
 import { findAudience } from '../audiences';
 import { isEventWord } from '../events/eventNames';
-import { isProse, renderPhrase, splitSegments, trimPhrase } from '../phrases';
+import {
+  getNounPhrase,
+  isProse,
+  renderPhrase,
+  splitSegments,
+  trimPhrase,
+} from '../phrases';
+import { isClothing } from '../requests/kitPhrases';
 
 export interface Heading {
   line: Line;
@@ -18,46 +32,114 @@ export interface Heading {
 
 const MAX_LABEL_TOKEN_COUNT = 8;
 const MAX_HEADING_TOKEN_COUNT = 30;
+const LABEL_TERMINATORS = new Set([':', '-', '.', '!']);
 
 function isLabelWord(token: Token): boolean {
-  const { detailLabel, kitListLabel, subjectLabel, sentLabel, number, month, periodNoun } = token.tags;
-  return !isContentWord(token) || Boolean(detailLabel || kitListLabel || subjectLabel || sentLabel || number || month || periodNoun);
+  const {
+    detailLabel,
+    kitListLabel,
+    subjectLabel,
+    sentLabel,
+    number,
+    month,
+    periodNoun,
+  } = token.tags;
+  return (
+    !isContentWord(token) ||
+    Boolean(
+      detailLabel ||
+        kitListLabel ||
+        subjectLabel ||
+        sentLabel ||
+        number ||
+        month ||
+        periodNoun,
+    )
+  );
 }
 
 /** Whether `phrase` names a part of a letter, a person or a school, and no subject. */
 function isGeneric(phrase: Token[]): boolean {
   const tags = collectTags(phrase);
   const namesEvent = tags.eventNoun || tags.outingNoun || tags.routineNoun;
-  const namesSchool = phrase.length > 1 && tags.schoolType && !tags.noun && !tags.closed && !phrase[0]!.tags.schoolType;
+  const namesSchool =
+    phrase.length > 1 &&
+    tags.schoolType &&
+    !tags.noun &&
+    !tags.closed &&
+    !phrase[0]!.tags.schoolType;
   return Boolean(
-    phrase.every(isLabelWord) || tags.salutation || tags.signOff || tags.kitListLabel || tags.bringVerb ||
-    (!namesEvent && (tags.newsletter || tags.diaryHeading || namesSchool)),
+    phrase.every(isLabelWord) ||
+      tags.salutation ||
+      tags.signOff ||
+      tags.kitListLabel ||
+      tags.bringVerb ||
+      (!namesEvent && (tags.newsletter || tags.diaryHeading || namesSchool)),
   );
 }
 
 /** Returns the subject of a heading's segment: "Picture Day" in "Picture Day is coming". */
 function getSubjectPhrase(segment: Token[]): Token[] {
-  const verbIndex = segment.findIndex(({ tags }) => tags.auxiliary || tags.moved || tags.cancelled);
+  const verbIndex = segment.findIndex(
+    ({ tags }) => tags.auxiliary || tags.moved || tags.cancelled,
+  );
   const subject = verbIndex > 0 ? segment.slice(0, verbIndex) : segment;
   const tags = collectTags(subject);
-  const isChatter = isProse(subject) || (!tags.noun && (tags.honorific || tags.subordinator || subject[0]!.tags.preposition));
-  const phrase = isChatter ? [] : trimPhrase(subject);
+  const isChatter =
+    isProse(subject) ||
+    (!tags.noun &&
+      (tags.honorific || tags.subordinator || subject[0]!.tags.preposition));
+  const eventIndex = segment.findIndex(isEventWord);
+  const isAboutEvent =
+    eventIndex >= 0 && (isChatter || eventIndex >= subject.length);
+  const phrase = isAboutEvent
+    ? getNounPhrase(segment, eventIndex)
+    : trimPhrase(isChatter ? [] : subject);
   // "Camp information" and "Disco reminder" are about the camp and the disco.
-  return getToken(phrase, phrase.length - 1).tags.noticeNoun ? trimPhrase(phrase.slice(0, -1)) : phrase;
+  return getToken(phrase, phrase.length - 1).tags.noticeNoun
+    ? trimPhrase(phrase.slice(0, -1))
+    : phrase;
 }
 
 /** Returns the words of a heading that name its subject. */
 function findTopic(line: Line, tokens: Token[]): string | null {
-  const phrases = splitSegments(tokens).map(getSubjectPhrase).filter(phrase => !isGeneric(phrase));
-  const phrase = phrases.find(candidate => candidate.some(token => isEventWord(token) || token.tags.periodNoun)) ?? phrases[0];
+  const phrases = splitSegments(tokens)
+    .map(getSubjectPhrase)
+    .filter(phrase => !isGeneric(phrase));
+  const phrase =
+    phrases.find(candidate =>
+      candidate.some(token => isEventWord(token) || token.tags.periodNoun),
+    ) ?? phrases[0];
   if (!phrase) {
     return null;
   }
   // In "Excursion: Science Museum", the other segment says which excursion.
-  const qualifier = phrase.length === 1 && phrase[0]!.tags.outingNoun && phrases.find(other => other !== phrase);
+  const qualifier =
+    phrase.length === 1 &&
+    phrase[0]!.tags.outingNoun &&
+    phrases.find(other => other !== phrase);
   return qualifier
-    ? `${renderPhrase(line, qualifier)} ${renderPhrase(line, phrase).toLowerCase()}`
+    ? `${renderPhrase(line, qualifier)} ${renderPhrase(
+        line,
+        phrase,
+      ).toLowerCase()}`
     : renderPhrase(line, phrase);
+}
+
+function cannotBeInLabel({ tags }: Token): boolean {
+  return Boolean(
+    (tags.mention && !tags.audience) ||
+      tags.abbreviation ||
+      tags.past ||
+      tags.instalmentNoun ||
+      tags.permission ||
+      tags.negator ||
+      tags.codeLabel ||
+      tags.adverb ||
+      tags.deadline ||
+      tags.deliverVerb ||
+      tags.wearVerb,
+  );
 }
 
 /** Returns the label of "Hoodies - these cost £8" or "Photos. Order online". */
@@ -66,29 +148,27 @@ function findInlineLabel({ tokens }: Line): Token[] | null {
     .slice(0, MAX_LABEL_TOKEN_COUNT)
     .findIndex(
       ({ key }, index) =>
-        key.length === 1 && ':-.!'.includes(key) && !isHyphen(tokens, index),
+        LABEL_TERMINATORS.has(key) && !isHyphen(tokens, index),
     );
-  const label = tokens.slice(0, Math.max(0, endIndex));
-  const isLabel =
-    label.length > 0 &&
-    endIndex < tokens.length - 1 &&
-    !isProse(label) &&
-    !label.some(
-      ({ tags }) =>
-        tags.date ||
-        tags.time ||
-        tags.amount ||
-        tags.repeat ||
-        tags.abbreviation ||
-        tags.past ||
-        tags.instalmentNoun ||
-        tags.permission ||
-        tags.negator,
-    );
-  return isLabel ? label : null;
+  if (endIndex <= 0 || endIndex === tokens.length - 1) {
+    return null;
+  }
+  const label = tokens.slice(0, endIndex);
+  const last = tokens[endIndex - 1]!;
+  const endsInName = isSeparator(tokens[endIndex]!)
+    ? !last.tags.preposition
+    : last.tags.noun || last.key === ')';
+  return endsInName && !isProse(label) && !label.some(cannotBeInLabel)
+    ? label
+    : null;
 }
 
-function isHeadingLine(line: Line, next: Line | undefined): boolean {
+function isValue({ tags }: Token): boolean {
+  return Boolean(tags.date || tags.time || tags.amount || tags.link);
+}
+
+function isHeadingLine(lines: Line[], index: number): boolean {
+  const line = lines[index]!;
   const { tokens, type } = line;
   if (tokens.length > MAX_HEADING_TOKEN_COUNT || !isTitleLike(line)) {
     return false;
@@ -100,32 +180,50 @@ function isHeadingLine(line: Line, next: Line | undefined): boolean {
   ) {
     return true;
   }
-  const isValue = ({ tags }: Token) =>
-    tags.date || tags.time || tags.amount || tags.link;
   if (type === 'heading') {
-    const isDetail = ({ tags }: Token) => tags.venueNoun || tags.weekday;
-    return !tokens.some(isValue) || tokens.some(token => token.tags.weekly || (isContentWord(token) && !isDetail(token)));
+    // A poster sets its date, time and price as large as its title.
+    const isName = (token: Token) =>
+      !isLabelWord(token) && !token.tags.venueNoun;
+    return !tokens.some(isValue)
+      ? !hasTag(tokens, 'permission') || !tokens.some(isClothing)
+      : tokens.some(token => token.tags.weekly || isName(token));
   }
-  return (
-    type === 'paragraph' &&
-    !tokens.some(isValue) &&
-    !isProse(tokens) &&
-    next !== undefined &&
+  // A plain short line is a heading if it stands between prose and what it introduces.
+  const previous = lines[index - 1];
+  const next = lines[index + 1];
+  const followsProse =
+    !previous ||
+    previous.type !== 'paragraph' ||
+    !isTitleLike(previous) ||
+    tokens.some(isEventWord);
+  const introducesNext =
+    next &&
     (!isTitleLike(next) ||
-      next.type === 'listItem' ||
-      getToken(next.tokens, 0).tags.date === true)
+      (!tokens.some(isValue) &&
+        (next.type !== 'paragraph' || next.tokens[0]!.tags.date)));
+  return Boolean(
+    type === 'paragraph' &&
+      !hasTag(tokens, 'amount') &&
+      !hasTag(tokens, 'link') &&
+      !hasTag(tokens, 'codeLabel') &&
+      !isProse(tokens) &&
+      (!tokens.some(isValue) ||
+        (tokens[0]!.tags.date &&
+          !tokens.every(isLabelWord) &&
+          previous?.type !== 'heading')) &&
+      followsProse &&
+      introducesNext &&
+      next?.type !== 'heading',
   );
 }
 
-/** Reads `line` as a heading, or its first words as a label. */
-export function readHeading(
-  line: Line,
-  next: Line | undefined,
-): Heading | null {
+/** Reads the line at `index` as a heading, or its first words as a label. */
+export function readHeading(lines: Line[], index: number): Heading | null {
+  const line = lines[index]!;
   const isSubjectField =
     getToken(line.tokens, 0).tags.subjectLabel &&
     getToken(line.tokens, 1).key === ':';
-  const isInline = !isSubjectField && !isHeadingLine(line, next);
+  const isInline = !isSubjectField && !isHeadingLine(lines, index);
   const tokens = isInline
     ? findInlineLabel(line)
     : line.tokens.slice(0, MAX_HEADING_TOKEN_COUNT);

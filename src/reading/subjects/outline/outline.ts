@@ -1,50 +1,111 @@
 import type { Audience, Clause, Line } from '../../mentions/types';
 import { isProse } from '../phrases';
 import type { Outline, Section, Subject } from '../types';
-import { readHeader } from './header';
+import { readHeader, type Header } from './header';
 import { readHeading, type Heading } from './headings';
 import { findLetterAudience } from './letterAudience';
 
-function createSection(subject: Subject, heading: Heading | null, audience: Audience | null): Section {
-  return { subject, heading: heading?.line ?? null, headingTags: heading?.tags ?? {}, audience, clauses: [] };
+function createSection(
+  subject: Subject,
+  heading: Heading | null,
+  audience: Audience | null,
+): Section {
+  return {
+    subject,
+    heading: heading?.line ?? null,
+    headingTags: heading?.tags ?? {},
+    audience,
+    clauses: [],
+  };
 }
 
 /** Returns the section that `heading` starts, after or inside `outer`. */
-function openSection(heading: Heading, outer: Section, { mainSubject, isNewsletter }: Outline): Section {
+function openSection(
+  heading: Heading,
+  outer: Section,
+  { mainSubject, isNewsletter }: Outline,
+): Section {
   const { topic, tags, audience, isInline } = heading;
-  const isSubheading = outer.heading !== null && outer.clauses.every(clause => clause.line === outer.heading);
-  const isDetail = !topic && !audience && !tags.diaryHeading && (tags.detailLabel || tags.kitListLabel);
-  const isMain = !isNewsletter && !tags.diaryHeading && (!topic || topic === mainSubject.topic);
-  const inheritsAudience = isInline || isSubheading || (isDetail && isNewsletter && tags.kitListLabel);
-  const ownSubject = isDetail && tags.kitListLabel ? outer.subject : { topic, tags };
-  return createSection(isMain ? mainSubject : ownSubject, heading, audience ?? (inheritsAudience ? outer.audience : null));
+  const isSubheading =
+    outer.heading !== null &&
+    outer.clauses.every(clause => clause.line === outer.heading);
+  const isDetail =
+    !topic &&
+    !audience &&
+    !tags.diaryHeading &&
+    (tags.detailLabel || tags.kitListLabel);
+  const isMain =
+    !isNewsletter &&
+    !tags.diaryHeading &&
+    (!topic || topic === mainSubject.topic);
+  const inheritsAudience =
+    isInline || isSubheading || (isDetail && isNewsletter && tags.kitListLabel);
+  const ownSubject =
+    isDetail && tags.kitListLabel ? outer.subject : { topic, tags };
+  return createSection(
+    isMain ? mainSubject : ownSubject,
+    heading,
+    audience ?? (inheritsAudience ? outer.audience : null),
+  );
 }
 
 /** Whether prose resumes after the short entries under an audience's heading. */
-function endsAudienceBlock(line: Line, { audience, clauses, subject }: Section, { mainSubject }: Outline): boolean {
+function endsAudienceBlock(
+  line: Line,
+  { audience, clauses, subject }: Section,
+  { mainSubject }: Outline,
+): boolean {
   return (
-    audience !== null && subject === mainSubject && line.type === 'paragraph' && isProse(line.tokens) &&
+    audience !== null &&
+    subject === mainSubject &&
+    line.type === 'paragraph' &&
+    isProse(line.tokens) &&
     clauses.every(clause => !isProse(clause.tokens)) &&
     clauses.some(clause => clause.dates.length > 0)
   );
 }
 
+/** A title's audience is the letter's, and a newsletter's first heading is no topic. */
+function scopeHeading(
+  heading: Heading,
+  { title, masthead, isNewsletter }: Header,
+): Heading {
+  if (heading === title) {
+    return { ...heading, audience: null };
+  }
+  return heading === masthead || (isNewsletter && heading.line.index === 0)
+    ? { ...heading, topic: null, audience: null }
+    : heading;
+}
+
 /** Groups `clauses` into sections, and sections into subjects. */
 export function buildOutline(clauses: Clause[]): Outline {
   const lines = [...new Set(clauses.map(clause => clause.line))];
-  const headings = lines.flatMap((line, index) => readHeading(line, lines[index + 1]) ?? []);
-  const headingByLine = new Map(headings.map(heading => [heading.line, heading]));
+  const headings = lines.flatMap((_, index) => readHeading(lines, index) ?? []);
   const header = readHeader(lines, headings);
-  const mainSubject = { topic: header.title?.topic ?? null, tags: header.title?.tags ?? {} };
+  const headingByLine = new Map(
+    headings.map(heading => [heading.line, scopeHeading(heading, header)]),
+  );
+  const mainSubject = {
+    topic: header.title?.topic ?? null,
+    tags: header.title?.tags ?? {},
+  };
   let outer = createSection(mainSubject, null, null);
   let section = outer;
-  const outline: Outline = { sections: [section], mainSubject, audience: findLetterAudience(clauses, header), isNewsletter: header.isNewsletter };
+  const outline: Outline = {
+    sections: [section],
+    mainSubject,
+    audience: findLetterAudience(clauses, header),
+    isNewsletter: header.isNewsletter,
+  };
   clauses.forEach((clause, index) => {
     if (clause.line !== clauses[index - 1]?.line) {
       const heading = headingByLine.get(clause.line);
       section = outer;
       if (heading || endsAudienceBlock(clause.line, outer, outline)) {
-        section = heading ? openSection(heading, outer, outline) : createSection(mainSubject, null, null);
+        section = heading
+          ? openSection(heading, outer, outline)
+          : createSection(mainSubject, null, null);
         outline.sections.push(section);
         outer = heading?.isInline ? outer : section;
       }

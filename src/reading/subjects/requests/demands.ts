@@ -11,15 +11,27 @@ const ANAPHORS = new Set(['it', 'them', 'these', 'this', 'they', 'do so']);
 
 /** Whether "donations" with no amount are goods, as at a harvest festival. */
 function isDonationOfGoods({ tags, tokens }: Clause, money: Demand): boolean {
-  return !money.amountToken && money.trigger.key.startsWith('donation') && !tags.paymentMethod && !tags.payVerb && !tokens.some(({ key }) => key === 'online');
+  return (
+    !money.amountToken &&
+    money.trigger.key.startsWith('donation') &&
+    !tags.paymentMethod &&
+    !tags.payVerb &&
+    !tokens.some(({ key }) => key === 'online')
+  );
 }
 
 /** Chooses between reading an object as work to hand in and as kit to bring. */
-function chooseWorkOrKit(work: Demand | null, kit: Demand | null): Demand | null {
+function chooseWorkOrKit(
+  work: Demand | null,
+  kit: Demand | null,
+): Demand | null {
   if (kit && /^(?:hand|turn|submit)/.test(kit.trigger.key) && !work) {
     return { ...kit, kind: 'other', action: 'handIn' };
   }
-  return work && (!kit || kit.isImplied || kit.objects.includes(work.objects[0]!)) ? work : kit;
+  return work &&
+    (!kit || kit.isImplied || kit.objects.includes(work.objects[0]!))
+    ? work
+    : kit;
 }
 
 function findOwnDemands(clause: Clause, isDeadline: boolean): Demand[] {
@@ -30,15 +42,34 @@ function findOwnDemands(clause: Clause, isDeadline: boolean): Demand[] {
     return [kit ?? { ...money, kind: 'kit', action: 'bring' }];
   }
   // Beside a form or a payment, a kit noun is usually what is ordered or paid for.
-  const isKitAsked = kit && !kit.isImplied && kit.action !== 'buy' && (!kit.trigger.tags.deliverVerb || kit.action === 'wear');
-  const demands = form || money ? [form, money, isKitAsked ? kit : null] : [chooseWorkOrKit(findWorkDemand(clause, isDeadline), kit)];
+  const isKitAsked =
+    kit &&
+    !kit.isImplied &&
+    kit.action !== 'buy' &&
+    (!kit.trigger.tags.deliverVerb || kit.action === 'wear') &&
+    !(form && isDeadline && kit.trigger.tags.need);
+  const demands =
+    form || money
+      ? [form, money, isKitAsked ? kit : null]
+      : [chooseWorkOrKit(findWorkDemand(clause, isDeadline), kit)];
   return demands.filter(demand => demand !== null);
 }
 
 /** Returns what "it" is in "return it by Friday", from an earlier clause. */
-function findAntecedentDemand({ clause, section, index }: Source): Demand | null {
+function findAntecedentDemand({
+  clause,
+  section,
+  index,
+}: Source): Demand | null {
   for (const earlier of listBefore(section.clauses, index)) {
-    const [demand] = earlier.tags.formNoun ? [describeForm(earlier, !clause.tags.completeVerb || clause.tags.deliverVerb === true)] : findOwnDemands(earlier, true);
+    const [demand] = earlier.tags.formNoun
+      ? [
+          describeForm(
+            earlier,
+            !clause.tags.completeVerb || clause.tags.deliverVerb === true,
+          ),
+        ]
+      : findOwnDemands(earlier, true);
     if (demand) {
       return { ...demand, amountToken: undefined };
     }
@@ -51,18 +82,41 @@ export function findDemands(source: Source, isDeadline: boolean): Demand[] {
   const { clause } = source;
   const { tokens, dates } = clause;
   const demands = findOwnDemands(clause, isDeadline);
+  const isUnnamedForm =
+    demands.length === 1 &&
+    demands[0]!.action === 'return' &&
+    demands[0]!.objects.length === 0;
+  if (isUnnamedForm) {
+    const named = findAntecedentDemand(source);
+    return named?.kind === 'form'
+      ? [{ ...named, trigger: demands[0]!.trigger }]
+      : demands;
+  }
   if (demands.length > 0 || dates.length === 0) {
     return demands;
   }
-  const hasAnaphor = tokens.some(({ key }, index) => ANAPHORS.has(key) && !getToken(tokens, index + 1).tags.date);
-  if (!isDeadline && !(hasAnaphor && hasDirective(clause, 'deliverVerb', 'bringVerb'))) {
+  const hasAnaphor = tokens.some(
+    ({ key }, index) =>
+      ANAPHORS.has(key) && !getToken(tokens, index + 1).tags.date,
+  );
+  if (
+    !isDeadline &&
+    !(hasAnaphor && hasDirective(clause, 'deliverVerb', 'bringVerb'))
+  ) {
     return [];
   }
   const trigger = tokens[0]!;
-  const antecedent = hasAnaphor || !isContentWord(trigger) ? findAntecedentDemand(source) : null;
+  const antecedent =
+    hasAnaphor || (!isContentWord(trigger) && clause.line.type !== 'tableRow')
+      ? findAntecedentDemand(source)
+      : null;
   if (antecedent) {
     return [{ ...antecedent, trigger }];
   }
   const isReturned = tokens.some(({ key }) => key.startsWith('return'));
-  return [isReturned && !isContentWord(trigger) ? { kind: 'form', action: 'return', trigger, objects: [] } : { kind: 'other', action: 'meetDeadline', trigger, objects: [] }];
+  return [
+    isReturned
+      ? { kind: 'form', action: 'return', trigger, objects: [] }
+      : { kind: 'other', action: 'meetDeadline', trigger, objects: [] },
+  ];
 }

@@ -92,9 +92,24 @@ export function findFormDemand(
       };
     }
   }
+  const signIndex = findDirective(clause, 'completeVerb');
+  if (
+    tags.deliverVerb &&
+    !tags.workNoun &&
+    !tags.kitNoun &&
+    /^(?:sign|complete|fill)/.test(getToken(tokens, signIndex).key)
+  ) {
+    return {
+      kind: 'form',
+      action: 'return',
+      trigger: tokens[signIndex]!,
+      objects: [],
+    };
+  }
   for (const [tag, action] of ACTION_BY_NOUN) {
     if (
       tags[tag] &&
+      !getToken(tokens, findTagIndex(tokens, tag) - 1).tags.pronoun &&
       (isDeadline ||
         (tags.obligation &&
           tokens.some(({ key }) => key === 'make' || key === 'place')))

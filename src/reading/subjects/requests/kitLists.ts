@@ -7,28 +7,58 @@ import { isKit } from './kitPhrases';
 const MAX_LIST_ENTRY_COUNT = 40;
 
 function isListEntry({ type, tokens }: Line): boolean {
-  const isOtherMatter = tokens.some(({ tags }) => tags.date || tags.repeat || tags.signOff || tags.honorific || tags.formNoun);
-  return !isOtherMatter && (type === 'listItem' || !isProse(tokens)) && (type !== 'heading' || tokens.some(isKit));
+  const isOtherMatter = tokens.some(
+    ({ tags }) =>
+      tags.date ||
+      tags.repeat ||
+      tags.signOff ||
+      tags.honorific ||
+      tags.formNoun,
+  );
+  return (
+    !isOtherMatter &&
+    (type === 'listItem' || !isProse(tokens)) &&
+    (type !== 'heading' || tokens.some(isKit))
+  );
 }
 
 function introducesList({ tags, tokens, line }: Clause): boolean {
   const last = tokens[tokens.length - 1]!;
   return Boolean(
     (tags.kitListLabel || tags.bringVerb || tags.need || tags.wearVerb) &&
-    last === line.tokens[line.tokens.length - 1] &&
-    (last.key === ':' || line.type === 'heading' || (line.type === 'paragraph' && isTitleLike(line) && (last.tags.kitListLabel || last.tags.functionWord))),
+      last === line.tokens[line.tokens.length - 1] &&
+      (last.key === ':' ||
+        line.type === 'heading' ||
+        (line.type === 'paragraph' &&
+          isTitleLike(line) &&
+          (last.tags.kitListLabel || last.tags.functionWord))),
   );
 }
 
 /** Returns the lines of the kit list that `clause` introduces. */
-export function findKitList(clause: Clause, lines: Line[], lineIndex: number): Line[] {
+export function findKitList(
+  clause: Clause,
+  lines: Line[],
+  lineIndex: number,
+): Line[] {
   if (!introducesList(clause)) {
     return [];
   }
-  const following = lines.slice(lineIndex + 1, lineIndex + 1 + MAX_LIST_ENTRY_COUNT);
+  const following = lines.slice(
+    lineIndex + 1,
+    lineIndex + 1 + MAX_LIST_ENTRY_COUNT,
+  );
   // One sentence of advice may stand between the label and the list.
-  const candidates = following.slice(following[0] && isListEntry(following[0]) ? 0 : 1);
+  const candidates = following.slice(
+    following[0] && isListEntry(following[0]) ? 0 : 1,
+  );
   const isBulleted = candidates[0]?.type === 'listItem';
-  const entries = takeWhile(candidates, entry => isListEntry(entry) && (entry.type === 'listItem') === isBulleted);
-  return entries.length > 1 && (!clause.tags.need || entries.some(entry => entry.tokens.some(isKit))) ? entries : [];
+  const entries = takeWhile(
+    candidates,
+    entry => isListEntry(entry) && (entry.type === 'listItem') === isBulleted,
+  );
+  return entries.length > 1 &&
+    (!clause.tags.need || entries.some(entry => entry.tokens.some(isKit)))
+    ? entries
+    : [];
 }

@@ -1,8 +1,18 @@
-import { CELL_SEPARATOR, collectTags, findTagIndex, getToken } from '../../mentions/tokens';
+import {
+  CELL_SEPARATOR,
+  collectTags,
+  findTagIndex,
+  getToken,
+} from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/lexicon';
 import { findDirective, hasDirective } from '../mood';
-import { findPhraseStart, getNounPhrase, getObjectPhrase, renderPhrase } from '../phrases';
+import {
+  findPhraseStart,
+  getNounPhrase,
+  getObjectPhrase,
+  renderPhrase,
+} from '../phrases';
 import type { Demand } from '../types';
 
 const PHRASE_PUNCTUATION = new Set([',', '(', ')', CELL_SEPARATOR]);
@@ -20,7 +30,12 @@ function isCharge(tokens: Token[], index: number): boolean {
   const after = collectTags(
     endIndex < 0 ? following : following.slice(0, endIndex),
   );
-  if (isNegated || !mention?.amount?.minorUnits || after.nonCharge) {
+  if (
+    isNegated ||
+    !mention?.amount?.minorUnits ||
+    after.nonCharge ||
+    getToken(tokens, index - 1).key === 'from'
+  ) {
     return false;
   }
   // The nearest cue before the amount decides.
@@ -49,9 +64,13 @@ function isCharge(tokens: Token[], index: number): boolean {
 
 /** Chooses a part before a total, and a sum before a unit price. */
 function chooseAmount({ tokens }: Clause): Token | undefined {
-  const charges = tokens.filter((token, index) => token.tags.amount && isCharge(tokens, index));
+  const charges = tokens.filter(
+    (token, index) => token.tags.amount && isCharge(tokens, index),
+  );
   const hasNeighbour = (token: Token, offsets: number[], tag: Tag) =>
-    offsets.some(offset => getToken(tokens, tokens.indexOf(token) + offset).tags[tag]);
+    offsets.some(
+      offset => getToken(tokens, tokens.indexOf(token) + offset).tags[tag],
+    );
   return (
     charges.find(token => hasNeighbour(token, [-2, -1, 1], 'instalmentNoun')) ??
     charges.find(token => !hasNeighbour(token, [1], 'rate')) ??
@@ -62,7 +81,13 @@ function chooseAmount({ tokens }: Clause): Token | undefined {
 /** Returns the name of a payment, if it says more than "payment": "dinner money". */
 function findPaymentName(tokens: Token[]): Token[] {
   const instalmentIndex = findTagIndex(tokens, 'instalmentNoun');
-  const index = instalmentIndex >= 0 ? instalmentIndex : tokens.findIndex(({ tags, isNegated }) => !isNegated && (tags.moneyNoun || tags.ticketNoun));
+  const index =
+    instalmentIndex >= 0
+      ? instalmentIndex
+      : tokens.findIndex(
+          ({ tags, isNegated }) =>
+            !isNegated && (tags.moneyNoun || tags.ticketNoun),
+        );
   if (index < 0) {
     return [];
   }
@@ -71,18 +96,32 @@ function findPaymentName(tokens: Token[]): Token[] {
   if (next.tags.number) {
     return [...phrase, next];
   }
-  return phrase.length === 1 && GENERIC_PAYMENT.test(phrase[0]!.key) ? [] : phrase;
+  return phrase.length === 1 && GENERIC_PAYMENT.test(phrase[0]!.key)
+    ? []
+    : phrase;
 }
 
 /** Returns what is paid for: "hoodies cost £16", "£4 for a display board". */
 function findGoods(tokens: Token[], triggerIndex: number): Token[] {
   const previous = getToken(tokens, triggerIndex - 1);
-  const subject = COPULAS.has(previous.key) || PHRASE_PUNCTUATION.has(previous.key)
-    ? tokens.slice(findPhraseStart(tokens, triggerIndex - 1), triggerIndex - 1)
-    : [];
-  const object = getToken(tokens, triggerIndex + 1).key === 'for' ? getObjectPhrase(tokens, triggerIndex + 1) : [];
+  const subject =
+    COPULAS.has(previous.key) || PHRASE_PUNCTUATION.has(previous.key)
+      ? tokens.slice(
+          findPhraseStart(tokens, triggerIndex - 1),
+          triggerIndex - 1,
+        )
+      : [];
+  const object =
+    getToken(tokens, triggerIndex + 1).key === 'for'
+      ? getObjectPhrase(tokens, triggerIndex + 1)
+      : [];
   const isGoods = (phrase: Token[]) =>
-    phrase.length > 0 && !phrase.some(({ tags }) => tags.charge || tags.total || tags.moneyNoun || tags.levelPrefix) && !phrase.every(({ tags }) => tags.detailLabel || tags.outingNoun);
+    phrase.length > 0 &&
+    !phrase.some(
+      ({ tags }) =>
+        tags.charge || tags.total || tags.moneyNoun || tags.levelPrefix,
+    ) &&
+    !phrase.every(({ tags }) => tags.detailLabel || tags.outingNoun);
   return [subject, object].find(isGoods) ?? [];
 }
 
@@ -108,6 +147,9 @@ function findTrigger(clause: Clause, isDeadline: boolean): Token | undefined {
     tokens.some(
       ({ key }) => key === 'gold coin' || (key === 'make' && tags.obligation),
     );
+  if (tags.nonCharge && !tags.payVerb && tags.formNoun) {
+    return undefined;
+  }
   const isOnlyCue = isDeadline && !tags.noun && !tags.completeVerb;
   return tokens.find(
     token =>
@@ -139,7 +181,10 @@ export function findMoneyDemand(
     return null;
   }
   const name = findPaymentName(clause.tokens);
-  const purpose = name.length > 0 ? name : findGoods(clause.tokens, clause.tokens.indexOf(trigger));
+  const purpose =
+    name.length > 0
+      ? name
+      : findGoods(clause.tokens, clause.tokens.indexOf(trigger));
   return {
     kind: 'money',
     action: 'pay',

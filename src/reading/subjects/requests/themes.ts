@@ -5,14 +5,20 @@ import { getNounPhrase, getObjectPhrase, renderPhrase } from '../phrases';
 import type { Source } from '../types';
 
 function isThemeNoun({ tags, isNegated }: Token): boolean {
-  return !isNegated && Boolean(tags.kitNoun || tags.clothingNoun || tags.workNoun);
+  return (
+    !isNegated && Boolean(tags.kitNoun || tags.clothingNoun || tags.workNoun)
+  );
 }
 
 /** Returns what a request is for in its own words: "the deposit for the ski trip". */
 function findStatedPurpose({ tokens, line }: Clause): string | null {
   const phrase = tokens
-    .map(({ key }, index) => (key === 'for' || key === 'towards' ? getObjectPhrase(tokens, index) : []))
-    .find(object => object.some(token => isEventWord(token) || isThemeNoun(token)));
+    .map(({ key }, index) =>
+      key === 'for' || key === 'towards' ? getObjectPhrase(tokens, index) : [],
+    )
+    .find(object =>
+      object.some(token => isEventWord(token) || isThemeNoun(token)),
+    );
   return phrase ? renderPhrase(line, phrase) : null;
 }
 
@@ -24,7 +30,11 @@ export function findTheme(source: Source): string | null {
   }
   for (const clause of [source.clause, ...listEarlierInLine(source)]) {
     const nounIndex = clause.tokens.findIndex(isThemeNoun);
-    const theme = nameEventInProse(clause)?.text ?? (nounIndex >= 0 ? renderPhrase(clause.line, getNounPhrase(clause.tokens, nounIndex)) : null);
+    const theme =
+      nameEventInProse(clause)?.text ??
+      (nounIndex >= 0
+        ? renderPhrase(clause.line, getNounPhrase(clause.tokens, nounIndex))
+        : null);
     if (theme) {
       return theme;
     }

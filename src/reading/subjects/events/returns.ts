@@ -1,0 +1,41 @@
+import { countDaysBetween } from '../../../utils/dates';
+import { listBefore, measureProximity } from '../neighbours';
+import type { Statement } from '../types';
+import { isSchoolDayType } from './events';
+
+const RETURN_WORDS =
+  /^(?:return|returns|returning|back|be back|come back|until|finish|finishes|finishing|ends|ending)$/;
+const MAX_STAY_DAY_COUNT = 21;
+
+/** Turns "and return on Sunday 25th" into the last day of the event before it. */
+export function mergeReturnDates(statements: Statement[]): Statement[] {
+  return statements.filter((statement, index) => {
+    const { kind, date, clause } = statement;
+    const isReturn =
+      date &&
+      (kind === 'event'
+        ? !isSchoolDayType(statement.type) || statement.type === 'earlyFinish'
+        : statement.action === 'meetDeadline') &&
+      clause.tokens.some(({ key }) => RETURN_WORDS.test(key));
+    const departure =
+      isReturn &&
+      listBefore(statements, index).find(
+        other =>
+          other.kind === 'event' &&
+          (other.type === 'outing' ||
+            other.clause.sentence === clause.sentence) &&
+          !isSchoolDayType(other.type) &&
+          measureProximity(statement, other) > 0 &&
+          other.date &&
+          other.date.date < date.date &&
+          countDaysBetween(other.date.date, date.date) <= MAX_STAY_DAY_COUNT,
+      );
+    if (departure && departure.date) {
+      departure.date = {
+        ...departure.date,
+        endDate: departure.date.endDate ?? date.date,
+      };
+    }
+    return !departure;
+  });
+}
