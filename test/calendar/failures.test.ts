@@ -192,6 +192,15 @@ describe.each(['before', 'after'])('the app stops %s a call', timing => {
     );
   });
 
+  test('of createEvent and then of updateEvent: each item has one event', async () => {
+    await stopDuring(addItems, 'createEvent', 0);
+    await moveItems();
+    await stopDuring(launchApp, 'updateEvent', 0);
+    await launchApp();
+
+    expect(await app.listDates()).toEqual(MOVED_DATES);
+  });
+
   test('of listWritableCalendars: each item has one event', async () => {
     await stopDuring(addItems, 'listWritableCalendars', 0);
     await launchApp();

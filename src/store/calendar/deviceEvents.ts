@@ -7,18 +7,23 @@ import type { CalendarEventRow } from '../../database/schema';
 import { toCalendarEvent } from '../../planner/calendar';
 import type { CoreContext } from '../feature';
 
-async function findDeviceEventId(
-  { services }: CoreContext,
+/** Stores a newly found id at once: after an update, `deviceDate` may not find it. */
+async function resolveDeviceEventId(
+  { database, services }: CoreContext,
   { token, deviceEventId, deviceDate }: CalendarEventRow,
 ): Promise<string | null> {
   if (deviceDate === null) {
     return null;
   }
-  return services.calendar.findEventId({
+  const foundId = await services.calendar.findEventId({
     token,
     eventId: deviceEventId,
     startDate: deviceDate,
   });
+  if (foundId !== null && foundId !== deviceEventId) {
+    await updateEventRow(database, token, { deviceEventId: foundId });
+  }
+  return foundId;
 }
 
 /** Keeps the event's items out of the calendar until the user adds them again. */
@@ -34,14 +39,11 @@ export async function verifyEvent(
   context: CoreContext,
   row: CalendarEventRow,
 ): Promise<void> {
-  if (row.deviceEventId === null) {
-    return;
-  }
-  const deviceEventId = await findDeviceEventId(context, row);
-  if (deviceEventId === null) {
+  if (
+    row.deviceEventId !== null &&
+    (await resolveDeviceEventId(context, row)) === null
+  ) {
     await recordUserDeletion(context, row.token);
-  } else if (deviceEventId !== row.deviceEventId) {
-    await updateEventRow(context.database, row.token, { deviceEventId });
   }
 }
 
@@ -57,7 +59,7 @@ export async function writeEvent(
   const { database } = context;
   const { calendar } = context.services;
   const { token, content } = row;
-  let deviceEventId = await findDeviceEventId(context, row);
+  let deviceEventId = await resolveDeviceEventId(context, row);
 
   if (content === null) {
     if (deviceEventId !== null) {
