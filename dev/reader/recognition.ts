@@ -1,10 +1,13 @@
 import { imageSize } from 'image-size';
 import type { Word } from 'tesseract.js';
+import { getMedian } from '../../src/reading/layout/geometry';
 import type { TextPage, TextRun } from '../../src/services/reader';
 import type { ReaderRuntime } from './runtime';
 
 /** An A4 page at about 200 dpi. */
 export const OCR_LONG_SIDE_PIXELS = 2400;
+
+const IDEAL_WORD_HEIGHT_PIXELS = 32;
 
 /** Images are decoded at full size, at 4 bytes a pixel, before downscaling. */
 const MAX_IMAGE_PIXELS = 52_000_000;
@@ -24,8 +27,15 @@ export async function renderImage(
       { code: 'tooLarge' },
     );
   }
-  const image = await runtime.decodeImage(bytes);
   const scale = OCR_LONG_SIDE_PIXELS / Math.max(width, height);
+  return drawScaled(await runtime.decodeImage(bytes), scale, runtime);
+}
+
+function drawScaled(
+  image: ImageBitmap | HTMLCanvasElement,
+  scale: number,
+  runtime: ReaderRuntime,
+): HTMLCanvasElement {
   const canvas = runtime.createCanvas(
     Math.ceil(image.width * scale),
     Math.ceil(image.height * scale),
@@ -38,7 +48,22 @@ export async function renderImage(
   return canvas;
 }
 
+/** Tesseract skips very large type, so a poster is recognized again, smaller. */
 export async function recognizeText(
+  canvas: HTMLCanvasElement,
+  runtime: ReaderRuntime,
+): Promise<TextPage> {
+  const page = await runTesseract(canvas, runtime);
+  const wordHeight = getMedian(page.runs.map(run => run.height)) ?? 0;
+  return wordHeight > 2 * IDEAL_WORD_HEIGHT_PIXELS
+    ? runTesseract(
+        drawScaled(canvas, IDEAL_WORD_HEIGHT_PIXELS / wordHeight, runtime),
+        runtime,
+      )
+    : page;
+}
+
+async function runTesseract(
   canvas: HTMLCanvasElement,
   runtime: ReaderRuntime,
 ): Promise<TextPage> {

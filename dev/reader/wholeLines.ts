@@ -1,9 +1,8 @@
 import {
   areOnSameLine,
   getBounds,
-  getHeight,
-  getWidth,
   toBox,
+  toRun,
 } from '../../src/reading/layout/geometry';
 import type { Reader, TextPage, TextRun } from '../../src/services/reader';
 
@@ -44,7 +43,6 @@ function mergeRuns(page: TextPage): TextPage {
 }
 
 function joinRuns(runs: TextRun[]): TextRun {
-  const bounds = getBounds(runs.map(toBox));
   const text = runs
     .map((run, index) => {
       const previous = runs[index - 1];
@@ -52,11 +50,5 @@ function joinRuns(runs: TextRun[]): TextRun {
       return gap > MIN_SPACE * run.height ? ` ${run.text}` : run.text;
     })
     .join('');
-  return {
-    text,
-    x: bounds.left,
-    y: bounds.top,
-    width: getWidth(bounds),
-    height: getHeight(bounds),
-  };
+  return toRun({ ...getBounds(runs.map(toBox)), text });
 }

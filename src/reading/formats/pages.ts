@@ -1,11 +1,6 @@
-import type { Reader, TextPage, TextRun } from '../../services/reader';
+import type { Reader, TextPage } from '../../services/reader';
 import { deskewPage } from '../layout/deskew';
-import {
-  doBoxesIntersect,
-  getHeight,
-  getWidth,
-  toBox,
-} from '../layout/geometry';
+import { doBoxesIntersect, toBox, toRun } from '../layout/geometry';
 import { buildSegments } from '../layout/segments';
 
 /** A scan may carry a short text layer, such as its scanner app's stamp. */
@@ -47,7 +42,10 @@ export async function readPdfPage(
   onRecognitionStart();
   let recognizedPage: TextPage;
   try {
-    recognizedPage = await reader.recognizePdfPage(path, pageIndex);
+    recognizedPage = scalePage(
+      await reader.recognizePdfPage(path, pageIndex),
+      page.width,
+    );
   } catch (error) {
     if (letterCount === 0) {
       throw error;
@@ -69,21 +67,28 @@ function countLetters(page: TextPage): number {
   );
 }
 
+/** Converts pixels to the PDF's units, so that type sizes compare across pages. */
+function scalePage(page: TextPage, width: number): TextPage {
+  const scale = width / page.width;
+  return {
+    width,
+    height: page.height * scale,
+    runs: page.runs.map(run => ({
+      text: run.text,
+      x: run.x * scale,
+      y: run.y * scale,
+      width: run.width * scale,
+      height: run.height * scale,
+    })),
+  };
+}
+
 /** Adds the recognized lines that lie where the text layer has none. */
 function addPictureText(page: TextPage, recognizedPage: TextPage): TextPage {
-  const scale = page.width / recognizedPage.width;
   const textBoxes = page.runs.map(toBox);
   const pictureRuns = buildSegments(recognizedPage.runs)
     .filter(segment => WORD_OR_NUMBER.test(segment.text))
-    .map(
-      (segment): TextRun => ({
-        text: segment.text,
-        x: segment.left * scale,
-        y: segment.top * scale,
-        width: getWidth(segment) * scale,
-        height: getHeight(segment) * scale,
-      }),
-    )
-    .filter(run => !textBoxes.some(box => doBoxesIntersect(box, toBox(run))));
+    .filter(segment => !textBoxes.some(box => doBoxesIntersect(box, segment)))
+    .map(toRun);
   return { ...page, runs: [...page.runs, ...pictureRuns] };
 }

@@ -1,5 +1,6 @@
 import type { TextPage, TextRun } from '../../services/reader';
 import { getMedian } from './geometry';
+import { fitLineHeights } from './wholeLines';
 
 const MAX_SKEW_DEGREES = 12;
 const STEP_DEGREES = 0.25;
@@ -11,9 +12,10 @@ const MIN_IMPROVEMENT = 1.1;
 /** Rotates the runs of a tilted photo or scan so that its lines are level. */
 export function deskewPage(page: TextPage): TextPage {
   const angle = findSkewAngle(page.runs.slice(0, MAX_SAMPLE_RUNS), page);
-  return angle === 0
-    ? page
-    : { ...page, runs: page.runs.map(run => rotateRun(run, angle, page)) };
+  return {
+    ...page,
+    runs: fitLineHeights(page.runs.map(run => rotateRun(run, angle, page))),
+  };
 }
 
 /** Returns the angle, in radians, at which most runs share a line or a margin. */
@@ -44,8 +46,8 @@ function findSkewAngle(runs: TextRun[], page: TextPage): number {
   // A box is at least as high as its width rises, which bounds the angle.
   const maxSlope = Math.min(
     ...runs
-      .map(run => run.height / run.width)
-      .filter((_, index) => /\w{3}/.test(runs[index]!.text)),
+      .filter(run => /\w{3}/.test(run.text))
+      .map(run => run.height / run.width),
   );
 
   let best = { angle: 0, score: MIN_IMPROVEMENT * scoreAngle(0) };

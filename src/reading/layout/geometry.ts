@@ -23,6 +23,10 @@ export function toBox({ x, y, width, height }: TextRun): Box {
   return { left: x, top: y, right: x + width, bottom: y + height };
 }
 
+export function toRun({ text, left, top, right, bottom }: Segment): TextRun {
+  return { text, x: left, y: top, width: right - left, height: bottom - top };
+}
+
 export const getWidth = (box: Box) => box.right - box.left;
 export const getHeight = (box: Box) => box.bottom - box.top;
 export const getCenterX = (box: Box) => (box.left + box.right) / 2;
@@ -132,9 +136,9 @@ export function getMedian(values: number[]): number | undefined {
 }
 
 /** Returns the median of `getValue`, counting each segment once per character. */
-export function getTypicalValue(
-  segments: Segment[],
-  getValue: (segment: Segment) => number,
+export function getTypicalValue<Item extends { text: string }>(
+  segments: Item[],
+  getValue: (segment: Item) => number,
 ): number {
   const sorted = [...segments].sort(
     (first, second) => getValue(first) - getValue(second),

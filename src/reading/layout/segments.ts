@@ -13,6 +13,7 @@ import {
 } from './geometry';
 import { normalizeHeights } from './glyphBoxes';
 import { repairRecognition } from './repairRecognition';
+import { markMergedCells } from './wholeLines';
 
 /** Horizontal gaps, in ems. */
 const MIN_SPACE = 0.11;
@@ -44,7 +45,7 @@ export function buildSegments(textRuns: TextRun[]): Segment[] {
   const wordRuns = runs
     .filter(run => !isTableBorder(run, bodySize))
     .map(run => removeSuperscriptHeight(run, bodySize));
-  for (const run of sortByLeft(wordRuns)) {
+  for (const run of sortByLeft(markMergedCells(wordRuns, bodySize))) {
     reachable = reachable.filter(
       ({ guide, right }) =>
         run.left - right <=

@@ -52,7 +52,10 @@ function getWrapGap(
 function isNextLine(line: Segment, next: Segment, lineGap: number): boolean {
   const heights = [getHeight(line), getHeight(next)];
   const sizeRatio = Math.max(...heights) / Math.min(...heights);
-  if (!areAligned(line, next, MAX_INDENT * getHeight(line))) {
+  // A hanging line, as in a row's last cell, may be indented by any amount.
+  const isHanging =
+    next.left > line.left && continuesText(line.text, next.text);
+  if (!isHanging && !areAligned(line, next, MAX_INDENT * getHeight(line))) {
     return false;
   }
   return continuesText(line.text, next.text)

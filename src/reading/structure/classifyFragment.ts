@@ -1,5 +1,5 @@
 import type { Block } from '../document';
-import type { Fragment, TextFragment } from './fragments';
+import { getFragmentText, type Fragment, type TextFragment } from './fragments';
 import {
   countWords,
   endsSentence,
@@ -14,7 +14,7 @@ import {
 
 const MAX_PROMINENT_HEADING_LENGTH = 100;
 const MAX_PLAIN_HEADING_LENGTH = 70;
-const MAX_PLAIN_HEADING_WORDS = 11;
+const MAX_PLAIN_HEADING_WORDS = 13;
 const MAX_LIST_TITLE_WORDS = 5;
 const MAX_LIST_LENGTH = 25;
 
@@ -90,6 +90,11 @@ function isHeading(
   ) {
     return false;
   }
+  if (hasCells(fragments[index - 1]) && hasCells(next)) {
+    return (
+      countWords(text) < MAX_LIST_TITLE_WORDS && !/^\d|\d[.:]\d/.test(text)
+    );
+  }
   return (
     !isBareLine(next) ||
     text === text.toUpperCase() ||
@@ -122,6 +127,10 @@ function hasTitleShape(text: string): boolean {
       text,
     )
   );
+}
+
+function hasCells(fragment: Fragment | undefined): boolean {
+  return fragment !== undefined && getFragmentText(fragment).includes('\t');
 }
 
 function followsSentence(previous: Fragment | undefined): boolean {

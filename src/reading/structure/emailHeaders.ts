@@ -19,7 +19,6 @@ const HEADER_LINE =
   /^(from|sent|date|to|cc|bcc|subject|reply-to|importance|attachments):\s*(.*)$/i;
 const FORWARD_MARKER =
   /^[-_ ]{0,40}(?:begin forwarded message|forwarded message|original message)[-_: ]*$/i;
-const REPLY_MARKER = /^On .{6,160} wrote:$/i;
 
 /** Headers below more text than this are quoted history, not the letter's own. */
 const MAX_COVER_NOTE_LENGTH = 300;
@@ -89,7 +88,7 @@ export function extractEmailHeaders(content: ParsedContent): ParsedContent {
     if (!headers) {
       const fragment = content.fragments[index]!;
       const text = getFragmentText(fragment);
-      if (!FORWARD_MARKER.test(text) && !REPLY_MARKER.test(text)) {
+      if (!FORWARD_MARKER.test(text)) {
         result.fragments.push(fragment);
         precedingLength += text.length;
       }

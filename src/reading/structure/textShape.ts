@@ -8,7 +8,7 @@ const LIST_NUMBER = /^\d\.\s+(?=[A-Z])/;
 const SENTENCE_END = /[.!?]["'’”)]?$/;
 const LABEL = /^[A-Z0-9][^:.!?]{0,28}:\s/;
 const LEADING_DATE = new RegExp(
-  `^(?:${WEEKDAY_PATTERN}|${MONTH_PATTERN}\\.? ?\\d|w/[bc]|\\d{1,2}[/.]\\d{1,2}\\b|` +
+  `^(?:${WEEKDAY_PATTERN}|${MONTH_PATTERN}\\.? ?\\d|w/[bc]|\\d+[a-z]{2} ?[-–] ?\\d+[a-z]{2}(?! grade)|\\d{1,2}[/.]\\d{1,2}\\b|` +
     `\\d{1,2}(?:st|nd|rd|th)?(?: ?[-–&] ?\\d{1,2}(?:st|nd|rd|th)?)? ${MONTH_PATTERN})`,
   'i',
 );

@@ -9,7 +9,7 @@ import {
 
 /** Words that keep their hyphen when a line ends after it. */
 const HYPHENATED_PREFIX =
-  /\b(?:[a-z]|non|pre|re|co|mid|half|after|drop|pick|sign|top|self|well|\w+-\w+)-$/i;
+  /\b(?:[a-z]|non|pre|mid|half|after|drop|pick|sign|top|self|well|one|two|three|long|short|full|part|\w+-\w+)-$/i;
 const UNFINISHED_LINK = /(?:https?:\/\/|www\.)\S*[-_=?&]$/;
 
 /** A line with cells, or one that starts with an emoji, a tick box or a timestamp. */
