@@ -84,8 +84,7 @@ test('a multi-day event appears on each of its days', async ({ preview }) => {
 
 test('an empty week leads to the next item due', async ({ preview }) => {
   await openWithItems(preview, [{ title: 'Farm trip', dueDate: '2027-03-12' }]);
-  await expect(getItemRow(preview, 'Farm trip')).toContainText('Fri 12 Mar');
-  await preview.getButton('Go to that week').click();
+  await preview.getButton('Farm trip, Sam · Fri 12 Mar').click();
   await expect(getDayRows(preview, '2027-03-12')).toHaveText([/Farm trip/]);
 });
 

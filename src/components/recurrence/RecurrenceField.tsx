@@ -11,11 +11,12 @@ import type { Recurrence } from '../../types/items';
 import { ListCard } from '../common/Card';
 import { SwitchRow } from '../common/SwitchRow';
 import { DateField } from '../forms/DateField';
-import { RadioField } from '../forms/RadioField';
+import { Field } from '../forms/Field';
+import { OptionTile, OptionTileGroup } from '../forms/OptionTile';
 import { MonthDayField, WeekdaysField } from './DayFields';
 import { RecurrenceSummary } from './RecurrenceSummary';
 
-const FREQUENCIES = [null, 'weekly', 'fortnightly', 'monthly'] as const;
+const FREQUENCIES = ['weekly', 'fortnightly', 'monthly'] as const;
 
 interface RecurrenceFieldProps {
   /** Empty for a one-off item; one entry for each selected weekday. */
@@ -47,19 +48,27 @@ export function RecurrenceField({
 
   return (
     <View style={styles.fields}>
-      <RadioField
-        label={t('item.repeat.label')}
-        options={FREQUENCIES.map(value => ({
-          value,
-          label: t(`item.repeat.${value ?? 'never'}`),
-        }))}
-        selectedValue={recurrence?.rule.frequency ?? null}
-        onSelect={frequency =>
-          onChange(
-            frequency ? changeFrequency(recurrences, frequency, dueDate) : [],
-          )
-        }
-      />
+      <Field label={t('item.repeat.label')}>
+        <OptionTileGroup role="radiogroup" aria-label={t('item.repeat.label')}>
+          <OptionTile
+            role="radio"
+            label={t('item.repeat.never')}
+            isSelected={!recurrence}
+            onPress={() => onChange([])}
+          />
+          {FREQUENCIES.map(frequency => (
+            <OptionTile
+              key={frequency}
+              role="radio"
+              label={t(`item.repeat.${frequency}`)}
+              isSelected={recurrence?.rule.frequency === frequency}
+              onPress={() =>
+                onChange(changeFrequency(recurrences, frequency, dueDate))
+              }
+            />
+          ))}
+        </OptionTileGroup>
+      </Field>
       {recurrence && (
         <>
           {recurrence.rule.frequency === 'monthly' ? (

@@ -24,7 +24,7 @@ export const item = {
     until: 'Until',
     noEnd: 'No end date',
     termTime: 'Term time only',
-    termTimeHint: 'Skips the school holidays listed under Family',
+    termTimeHint: 'Skips the holidays set under Family',
     nextDates: 'Next: {{dates}}',
     noDates: 'No more dates fall before it ends',
   },

@@ -20,7 +20,6 @@ export const week = {
     message: 'Nothing due this week. Share a school letter to get started.',
     import: 'Import a letter',
     nextDue: 'Next due',
-    showNextDue: 'Go to that week',
   },
   row: {
     allActions: 'Show all actions',

@@ -52,7 +52,7 @@ export function WeekScreen() {
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={WeekListHeader}
-        ListFooterComponent={<WeekFooter actions={itemActions} />}
+        ListFooterComponent={WeekFooter}
         initialNumToRender={12}
         windowSize={5}
         tabIndex={0}

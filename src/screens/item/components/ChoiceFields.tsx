@@ -4,6 +4,11 @@ import { Button } from '../../../components/common/Button';
 import { ChildDot } from '../../../components/common/ChildDot';
 import { Icon } from '../../../components/common/Icon';
 import { KindIcon } from '../../../components/common/KindIcon';
+import { Field } from '../../../components/forms/Field';
+import {
+  OptionTile,
+  OptionTileGroup,
+} from '../../../components/forms/OptionTile';
 import { RadioField } from '../../../components/forms/RadioField';
 import { useAppState } from '../../../hooks/useCore';
 import { ITEM_KINDS, type ItemKind } from '../../../types/items';
@@ -16,21 +21,26 @@ interface KindFieldProps {
 export function KindField({ kind, onChange }: KindFieldProps) {
   const { t } = useTranslation();
   return (
-    <RadioField
-      label={t('item.fields.kind')}
-      options={ITEM_KINDS.map(value => ({
-        value,
-        label: t(`common.kinds.${value}`),
-        leading:
-          value === kind ? (
-            <Icon name="checkmark" size={16} colour="onFill" />
-          ) : (
-            <KindIcon kind={value} />
-          ),
-      }))}
-      selectedValue={kind}
-      onSelect={onChange}
-    />
+    <Field label={t('item.fields.kind')}>
+      <OptionTileGroup role="radiogroup" aria-label={t('item.fields.kind')}>
+        {ITEM_KINDS.map(option => (
+          <OptionTile
+            key={option}
+            role="radio"
+            label={t(`common.kinds.${option}`)}
+            icon={
+              option === kind ? (
+                <Icon name="checkmark" size={20} colour="onFill" />
+              ) : (
+                <KindIcon kind={option} size={20} />
+              )
+            }
+            isSelected={option === kind}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </OptionTileGroup>
+    </Field>
   );
 }
 

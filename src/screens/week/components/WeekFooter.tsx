@@ -1,36 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { ListSection } from '../../../components/common/ListSection';
 import { SPACING } from '../../../constants/theme';
 import { useCalendarActions } from '../../../hooks/useCalendarActions';
 import { useAppState } from '../../../hooks/useCore';
+import { useRunCommand } from '../../../hooks/useRunCommand';
 import { isOpen } from '../../../planner/week';
-import { ItemRow } from '../../item/components/ItemRow';
-import type { ItemActions } from '../../item/hooks/useItemActions';
 import { useFilteredItems } from '../hooks/useFilteredItems';
-import { useWeekActions } from '../hooks/useWeekActions';
+import { NextItemSection } from './NextItemSection';
 
-interface WeekFooterProps {
-  actions: ItemActions;
-}
-
-/** What follows the last day: the empty state, the next item due, or the calendar action. */
-export function WeekFooter({ actions }: WeekFooterProps) {
+/** Follows the last day: the empty state and next item, or the calendar action. */
+export const WeekFooter = memo(function WeekFooterContent() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const weekItems = useFilteredItems('weekItems');
   const overdueItems = useFilteredItems('overdueItems');
   const nextItem = useAppState(state => state.nextItem);
   const { addItemsToCalendar } = useCalendarActions();
-  const { showWeek } = useWeekActions();
-  const hasOpenItems = weekItems.some(isOpen);
+  const { requireWriteAccess } = useRunCommand();
+  const isWeekEmpty = weekItems.length === 0;
 
   return (
     <View style={styles.footer}>
-      {weekItems.length === 0 && overdueItems.length === 0 && (
+      {isWeekEmpty && overdueItems.length === 0 && (
         <EmptyState icon="sunny-outline" message={t('week.empty.message')}>
           <Button
             label={t('week.empty.import')}
@@ -40,33 +35,19 @@ export function WeekFooter({ actions }: WeekFooterProps) {
           />
         </EmptyState>
       )}
-      {!hasOpenItems && nextItem && (
-        <ListSection title={t('week.empty.nextDue')}>
-          <ItemRow
-            key={nextItem.id}
-            item={nextItem}
-            actions={actions}
-            hasDate
-          />
-          <Button
-            label={t('week.empty.showNextDue')}
-            variant="plain"
-            onPress={() => showWeek(nextItem.dueDate)}
-          />
-        </ListSection>
-      )}
-      {hasOpenItems && (
+      {isWeekEmpty && nextItem && <NextItemSection item={nextItem} />}
+      {weekItems.some(isOpen) && (
         <Button
           label={t('week.addToCalendar')}
           icon="calendar-outline"
           variant="tinted"
-          onPress={() => addItemsToCalendar(weekItems)}
+          onPress={() => requireWriteAccess() && addItemsToCalendar(weekItems)}
           style={styles.calendarButton}
         />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { gap: SPACING.sm },
