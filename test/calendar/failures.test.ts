@@ -129,7 +129,7 @@ describe.each(['before', 'after'])('the app stops %s a call', timing => {
   const deleteItems = () => app.core.family.deleteChild(items[0].childId, null);
 
   /** Starts `action`, and abandons the core at call `callIndex` of `method`. */
-  async function stopDuring(action, method, callIndex) {
+  async function stopDuring(action, method, callIndex, stopTiming = timing) {
     const callDevice = app.calendar[method];
     const spy = jest.spyOn(app.calendar, method);
     await new Promise(resolveStopped => {
@@ -137,7 +137,7 @@ describe.each(['before', 'after'])('the app stops %s a call', timing => {
         if (spy.mock.calls.length <= callIndex) {
           return callDevice(...parameters);
         }
-        if (timing === 'after') {
+        if (stopTiming === 'after') {
           await callDevice(...parameters);
         }
         resolveStopped();
@@ -192,8 +192,8 @@ describe.each(['before', 'after'])('the app stops %s a call', timing => {
     );
   });
 
-  test('of createEvent and then of updateEvent: each item has one event', async () => {
-    await stopDuring(addItems, 'createEvent', 0);
+  test('of updateEvent that follows an interrupted createEvent: each item has one event', async () => {
+    await stopDuring(addItems, 'createEvent', 0, 'after');
     await moveItems();
     await stopDuring(launchApp, 'updateEvent', 0);
     await launchApp();
