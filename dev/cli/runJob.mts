@@ -4,7 +4,7 @@ import {
   MAX_IMPORT_CHARACTERS,
   MAX_IMPORT_MEGABYTES,
 } from '../../src/constants/limits';
-import { UnreadableFileError } from '../../src/reading/errors';
+import type { UnreadableFileError } from '../../src/reading/errors';
 import { extractDrafts } from '../../src/reading/extractDrafts';
 import { loadLetter } from '../../src/reading/loadLetter';
 import type { Block } from '../../src/reading/document';
@@ -74,7 +74,7 @@ export async function runJob(job: Job, reader: Reader): Promise<JobResult> {
       error: null,
     };
   } catch (error) {
-    if (!(error instanceof UnreadableFileError)) {
+    if (!isUnreadableFileError(error)) {
       throw error;
     }
     return {
@@ -84,6 +84,11 @@ export async function runJob(job: Job, reader: Reader): Promise<JobResult> {
       error: `This file couldn't be read: ${CAUSES[error.reason]}`,
     };
   }
+}
+
+/** `instanceof` fails here: tsx loads the class separately for ESM and CommonJS. */
+function isUnreadableFileError(error: unknown): error is UnreadableFileError {
+  return error instanceof Error && error.name === 'UnreadableFileError';
 }
 
 function toDraftRecord(draft: Draft) {

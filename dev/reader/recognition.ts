@@ -7,7 +7,7 @@ import type { ReaderRuntime } from './runtime';
 /** An A4 page at about 200 dpi. */
 export const OCR_LONG_SIDE_PIXELS = 2400;
 
-const IDEAL_WORD_HEIGHT_PIXELS = 32;
+const IDEAL_WORD_HEIGHT_PIXELS = 24;
 
 /** Images are decoded at full size, at 4 bytes a pixel, before downscaling. */
 const MAX_IMAGE_PIXELS = 52_000_000;

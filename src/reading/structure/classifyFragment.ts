@@ -123,7 +123,7 @@ function hasTitleShape(text: string): boolean {
     !startsWithLabel(text) &&
     !startsWithDate(text) &&
     !STAFF_NAME.test(text) &&
-    !/:$|[£$€@]|https?:|\d{5}|[a-z]{3}[.!?] |\b(?:please|will|must)\b/i.test(
+    !/:$|[£$€@]|https?:|\d{5}|[a-z]{3}[.!?] |\b(?:please|will|must|I)\b/i.test(
       text,
     )
   );
