@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { buildSegments } from '../../src/reading/layout/segments';
 import { createPhoneReader } from '../../src/services/phone/reader';
 
-const RUN = { text: 'Trip', x: 10, y: 20, width: 30, height: 5 };
+const RUN = { text: 'Trip ', x: 10, y: 20, width: 30, height: 5 };
 const PAGE = { width: 100, height: 200, runs: [RUN] };
 
 function readPage(overrides, method = 'extractPdfPage') {
@@ -26,7 +27,7 @@ test.each([
   [-90, { x: 20, y: 60, width: 5, height: 30 }],
 ])('rotates boxes clockwise for %d degrees', async (rotation, expectedBox) => {
   const { runs } = await readPage({ rotation });
-  expect(runs).toEqual([{ text: 'Trip', ...expectedBox }]);
+  expect(runs).toEqual([{ text: 'Trip ', ...expectedBox }]);
 });
 
 test.each(['extractPdfPage', 'recognizePdfPage', 'recognizeImage'])(
@@ -41,7 +42,7 @@ test.each(['extractPdfPage', 'recognizePdfPage', 'recognizeImage'])(
 
 test('opposite rotations cancel out', async () => {
   const run = fc.record({
-    text: fc.constant('word'),
+    text: fc.constant('word '),
     x: fc.nat(50),
     y: fc.nat(100),
     width: fc.nat(50),
@@ -62,6 +63,16 @@ test('opposite rotations cancel out', async () => {
     ),
     { seed: 1 },
   );
+});
+
+test('keeps words apart in the layout when their boxes touch', async () => {
+  const runs = ['Pay', 'by', 'Friday'].map((text, index) => ({
+    ...RUN,
+    text,
+    x: index * RUN.width,
+  }));
+  const page = await readPage({ runs }, 'recognizeImage');
+  expect(buildSegments(page.runs)).toMatchObject([{ text: 'Pay by Friday' }]);
 });
 
 test('trims the line ends that PDFKit includes and removes blank runs', async () => {

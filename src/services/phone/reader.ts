@@ -1,4 +1,4 @@
-import type { Reader, TextPage } from '../reader';
+import type { Reader, TextPage, TextRun } from '../reader';
 import type { NativeTextPage, Spec } from './specs/NativeLetterReader';
 
 function rotateQuarterTurn({ width, height, runs }: TextPage): TextPage {
@@ -15,14 +15,20 @@ function rotateQuarterTurn({ width, height, runs }: TextPage): TextPage {
   };
 }
 
-/** Rotates to the nearest quarter turn, trims runs and removes blank ones. */
+/**
+ * A native run always ends a word. The layout cannot infer that from the boxes,
+ * because Vision can leave no gap between neighbouring words.
+ */
+function appendSpace(run: TextRun): TextRun {
+  return { ...run, text: `${run.text.trim()} ` };
+}
+
+/** Rotates the page to the nearest quarter turn and removes blank runs. */
 function normalizePage(nativePage: NativeTextPage): TextPage {
   let page: TextPage = {
     width: nativePage.width,
     height: nativePage.height,
-    runs: nativePage.runs
-      .map(run => ({ ...run, text: run.text.trim() }))
-      .filter(run => run.text !== ''),
+    runs: nativePage.runs.filter(run => run.text.trim()).map(appendSpace),
   };
   const turnCount = ((Math.round(nativePage.rotation / 90) % 4) + 4) % 4;
   for (let turn = 0; turn < turnCount; turn++) {
