@@ -10,13 +10,16 @@ import { useDialogs } from './useDialogs';
 import { useRunCommand } from './useRunCommand';
 import { useToast } from './useToast';
 
+/** Whether a repeating item stands for itself or for its whole series. */
+type CalendarScope = 'occurrence' | 'series';
+
 /** The complete calendar flows, with their dialogs and toasts. None rejects. */
 export function useCalendarActions() {
   const { t } = useTranslation();
   const { calendar, store } = useCore();
   const { requireCalendar, requirePermission } = useCalendarAccess();
   const { chooseOne } = useDialogs();
-  const { runCommand } = useRunCommand();
+  const { runCommand, requireWriteAccess } = useRunCommand();
   const showToast = useToast();
 
   return useMemo(() => {
@@ -29,7 +32,7 @@ export function useCalendarActions() {
     }
 
     function chooseScope(item: Item, action: 'add' | 'remove') {
-      return chooseOne<'occurrence' | 'series'>({
+      return chooseOne<CalendarScope>({
         title: t(`calendar.${action}.title`),
         options: [
           {
@@ -50,13 +53,17 @@ export function useCalendarActions() {
       });
     }
 
-    async function addItems(items: Item[]) {
+    async function addItems(items: Item[], scope: CalendarScope) {
       if (items.length === 0) {
         return t('calendar.add.nothing');
       }
-      const target = await requireCalendar();
+      const target = requireWriteAccess() && (await requireCalendar());
       if (!target) {
         return null;
+      }
+      if (scope === 'series' && items.some(item => item.seriesId)) {
+        await calendar.addItemsWithSeries(items);
+        return t('calendar.add.seriesDone', { calendar: target.title });
       }
       const count = await calendar.addItems(items);
       return count > 0
@@ -64,23 +71,11 @@ export function useCalendarActions() {
         : t('calendar.add.already');
     }
 
-    async function addSeries(item: Item) {
-      const target = await requireCalendar();
-      if (!target) {
-        return null;
-      }
-      await calendar.addSeries(item);
-      return t('calendar.add.seriesDone', { calendar: target.title });
-    }
-
     async function addItem(item: Item) {
       const scope = item.seriesId
         ? await chooseScope(item, 'add')
         : 'occurrence';
-      if (!scope) {
-        return null;
-      }
-      return scope === 'series' ? addSeries(item) : addItems([item]);
+      return scope ? addItems([item], scope) : null;
     }
 
     async function removeItem(item: Item) {
@@ -99,8 +94,10 @@ export function useCalendarActions() {
 
     return {
       addItemToCalendar: (item: Item) => runFlow(() => addItem(item)),
-      addItemsToCalendar: (items: Item[]) =>
-        runFlow(() => addItems(items.filter(isOpen))),
+      addItemsToCalendar: (
+        items: Item[],
+        scope: CalendarScope = 'occurrence',
+      ) => runFlow(() => addItems(items.filter(isOpen), scope)),
       removeFromCalendar: (item: Item) => runFlow(() => removeItem(item)),
     };
   }, [
@@ -108,6 +105,7 @@ export function useCalendarActions() {
     chooseOne,
     requireCalendar,
     requirePermission,
+    requireWriteAccess,
     runCommand,
     showToast,
     store,

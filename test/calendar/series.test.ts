@@ -48,7 +48,7 @@ test('a linked one-off keeps its event when it becomes a series', async () => {
 describe('a series in the calendar', () => {
   let initialDates;
   beforeEach(async () => {
-    await app.core.calendar.addSeries(firstItem);
+    await app.core.calendar.addItemsWithSeries([firstItem]);
     initialDates = await app.listDates();
   });
 
@@ -109,7 +109,7 @@ describe('a series in the calendar', () => {
   test('regains a deleted event when the series is added again', async () => {
     app.calendar.deleteEventAsUser((await app.listEvents())[1].id);
 
-    await app.core.calendar.addSeries(firstItem);
+    await app.core.calendar.addItemsWithSeries([firstItem]);
 
     expect(await app.listDates()).toEqual(initialDates);
   });

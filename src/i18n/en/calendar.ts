@@ -17,7 +17,7 @@ export const calendar = {
     seriesDetail: 'Kept {{weekCount}} weeks ahead',
     done_one: 'Added to your “{{calendar}}” calendar',
     done_other: '{{count}} items added to your “{{calendar}}” calendar',
-    seriesDone: 'Repeats added to your “{{calendar}}” calendar',
+    seriesDone: 'Added to your “{{calendar}}” calendar, with repeats',
     already: 'Already in your calendar',
     nothing: 'There’s nothing to add to your calendar',
   },

@@ -6,7 +6,12 @@ import type { WritableCalendar } from '../../services/calendar';
 import type { Item } from '../../types/items';
 import type { CoreContext, Feature } from '../feature';
 import { createSerialQueue, createTaskTracker } from '../taskTracker';
-import { addItems, addSeries, removeItem, removeSeries } from './operations';
+import {
+  addItems,
+  addItemsWithSeries,
+  removeItem,
+  removeSeries,
+} from './operations';
 import {
   findChosenCalendar,
   reconcileCalendar,
@@ -26,8 +31,8 @@ export interface CalendarCommands {
   findChosenCalendar(): Promise<WritableCalendar | undefined>;
   /** Returns how many of `items` were not in the calendar before. */
   addItems(items: Item[]): Promise<number>;
-  /** Adds `item`, and keeps its series' coming occurrences in the calendar. */
-  addSeries(item: Item): Promise<void>;
+  /** Adds `items`, and keeps the coming occurrences of their series added. */
+  addItemsWithSeries(items: Item[]): Promise<void>;
   removeItem(item: Item): Promise<void>;
   /** Removes `item`, and its series' occurrences from today on. */
   removeSeries(item: Item): Promise<void>;
@@ -59,7 +64,8 @@ export function createCalendarFeature(
         (await getSubscribedSeriesIds(database)).has(seriesId),
       findChosenCalendar: () => findChosenCalendar(context),
       addItems: items => runChange(() => addItems(context, items)),
-      addSeries: item => runChange(() => addSeries(context, item)),
+      addItemsWithSeries: items =>
+        runChange(() => addItemsWithSeries(context, items)),
       removeItem: item => runChange(() => removeItem(context, item)),
       removeSeries: item => runChange(() => removeSeries(context, item)),
     },

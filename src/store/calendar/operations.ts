@@ -15,13 +15,14 @@ import {
   verifyRecentLinks,
 } from './reconcileCalendar';
 
+/** Ignores a one-off item. */
 async function setSubscribed(
   { database, store }: CoreContext,
-  { id, seriesId }: Item,
+  { seriesId }: Item,
   isSubscribed: boolean,
 ) {
   if (seriesId === null) {
-    throw new Error(`Item ${id} has no seriesId`);
+    return;
   }
   const { today } = store.getState();
   await database
@@ -52,10 +53,12 @@ export async function addItems(context: CoreContext, items: Item[]) {
   return count - previousCount;
 }
 
-export async function addSeries(context: CoreContext, item: Item) {
+export async function addItemsWithSeries(context: CoreContext, items: Item[]) {
   await verifyRecentLinks(context);
-  await setSubscribed(context, item, true);
-  await addItems(context, [item]);
+  for (const item of items) {
+    await setSubscribed(context, item, true);
+  }
+  await addItems(context, items);
 }
 
 export async function removeItem(context: CoreContext, item: Item) {
