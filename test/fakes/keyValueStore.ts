@@ -1,9 +1,11 @@
-export function createFakeKeyValueStore(initialValues = {}) {
-  const values = new Map<string, string>(Object.entries(initialValues));
+export function createFakeKeyValueStore(
+  initialValues: Record<string, string> = {},
+) {
+  const values = new Map(Object.entries(initialValues));
   return {
     values,
-    getItem: async key => values.get(key) ?? null,
-    async setItem(key, value) {
+    getItem: async (key: string) => values.get(key) ?? null,
+    async setItem(key: string, value: string) {
       values.set(key, value);
     },
   };

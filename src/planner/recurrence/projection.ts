@@ -85,30 +85,49 @@ function compareItems(
   );
 }
 
+// The fields are listed because a rest pattern is slow on long lists.
+function toItem(
+  record: ItemRecord,
+  seriesById: Map<string, Series>,
+  isProjected: boolean,
+): Item {
+  const { occurrence } = record;
+  const series = occurrence && seriesById.get(occurrence.seriesId);
+  return {
+    id: record.id,
+    childId: record.childId,
+    title: record.title,
+    kind: record.kind,
+    dueDate: record.dueDate,
+    endDate: record.endDate,
+    dueTime: record.dueTime,
+    amount: record.amount,
+    notes: record.notes,
+    assigneeId: record.assigneeId,
+    status: record.status === 'done' ? 'done' : 'open',
+    doneAt: record.doneAt,
+    seriesId: series?.id ?? null,
+    recurrence: series
+      ? getCurrentVersion(series, occurrence.date).recurrence
+      : null,
+    isProjected,
+    importId: record.importId,
+    sourceSnippet: record.sourceSnippet,
+  };
+}
+
 /** Omits deleted occurrences. `seriesList` must hold each record's series. */
 export function toSortedItems(
-  records: ResolvedRecords,
+  { stored, projected }: ResolvedRecords,
   seriesList: readonly Series[],
 ): Item[] {
   const seriesById = indexById(seriesList);
-  const projectedRecords = new Set(records.projected);
-  const items: Item[] = [];
-  for (const record of [...records.stored, ...records.projected]) {
-    const { occurrence, isModified, sourceKey, status, ...fields } = record;
-    if (status !== 'deleted') {
-      const series = occurrence && seriesById.get(occurrence.seriesId);
-      items.push({
-        ...fields,
-        status,
-        seriesId: series?.id ?? null,
-        recurrence: series
-          ? getCurrentVersion(series, occurrence.date).recurrence
-          : null,
-        isProjected: projectedRecords.has(record),
-      });
-    }
-  }
-  return items.sort(compareItems);
+  return [
+    ...stored
+      .filter(({ status }) => status !== 'deleted')
+      .map(record => toItem(record, seriesById, false)),
+    ...projected.map(record => toItem(record, seriesById, true)),
+  ].sort(compareItems);
 }
 
 /** `upcomingRecords` are the stored open occurrences due today or later. */

@@ -7,6 +7,7 @@ import {
   MAX_DATE,
 } from '../../utils/dateOrder';
 import { addDaysToDate } from '../../utils/dates';
+import { isDeepEqual } from '../../utils/equality';
 
 type ChildSchool = Pick<Child, 'id' | 'schoolId'>;
 
@@ -41,6 +42,18 @@ export function getSeriesLastDate({ versions }: Series): IsoDate {
       ]),
     ),
   );
+}
+
+/** Returns a date before which both lists of versions give the same occurrences. */
+export function getDivergenceDate(
+  left: readonly SeriesVersion[],
+  right: readonly SeriesVersion[],
+): IsoDate {
+  const changedVersions = [
+    ...left.filter((version, index) => !isDeepEqual(version, right[index])),
+    ...right.filter((version, index) => !isDeepEqual(version, left[index])),
+  ];
+  return getEarliestDate(changedVersions.map(({ startDate }) => startDate));
 }
 
 /** Adds `version` in place of those that start on or after its `startDate`. */

@@ -19,10 +19,11 @@ import { getOccurrenceDate } from '../../planner/changes/recordEdits';
 import { planUndo } from '../../planner/changes/undo';
 import { planMaterialization } from '../../planner/recurrence/materialization';
 import { getEarliestPeriodStart } from '../../planner/recurrence/periods';
+import { getDivergenceDate } from '../../planner/recurrence/versions';
 import type { IsoDate } from '../../types/dates';
 import type { Change, ChangeSet, Series } from '../../types/records';
 import { groupBy } from '../../utils/collections';
-import { getEarliestDate, MIN_DATE } from '../../utils/dateOrder';
+import { getEarliestDate } from '../../utils/dateOrder';
 import { isDeepEqual } from '../../utils/equality';
 import type { Transaction } from './transaction';
 
@@ -97,7 +98,10 @@ function listAffectedOccurrences({ items, series }: ChangeSet) {
     ...items.flatMap(
       ({ before, after }) => (before ?? after)?.occurrence ?? [],
     ),
-    ...series.map(({ id }) => ({ seriesId: id, date: MIN_DATE })),
+    ...series.map(({ id, before, after }) => ({
+      seriesId: id,
+      date: getDivergenceDate(before?.versions ?? [], after?.versions ?? []),
+    })),
   ];
 }
 
