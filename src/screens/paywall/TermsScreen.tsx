@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
-import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ArticleScreen } from '../../components/layout/ArticleScreen';
 import { STOREFRONT } from '../../constants/storefront';
 import {
   ENTITLEMENT_CACHE_DAYS,
   INTRODUCTION_DAYS,
 } from '../../planner/access';
 
-const SECTIONS = [
+const SECTION_KEYS = [
   'licence',
   'introduction',
   'weekly',
@@ -25,19 +22,11 @@ export function TermsScreen() {
     introductionDays: INTRODUCTION_DAYS,
     cacheDays: ENTITLEMENT_CACHE_DAYS,
   };
-
+  const sections = SECTION_KEYS.map(key => ({
+    title: t(`purchases.terms.sections.${key}.title`),
+    body: t(`purchases.terms.sections.${key}.body`, values),
+  }));
   return (
-    <Screen header={<ScreenHeader title={t('purchases.terms.title')} />}>
-      {SECTIONS.map(section => (
-        <Card key={section}>
-          <AppText role="heading" variant="subheading">
-            {t(`purchases.terms.sections.${section}.title`)}
-          </AppText>
-          <AppText colour="textSecondary">
-            {t(`purchases.terms.sections.${section}.body`, values)}
-          </AppText>
-        </Card>
-      ))}
-    </Screen>
+    <ArticleScreen title={t('purchases.terms.title')} sections={sections} />
   );
 }

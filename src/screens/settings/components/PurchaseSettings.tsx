@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { ListCard } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
-import { SectionHeader } from '../../../components/common/SectionHeader';
+import { ListSection } from '../../../components/common/ListSection';
 import { STOREFRONT } from '../../../constants/storefront';
 import { useAccessSummary } from '../../../hooks/useAccessSummary';
 import { useCore } from '../../../hooks/useCore';
@@ -27,32 +26,29 @@ export function PurchaseSettings() {
     );
 
   return (
-    <>
-      <SectionHeader title={t('purchases.settings.title')} />
-      <ListCard>
-        <ListRow title={title} subtitle={detail} />
-        {!isPurchasedStatus(status) && (
-          <ListRow
-            title={t(
-              status === 'unverified' ? 'purchases.check' : 'purchases.unlock',
-            )}
-            colour="primary"
-            hasChevron
-            onPress={() => navigation.navigate('Paywall')}
-          />
-        )}
-        {status === 'weekly' && (
-          <ListRow
-            role="link"
-            title={t('purchases.settings.manage')}
-            colour="primary"
-            hasChevron
-            onPress={openSubscriptions}
-          />
-        )}
-        <RestoreRow />
-      </ListCard>
-    </>
+    <ListSection title={t('purchases.settings.title')}>
+      <ListRow title={title} subtitle={detail} />
+      {!isPurchasedStatus(status) && (
+        <ListRow
+          title={t(
+            status === 'unverified' ? 'purchases.check' : 'purchases.unlock',
+          )}
+          colour="primary"
+          hasChevron
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+      {status === 'weekly' && (
+        <ListRow
+          role="link"
+          title={t('purchases.settings.manage')}
+          colour="primary"
+          hasChevron
+          onPress={openSubscriptions}
+        />
+      )}
+      <RestoreRow />
+    </ListSection>
   );
 }
 
