@@ -6,8 +6,11 @@ import { listCandidates } from './candidates';
 import { createChildMatcher } from './children';
 import { assessCandidate } from './confidence';
 import { groupDuplicates, mergeGroup } from './duplicates';
+import { createEventTitle } from './eventTitles';
 import { createNotes, getSentenceText } from './notes';
-import { createTitle, getSubjectName } from './titles';
+import { listRequestTitles } from './requestTitles';
+import { getSubjectName } from './subjectNames';
+import { fitTitle } from './wording';
 
 function createSource(
   statement: Statement,
@@ -46,7 +49,11 @@ export function createDrafts(
     const subject = getSubjectName(statement);
     return {
       id,
-      title: createTitle(statement, subject),
+      title: fitTitle(
+        isEvent
+          ? [() => createEventTitle(statement)]
+          : listRequestTitles(statement, subject),
+      ),
       kind: statement.kind,
       subject,
       childIds,

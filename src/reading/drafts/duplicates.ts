@@ -1,7 +1,13 @@
 import { intersects, listStems } from '../mentions/stems';
 import { canOverlap } from '../subjects/audiences';
 import { isSchoolDayType } from '../subjects/events/events';
-import { listBefore, measureProximity } from '../subjects/neighbours';
+import { getMinorUnits } from '../subjects/links/linkDeadlines';
+import { hasDeadline } from '../subjects/mood';
+import {
+  listBefore,
+  measureProximity,
+  SAME_LINE,
+} from '../subjects/neighbours';
 import type { EventStatement, RequestStatement } from '../subjects/types';
 import type { Candidate } from './candidates';
 import { sharesStem } from './wording';
@@ -40,20 +46,26 @@ function isSameRequest(
   first: RequestStatement,
   second: RequestStatement,
 ): boolean {
-  const [firstAmount, secondAmount] = [first, second].map(
-    ({ amountToken }) => amountToken?.mention?.amount?.minorUnits,
-  );
-  if (firstAmount && secondAmount) {
+  const proximity = measureProximity(first, second);
+  if (first.amountToken && second.amountToken) {
     return (
-      firstAmount === secondAmount ||
-      (measureProximity(first, second) > 0 &&
-        (first.isDateInherited || second.isDateInherited))
+      getMinorUnits(first) === getMinorUnits(second) ||
+      (proximity > 0 && (first.isDateInherited || second.isDateInherited))
     );
   }
+  const isOtherErrand =
+    first.kind === 'kit' &&
+    proximity < SAME_LINE &&
+    hasDeadline(first.clause) !== hasDeadline(second.clause) &&
+    Boolean(first.event);
   const describe = ({ objects, event, section }: RequestStatement) =>
-    [...objects, event?.name, section.subject.topic].join(' ');
+    (isOtherErrand
+      ? objects
+      : [...objects, event?.name?.text, section.subject.topic]
+    ).join(' ');
   return (
-    measureProximity(first, second) > 0 ||
+    (proximity > 0 && !isOtherErrand) ||
+    first.objects.length + second.objects.length === 0 ||
     sharesStem(describe(first), describe(second))
   );
 }
@@ -130,13 +142,23 @@ export function mergeGroup(group: Candidate[]): Candidate {
         .find(other => other.change)?.change ?? null;
   } else if (statement.kind === 'kit') {
     const requests = statements.filter(other => other.kind !== 'event');
-    const action = (['pack', 'bring'] as const).find(preferred =>
-      requests.some(other => other.action === preferred),
-    );
-    statement.action = action ?? statement.action;
-    const leading = requests.filter(other => other.action === statement.action);
-    statement.trigger = leading[0]!.trigger;
+    const list = requests.find(other => other.action === 'pack');
+    const stated = requests.filter(other => !other.isImplied);
+    const leading = list
+      ? [
+          list,
+          ...stated.filter(other =>
+            other.clause.tokens.some(
+              ({ key }) => key === 'below' || key === 'following',
+            ),
+          ),
+        ]
+      : stated.length > 0
+      ? stated
+      : requests;
+    statement.action = leading[0]!.action;
     statement.objects = [...new Set(leading.flatMap(other => other.objects))];
+    statement.wornObjects = leading.flatMap(other => other.wornObjects ?? []);
   }
   const { childIds } =
     [best, ...group].find(

@@ -1,7 +1,8 @@
 import { intersects, listStems } from '../mentions/stems';
-import { tokenize } from '../mentions/tokenize';
+import { LEXICON } from '../vocabulary/lexicon';
 
 export const MAX_DRAFT_TITLE_LENGTH = 60;
+const COMMON_WORD_ENDING = /(?:[^aeiou]s|ing|al|ed|tion|ment|ly)$/;
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -9,19 +10,15 @@ export function capitalize(text: string): string {
 
 /** Lower-cases a capital that only marks the start of a sentence or heading. */
 export function uncapitalize(phrase: string): string {
-  if (!/^[A-Z][^A-Z]+$/.test(phrase)) {
+  const firstWord = /^([A-Z][a-z]+)[^A-Z]*$/.exec(phrase)?.[1]?.toLowerCase();
+  if (!firstWord) {
     return phrase;
   }
-  const tags = tokenize(phrase)[0]?.tags;
-  const isCommonWord =
-    tags &&
-    Object.keys(tags).length > 0 &&
-    !tags.month &&
-    !tags.weekday &&
-    !tags.commonClassName &&
-    !/^(?:Christmas|Easter)/.test(phrase);
-  return isCommonWord
-    ? phrase.charAt(0).toLowerCase() + phrase.slice(1)
+  const node = LEXICON.get(firstWord);
+  const isName =
+    node?.tags?.month || node?.tags?.weekday || node?.tags?.properName;
+  return !isName && (node || COMMON_WORD_ENDING.test(firstWord))
+    ? phrase.toLowerCase()
     : phrase;
 }
 
@@ -34,9 +31,9 @@ export function fitTitle(candidates: (() => string)[]): string {
       return capitalize(title);
     }
   }
-  const head = title.slice(0, MAX_DRAFT_TITLE_LENGTH);
+  const head = capitalize(title).slice(0, MAX_DRAFT_TITLE_LENGTH);
   const endIndex = head.lastIndexOf(' ');
-  return `${capitalize(head.slice(0, endIndex > 0 ? endIndex : -1))}…`;
+  return `${head.slice(0, endIndex > 0 ? endIndex : -1)}…`;
 }
 
 /** Whether two phrases have a content word in common. */

@@ -89,10 +89,12 @@ function prefixLine(prefix: Line, line: Line): Line {
   };
 }
 
-/** Whether a lone date under `line` is the date of what `line` names. */
-function awaitsDate(line: Line): boolean {
+/** Whether `dateLine` is the date of what the line above it names. */
+function awaitsDate(line: Line, dateLine: Line): boolean {
   const { tokens } = line;
+  const isSuperior = line.type === 'heading' || dateLine.type !== 'heading';
   return (
+    isSuperior &&
     (isTitleLike(line) || getToken(tokens, tokens.length - 1).key === ':') &&
     !tokens.some(
       ({ tags }) =>
@@ -131,7 +133,7 @@ export function joinDateHeadings(lines: Line[]): Line[] {
       isDateOnly(line) &&
       next &&
       !hasTag(next.tokens, 'date') &&
-      !(previous && awaitsDate(previous))
+      !(previous && awaitsDate(previous, line))
     ) {
       dateLine = line;
     } else {

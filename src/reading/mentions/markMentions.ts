@@ -97,6 +97,7 @@ export function markMentions(line: Line, options: ParserOptions): Token[] {
             key: '',
             tags: match.tags,
             value: 0,
+            isCapitalized: false,
             isNegated: false,
             mention: match.value,
           }

@@ -6,7 +6,7 @@ import {
   resolveDate,
   type DateScope,
 } from './dates/resolveDate';
-import { isPastTense } from './dates/tense';
+import { isInPastTense } from './dates/tense';
 import { isTitleLike, parseMonthHeading } from './lines';
 import { markNegation } from './negation';
 import { splitSentences } from './sentences';
@@ -65,7 +65,7 @@ function resolveSentenceDates(
   sentence.forEach((token, index) => {
     const resolved =
       token.mention?.date &&
-      resolveDate(token.mention.date, scope, isPastTense(sentence, index));
+      resolveDate(token.mention.date, scope, isInPastTense(sentence, index));
     if (!resolved) {
       return;
     }

@@ -21,7 +21,7 @@ function isFinalStop({ tokens, text }: Line, index: number): boolean {
   const continuesSentence =
     next.tags.punctuation ||
     next.tags.date ||
-    (!/^[A-Z][a-z]/.test(text.slice(next.start, next.start + 2)) &&
+    (!next.isCapitalized &&
       (next.tags.preposition ||
         next.tags.conjunction ||
         next.tags.auxiliary)) ||

@@ -5,7 +5,9 @@ const LETTER = 'A-Za-zÀ-ÖØ-öø-ž';
 // Repetition is bounded so that a failed alternative costs constant time.
 const LINK = String.raw`(?:https?://|www\.|[\w-]{1,40}[.@](?:[\w-]{1,40}[.@]){0,4}(?:com|org|net|edu|gov|uk|ie|ca|au|nz|io|ly|gle)\b)(?:[^\s<>()]{0,500}[\w/])?`;
 const DOTTED_ABBREVIATION = String.raw`[a-z](?:\.[a-z]\b){1,4}`;
-const WORD = `[${LETTER}]+(?:['’][a-z]+)?`;
+const CONTRACTION = String.raw`['’](?:re|ll|ve|m)\b`;
+const WORD = String.raw`[${LETTER}]+(?:(?!${CONTRACTION})['’](?:[a-z]+|(?<=s.)))?|${CONTRACTION}`;
+
 const TOKEN_PATTERN = new RegExp(
   `(${LINK})|(${DOTTED_ABBREVIATION}|${WORD})|(\\d+)|\\S`,
   'gi',
@@ -18,11 +20,19 @@ const NUMBER_TAGS: Tags = { number: true };
 const LINK_TAGS: Tags = { link: true };
 const PUNCTUATION_TAGS: Tags = { punctuation: true };
 
-function toWordKey(word: string): string {
-  const key = word.toLowerCase();
-  return NOT_PLAIN_LETTER.test(key)
-    ? key.normalize('NFD').replace(/[\u0300-\u036f'’.]/g, '')
-    : key;
+const VERB_BY_CONTRACTION: Record<string, string> = {
+  re: 'are',
+  ll: 'will',
+  ve: 'have',
+  m: 'am',
+};
+
+function toWordKey(lowerCaseWord: string): string {
+  if (!NOT_PLAIN_LETTER.test(lowerCaseWord)) {
+    return lowerCaseWord;
+  }
+  const key = lowerCaseWord.normalize('NFD').replace(/[\u0300-\u036f'’.]/g, '');
+  return /^['’]/.test(lowerCaseWord) ? VERB_BY_CONTRACTION[key]! : key;
 }
 
 /** Splits `text` into links, words, runs of digits and single symbols. */
@@ -34,10 +44,13 @@ export function splitWords(text: string): Token[] {
     let key = match[0];
     let tags = PUNCTUATION_TAGS;
     let value = 0;
+    let isCapitalized = false;
     const start = match.index;
     const end = start + key.length;
     if (match[2]) {
-      key = toWordKey(key);
+      const lowerCase = key.toLowerCase();
+      isCapitalized = lowerCase !== key && lowerCase[1] === key[1];
+      key = toWordKey(lowerCase);
       tags = NO_TAGS;
     } else if (match[3]) {
       value = Number(key);
@@ -54,6 +67,7 @@ export function splitWords(text: string): Token[] {
       key,
       tags,
       value,
+      isCapitalized,
       isNegated: false,
       mention: null,
     });

@@ -23,6 +23,7 @@ export const BOUNDARY: Token = {
   key: '',
   tags: { punctuation: true },
   value: 0,
+  isCapitalized: false,
   isNegated: false,
   mention: null,
 };

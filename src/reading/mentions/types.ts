@@ -13,7 +13,7 @@ export interface DateParts {
   year?: number;
   /** The order that the digits prove. If "unknown", they are stored day first. */
   numericOrder?: DateOrder | 'unknown';
-  /** The word before a weekday: "this", "next" or "last". */
+  /** The word before a weekday: "this", "next", "last", "coming" or "the". */
   modifier?: string;
   relative?: RelativeDate;
 }
@@ -73,6 +73,8 @@ export interface Token extends TextRange {
   tags: Tags;
   /** The value of a number, or the position of a month or weekday. */
   value: number;
+  /** Written with an initial capital and then lower case. */
+  isCapitalized: boolean;
   isNegated: boolean;
   mention: MentionValue | null;
 }

@@ -5,7 +5,7 @@ import { classifyTags } from './events/eventTypes';
 import { mergeReturnDates } from './events/returns';
 import { linkDeadlines } from './links/linkDeadlines';
 import { linkEvents } from './links/linkEvents';
-import { removeRedundantEvents } from './links/redundantEvents';
+import { removeRedundancies } from './links/redundancies';
 import { hasDeadline } from './mood';
 import { removeBoilerplate } from './outline/boilerplate';
 import { buildOutline } from './outline/outline';
@@ -78,7 +78,7 @@ export function findSubjects({
   adoptSections(outline, current);
   const linked = linkDeadlines(linkEvents(current));
   return {
-    statements: removeRedundantEvents(linked),
+    statements: removeRedundancies(linked),
     audience: outline.audience,
   };
 }

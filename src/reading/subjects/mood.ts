@@ -20,7 +20,8 @@ const DATE_FILLERS = new Set([
 ]);
 const DEADLINE_PREPOSITIONS = new Set(['by', 'before']);
 const CLOSING_VERBS = new Set(['close', 'closes', 'closing']);
-const SCHOOL_PRONOUNS = new Set(['we', 'i', 'well be', 'ill']);
+const MAX_CONDITION_TOKEN_COUNT = 6;
+const SCHOOL_PRONOUNS = new Set(['we', 'i']);
 
 /** Returns the word that introduces a date: "by" in "by noon on Friday". */
 export function getDateIntroducer(
@@ -62,10 +63,24 @@ export function hasDeadline(clause: Clause): boolean {
         ({ key }) =>
           key === 'due back' ||
           key === 'due in' ||
+          (key === 'due to' && isSubmission) ||
           (isSubmission && CLOSING_VERBS.has(key)),
       ) ||
       (isSubmission && introducer.key === 'until'),
   );
+}
+
+/** Whether the token at `index` is inside an "if" clause. */
+export function isConditional(tokens: Token[], index: number): boolean {
+  for (let cursor = index - 1; cursor >= 0; cursor--) {
+    const { tags, key } = tokens[cursor]!;
+    if (tags.condition || key === ',' || key === 'please' || key === 'then') {
+      return (
+        tags.condition === true && index - cursor <= MAX_CONDITION_TOKEN_COUNT
+      );
+    }
+  }
+  return false;
 }
 
 /** Whether the verb at `index` tells or allows the family to do something. */
@@ -92,9 +107,15 @@ export function isDirective(clause: Clause, index: number): boolean {
       !verb.tags.wearVerb &&
       !verb.tags.donateVerb) ||
     (key === 'will' && isContentWord(subject));
+  const isInName =
+    verb.isCapitalized &&
+    isContentWord(getToken(tokens, cursor)) &&
+    !getToken(tokens, index + 1).isCapitalized;
   if (
     isNoun ||
+    isInName ||
     isReport ||
+    isConditional(tokens, index) ||
     (verb.tags.noun &&
       (isContentWord(getToken(tokens, cursor)) ||
         (tags.preposition && key !== 'to')))

@@ -1,4 +1,3 @@
-import type { Candidate } from '../drafts/candidates';
 import type { Clause } from '../mentions/types';
 import type { Source } from './types';
 
@@ -70,11 +69,11 @@ export function measureProximity(first: Source, second: Source): number {
 }
 
 /** Returns the first of `candidates` with the greatest proximity to `source`. */
-export function findClosest<Candidate extends Source>(
+export function findClosest<Other extends Source>(
   source: Source,
-  candidates: Candidate[],
-): Candidate | null {
-  let closest: Candidate | null = null;
+  candidates: Other[],
+): Other | null {
+  let closest: Other | null = null;
   let closestProximity = 0;
   for (const candidate of candidates) {
     const proximity = measureProximity(source, candidate);

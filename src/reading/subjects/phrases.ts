@@ -2,59 +2,97 @@ import { isYear } from '../mentions/parsers/parseNumericDate';
 import {
   BOUNDARY,
   getToken,
+  isAttached,
   isContentWord,
   isHyphen,
 } from '../mentions/tokens';
 import type { Line, Token } from '../mentions/types';
 
 const MAX_MODIFIER_COUNT = 4;
-const MAX_ACRONYM_LENGTH = 3;
+const MAX_ACRONYM_LENGTH = 4;
+const LEADING_ACRONYM = /^(?:p\.?[ade]\.?|inset|mlk)(?= )/i;
+
 const SEGMENT_PUNCTUATION = new Set([...'·|•:-,;().!?[]']);
 
-function renderToken(text: string, token: Token, isShouted: boolean): string {
+function toTitleCase(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/(^|\s)(?!of |the |and |in |or |to )\S/g, initial =>
+      initial.toUpperCase(),
+    );
+}
+
+function renderToken(
+  { text, type }: Line,
+  token: Token,
+  isUpperCasePhrase: boolean,
+): string {
+  const { tags, key } = token;
   const word = text.slice(token.start, token.end);
-  if (token.tags.acronym) {
-    return token.key.toUpperCase();
+  if (tags.acronym) {
+    return key.toUpperCase();
   }
   const isEmphasis =
     word === word.toUpperCase() &&
-    !token.mention &&
-    (isShouted ||
-      token.tags.functionWord ||
-      (token.tags.noun && word.length > MAX_ACRONYM_LENGTH) ||
-      word.includes(' '));
-  return (isEmphasis ? word.toLowerCase() : word).replace(
-    /^(?:p\.?e\.?|inset|p[ad])(?= )/i,
-    acronym => acronym.replaceAll('.', '').toUpperCase(),
-  );
+    !tags.mention &&
+    (isUpperCasePhrase ||
+      tags.functionWord ||
+      tags.numberName ||
+      word.length > MAX_ACRONYM_LENGTH);
+  const lowered =
+    type === 'heading' && !tags.functionWord
+      ? toTitleCase
+      : (upper: string) => upper.toLowerCase();
+  const rendered = isEmphasis ? lowered(word) : word;
+  return key.includes(' ')
+    ? rendered.replace(LEADING_ACRONYM, acronym =>
+        acronym.replaceAll('.', '').toUpperCase(),
+      )
+    : rendered;
 }
 
 /** Returns the letter's words for `tokens`, without capitals used for emphasis. */
-export function renderPhrase({ text }: Line, tokens: Token[]): string {
-  const source = text.slice(
+export function renderPhrase(line: Line, tokens: Token[]): string {
+  const source = line.text.slice(
     tokens[0]?.start ?? 0,
     tokens[tokens.length - 1]?.end ?? 0,
   );
-  const isShouted =
+  const isUpperCasePhrase =
     source === source.toUpperCase() &&
-    (tokens.length > 1 || source.length > MAX_ACRONYM_LENGTH + 1);
-  return tokens
-    .map((token, index) => {
-      const space =
-        index > 0 && tokens[index - 1]!.end < token.start ? ' ' : '';
-      return space + renderToken(text, token, isShouted);
-    })
-    .join('');
+    (tokens.length > 1 || tokens[0]?.tags.noun === true);
+  let phrase = '';
+  tokens.forEach((token, index) => {
+    const previous = getToken(tokens, index - 1);
+    if (!(token.key === '.' && previous.tags.acronym)) {
+      phrase +=
+        (index > 0 && previous.end < token.start ? ' ' : '') +
+        renderToken(line, token, isUpperCasePhrase);
+    }
+  });
+  return phrase;
 }
 
 /** Whether the token at `index` continues the noun phrase next to it. */
 function continuesPhrase(tokens: Token[], index: number): boolean {
   const token = getToken(tokens, index);
-  return isHyphen(tokens, index) ||
-    isHyphen(tokens, index - 1) ||
-    isHyphen(tokens, index + 1)
-    ? !token.mention
-    : isContentWord(token);
+  if (isContentWord(token) || token.mention) {
+    return !token.mention;
+  }
+  // A capital inside a sentence makes a word part of a name: "Home School Agreement".
+  const { adverb, generalVerb, praise, people } = token.tags;
+  const isInName =
+    token.isCapitalized &&
+    (adverb || generalVerb || praise || people) &&
+    index > 0 &&
+    getToken(tokens, index + 1).isCapitalized;
+  const isSuffix = token.key === 'st' && isAttached(tokens, index);
+  return Boolean(
+    isInName ||
+      isSuffix ||
+      isHyphen(tokens, index) ||
+      isHyphen(tokens, index - 1) ||
+      isHyphen(tokens, index + 1),
+  );
 }
 
 /** Returns the index of the first modifier of the noun at `index`. */
@@ -129,7 +167,7 @@ export function trimPhrase(tokens: Token[]): Token[] {
       !isYear(token) &&
       (isContentWord(token) ||
         token.tags.people ||
-        token.tags.wearVerb ||
+        token.tags.endOf ||
         isHyphen(tokens, index + 1)),
   );
   const canEnd = (index: number) =>
@@ -171,11 +209,17 @@ export function splitSegments(tokens: Token[]): Token[][] {
 /** Whether `tokens` hold a finite verb or a subject, unlike a name or a label. */
 export function isProse(tokens: Token[]): boolean {
   return tokens.some(
-    ({ tags }) =>
-      tags.auxiliary ||
-      (tags.nonPast && !tags.diaryHeading) ||
-      tags.pronoun ||
-      tags.need ||
-      (tags.obligation && !tags.detailLabel),
+    ({ tags, key }, index) =>
+      (tags.functionWord &&
+        (tags.auxiliary ||
+          (tags.nonPast && !tags.diaryHeading) ||
+          tags.pronoun ||
+          tags.need ||
+          tags.provision ||
+          (tags.obligation && !tags.detailLabel) ||
+          (tags.generalVerb &&
+            !key.endsWith('ing') &&
+            getToken(tokens, index - 1).tags.people))) ||
+      key === 'join us',
   );
 }

@@ -9,7 +9,7 @@ import type { Schedule, Source } from './types';
 
 const COURSE_UNITS = new Set(['weeks', 'week', 'lessons', 'sessions']);
 const UNTIL = new Set(['until', 'till', 'through', 'to']);
-const MAX_COURSE_WEEK_COUNT = 40;
+const MAX_COURSE_WEEK_COUNT = 14;
 const MIN_COURSE_DAY_COUNT = 14;
 
 /** Returns the 6 of "for six weeks" or "a block of 6 lessons". */
@@ -168,7 +168,7 @@ export function findSchedule(source: Source): Schedule | null {
   );
   let weekCount: number | null = null;
   for (const other of [clause, ...neighbours]) {
-    weekCount ??= findWeekCount(other);
+    weekCount ??= other.tags.amount ? null : findWeekCount(other);
     const [date] = other.dates;
     const isBound =
       date &&
@@ -191,7 +191,15 @@ export function findSchedule(source: Source): Schedule | null {
     }
   }
   if (schedule.startDate && weekCount && repeat.frequency === 'weekly') {
-    schedule.endDate ??= addDaysToDate(schedule.startDate, weekCount * 7 - 1);
+    schedule.endDate ??= addDaysToDate(
+      schedule.startDate,
+      weekCount * 7 -
+        (schedule.weekdays.every(
+          weekday => weekday === getWeekday(schedule.startDate!),
+        )
+          ? 7
+          : 1),
+    );
   }
   return schedule;
 }

@@ -1,10 +1,11 @@
-import { getToken } from '../mentions/tokens';
-import type { Clause, Line } from '../mentions/types';
+import { getToken, isContentWord } from '../mentions/tokens';
+import type { Clause, Line, Token } from '../mentions/types';
 import { inheritAudience } from './audiences';
 import { isEventWord } from './events/eventNames';
 import { findEvents } from './events/events';
 import { findClauseTime } from './events/times';
 import { hasDeadline } from './mood';
+import { listBefore } from './neighbours';
 import { findDemands } from './requests/demands';
 import { findKitList } from './requests/kitLists';
 import { findTheme } from './requests/themes';
@@ -18,44 +19,71 @@ import type {
   Statement,
 } from './types';
 
+/** In "bring £1 for the cake sale on 4 May", the event is this close to its date. */
+const MAX_CUE_DISTANCE = 6;
+
+function isEventCue(tokens: Token[], index: number): boolean {
+  const token = tokens[index]!;
+  const { tags } = token;
+  if (tags.venueNoun) {
+    return false;
+  }
+  if (isEventWord(token)) {
+    return !getToken(tokens, index + 1).tags.noun && !tags.kitNoun;
+  }
+  return Boolean(
+    tags.travelVerb ||
+      tags.termEnd ||
+      tags.earlyFinish ||
+      tags.placeNoun ||
+      (tags.periodNoun && isContentWord(getToken(tokens, index - 1))),
+  );
+}
+
 /**
  * Whether a clause that makes a request also announces an event on its date,
  * as "The disco is on 4 May and costs £3" does and "Bring £3 on 4 May" does not.
  */
 function announcesEvent(
-  { tokens, dates, line }: Clause,
+  { tokens, dates, line, tags }: Clause,
   demands: Demand[],
 ): boolean {
-  if (!dates[0]) {
+  if (!dates[0] || tags.instalmentNoun) {
     return false;
   }
   const dateIndex = tokens.indexOf(dates[0].token);
   const requestIndex = Math.min(
     ...demands.map(demand => tokens.indexOf(demand.trigger)),
   );
-  const isInstalment = tokens.some(({ tags }) => tags.instalmentNoun);
-  return tokens.some((token, index) => {
-    const next = getToken(tokens, index + 1);
-    const isHead = isEventWord(token)
-      ? !next.tags.noun && !token.tags.kitNoun
-      : token.tags.periodNoun &&
-        !getToken(tokens, index - 1).tags.functionWord &&
-        !getToken(tokens, index - 1).mention;
-    const isCue =
-      isHead ||
-      token.tags.travelVerb ||
-      token.tags.termEnd ||
-      token.tags.earlyFinish ||
-      (token.tags.placeNoun && !token.tags.venueNoun) ||
-      (token.tags.time && line.type === 'tableRow');
-    return (
-      isCue &&
-      !isInstalment &&
-      !token.tags.venueNoun &&
-      (index < requestIndex ||
-        (index < dateIndex && dateIndex - index <= 6 && index > requestIndex))
+  const isDatedCue = (index: number) =>
+    index > requestIndex &&
+    index < dateIndex &&
+    dateIndex - index <= MAX_CUE_DISTANCE;
+  return (
+    (line.type === 'tableRow' && tags.time === true) ||
+    tokens.some(
+      (_, index) =>
+        (index < requestIndex || isDatedCue(index)) &&
+        isEventCue(tokens, index),
+    )
+  );
+}
+
+/** Gives "a concert at 2pm the same afternoon" the last date of its section. */
+function resolveSameDay(source: Source): Source {
+  const { clause, section, index } = source;
+  const { sameDay, time, eventNoun } = clause.tags;
+  const dated =
+    sameDay &&
+    time &&
+    eventNoun &&
+    clause.dates.length === 0 &&
+    listBefore(section.clauses, index).find(
+      other => other.dates.length > 0 && !hasDeadline(other),
     );
-  });
+  return dated
+    ? { ...source, clause: { ...clause, dates: dated.dates } }
+    : source;
 }
 
 function createRequest(
@@ -161,6 +189,6 @@ export function findStatements(outline: Outline, lines: Line[]): Statement[] {
     }
     const kitList = findKitList(source.clause, lines, indexByLine.get(line)!);
     kitList.forEach(entry => listedLines.add(entry));
-    return readClause(source, kitList);
+    return readClause(resolveSameDay(source), kitList);
   });
 }

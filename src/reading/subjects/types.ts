@@ -121,6 +121,8 @@ export interface Demand {
   /** The token that makes the clause a request. */
   trigger: Token;
   amountToken?: Token;
+  /** The objects that are to be worn and not carried. */
+  wornObjects?: string[];
   /** No verb asks for the objects: "Wellies by Friday, please". */
   isImplied?: boolean;
 }

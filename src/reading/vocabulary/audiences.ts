@@ -33,8 +33,8 @@ export const NAMED_LEVELS: [phrases: string, first: number, last: number][] = [
   ['ks5, key stage 5, sixth form, 6th form, sixth formers, post 16', 12, 13],
   ['stage 4', 7, 8],
   ['stage 5', 9, 10],
-  ['freshman, freshmen', 9, 9],
-  ['sophomore, sophomores', 10, 10],
+  ['freshmen', 9, 9],
+  ['sophomores', 10, 10],
 ];
 
 /** First to twelfth. */

@@ -6,7 +6,7 @@ export const STRUCTURE = {
     best wishes, warm regards, many thanks, yours truly, nga mihi, le meas`,
   newsletter: `newsletter, bulletin, news, news sheet, gazette, chronicle,
     digest, round up, roundup, issue, edition, panui, week at a glance, update,
-    updates, vol, volume, happenings, week ahead`,
+    updates, vol, volume, happenings, week ahead, weekly`,
   /** A heading over a list of unrelated dates. */
   diaryHeading: `dates, diary, calendar, key dates, coming up, looking ahead,
     upcoming, forthcoming, whats on, reminders, notices, save the date, term dates,
@@ -28,11 +28,12 @@ export const STRUCTURE = {
     included, weather, parking, safety, contact, contribution, contributions,
     money, spending money, uniform, reply slip, instructions, general, other,
     help, class, classes, grades, term, am, pm, after school, before school,
-    lunchtime, mandatory, optional, tbc, tba, tbd, away, student, pupil, name,
-    teacher`,
+    lunchtime, optional, tbc, tba, tbd, away, student, pupil, name, teacher,
+    mandatory`,
   /** Ends a heading without being part of its subject. */
-  noticeNoun: `information, info, reminder, update, news, notice, letter, details,
-    arrangements, dates, invitation, announcement, season`,
+  noticeNoun: `information, info, reminder, update, news, notice, letter,
+    details, arrangements, dates, invitation, announcement, season, permission,
+    consent, slip, form, note, permission note`,
   /** Introduces a list of kit. */
   kitListLabel: `kit list, gear list, packing list, supply list, supply lists,
     equipment list, checklist, what to bring, what to wear, what to pack,
@@ -44,6 +45,9 @@ export const STRUCTURE = {
   /** Labels the letter's own date. */
   sentLabel: `date, sent, issued, posted, published, dated, date issued,
     printed`,
+  /** Refers to a reply slip by its position on the page. */
+  slipPart: `bottom portion, lower portion, bottom half, tear off, section below,
+    note below`,
   /** The parent's own words on a reply slip. */
   slipWording: `i give, i do not give, i do / do not, i would / would not, i / we,
     i enclose, i attach, i have paid, i agree, i consent, i accept, my child, my son,
@@ -56,6 +60,9 @@ export const STRUCTURE = {
   counter: `issue, number, vol, volume, term, week, page, paper, unit, period, phase,
     chapter, instalment, installment, payment`,
   codeLabel: `code, reference, ref, password, passcode, pin, access key`,
+  /** Keeps its capital inside a title. */
+  properName: `christmas, easter, halloween, viking, vikings, roman, romans,
+    victorian, victorians, tudor, tudors, greeks, egyptians, chromebook`,
   /** Written in capitals in a title. */
   acronym: `pe, pta, pto, ptfa, pac, agm, inset, hpv, gcse, rsvp, bbq, stem, naplan,
     eotc, mlk, dc, uk, id, pd, pa, nspcc, ghic, psat`,
@@ -70,5 +77,5 @@ export const STRUCTURE = {
     dont worry, not yet, not already, havent already, top tips, in time,
     arrive in time, in due course, hand in hand, up to date, out of date,
     take part in, not to be missed, no matter, if you can, if possible,
-    if you wish`,
+    if you wish, last call, last call for`,
 };

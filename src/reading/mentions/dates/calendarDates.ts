@@ -7,7 +7,6 @@ import {
   toIsoDate,
 } from '../../../utils/dates';
 import type { DateOrder, DateParts } from '../types';
-import { isPastTense } from './tense';
 
 export interface ResolvedDate {
   date: IsoDate;

@@ -27,7 +27,6 @@ import {
   resolveYear,
   type ResolvedDate,
 } from './calendarDates';
-import { isPastTense } from './tense';
 
 /** What the letter has established by the time a date is read. */
 export interface DateScope {
@@ -78,7 +77,10 @@ function resolveWeekday(
     warning: null,
     precision,
   });
-  if (modifier === 'last' || (isPastTense && !modifier)) {
+  if (
+    modifier === 'last' ||
+    (isPastTense && (!modifier || modifier === 'the'))
+  ) {
     return resolveFrom(addDaysToDate(baseDate, -7), 'weekday');
   }
   if (modifier === 'this') {
@@ -97,14 +99,15 @@ function resolveWeekday(
           warning: { type: 'ambiguousDate', alternativeDate: coming.date },
         };
   }
-  if (modifier) {
+  if (modifier === 'coming') {
     return coming;
   }
   if (weekStart) {
     return resolveFrom(weekStart, 'relative');
   }
   const antecedent = recentDates.find(
-    ({ date, endDate }) => findNextWeekday(date, weekday) <= (endDate ?? date),
+    ({ date, endDate }) =>
+      modifier === 'the' || findNextWeekday(date, weekday) <= (endDate ?? date),
   );
   return antecedent
     ? resolveFrom(

@@ -75,7 +75,7 @@ function readDateline(
   const { tokens } = lines[index]!;
   const dateIndex =
     tokens.length <= MAX_DATELINE_TOKEN_COUNT
-      ? tokens.findIndex(token => token.tags.date)
+      ? tokens.findIndex(token => token.mention?.date?.first.month)
       : -1;
   if (dateIndex < 0) {
     return null;

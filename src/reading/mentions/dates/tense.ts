@@ -43,7 +43,7 @@ function isPastMarker(tokens: Token[], index: number): boolean | null {
 }
 
 /** Whether the verb nearest to the token at `index` is in the past tense. */
-export function isPastTense(sentence: Token[], index: number): boolean {
+export function isInPastTense(sentence: Token[], index: number): boolean {
   const { key } = getToken(sentence, index - 1);
   if (key === 'by' || key === 'until') {
     return false;

@@ -1,3 +1,4 @@
+import { LEXICON } from '../../vocabulary/lexicon';
 import { toClassKey } from '../family';
 import {
   getToken,
@@ -33,6 +34,13 @@ function isClassDefinition(tokens: Token[], index: number): boolean {
   );
 }
 
+function isLoneName(tokens: Token[], index: number): boolean {
+  return (
+    tokens[index]!.isCapitalized &&
+    [-1, 1].every(offset => !isContentWord(getToken(tokens, index + offset)))
+  );
+}
+
 export function collectAudienceNames(
   lines: Line[],
   children: ChildKeys[],
@@ -40,9 +48,18 @@ export function collectAudienceNames(
   const audienceByKey = new Map<string, Partial<Audience>>();
   const addName = (key: string, audience: Partial<Audience>) =>
     audienceByKey.set(key, audience).set(`${key}s`, audience);
+  const usesCommonNames = children.some(({ classKey }) =>
+    [classKey, `${classKey}s`].some(
+      key => key && LEXICON.get(key)?.tags?.commonClassName,
+    ),
+  );
   for (const { tokens } of lines) {
     tokens.forEach((token, index) => {
-      if (token.tags.commonClassName && isClassDefinition(tokens, index)) {
+      if (
+        token.tags.commonClassName &&
+        (isClassDefinition(tokens, index) ||
+          (usesCommonNames && isLoneName(tokens, index)))
+      ) {
         const classKey = toClassKey([token.key]);
         addName(classKey, { classKeys: [classKey] });
       }
@@ -144,7 +161,7 @@ function parseTeacherClass(
 
 /** Parses a child's name or a one-word class name. */
 function parseName(
-  { tokens, text }: Line,
+  { tokens }: Line,
   index: number,
   names: AudienceNames,
 ): Match<Partial<Audience>> | null {
@@ -166,7 +183,7 @@ function parseName(
   const isOrdinaryWord =
     (token.tags.functionWord || token.tags.month || token.tags.noun) &&
     !next.tags.classWord &&
-    (!/^[A-Z][a-z]/.test(text.slice(token.start, token.end)) ||
+    (!token.isCapitalized ||
       (previous.tags.punctuation && previous.key !== ':') ||
       (token.tags.month &&
         !['of', 'for', 'that', ':'].includes(previous.key)) ||

@@ -1,6 +1,7 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import type { Weekday } from '../../../types/dates';
 import {
+  BOUNDARY,
   getToken,
   isAttached,
   isContentWord,
@@ -20,7 +21,7 @@ import {
 import { isYear, parseNumericDate } from './parseNumericDate';
 import { parseTime } from './parseTime';
 
-const WEEKDAY_MODIFIERS = new Set(['this', 'next', 'last', 'coming']);
+const WEEKDAY_MODIFIERS = new Set(['this', 'next', 'last', 'coming', 'the']);
 /** Abbreviations that are also ordinary words. */
 const AMBIGUOUS_WEEKDAYS = new Set(['sat', 'sun', 'wed']);
 const DAY_INTRODUCERS = new Set(['the', 'on', 'by', 'until', 'before', 'due']);
@@ -231,7 +232,7 @@ function isPartialDate(
       Boolean(day || modifier) ||
       !AMBIGUOUS_WEEKDAYS.has(getToken(tokens, index).key) ||
       (previous.key !== 'the' && DAY_INTRODUCERS.has(previous.key)) ||
-      (isSeparator(previous) && isSeparator(next))
+      (previous === BOUNDARY && isSeparator(next))
     );
   }
   return (
@@ -295,5 +296,9 @@ export function parseDate(
     parts.month ||
     (parts.day && (isWeek || allowsBareDay)) ||
     isPartialDate(tokens, index, match);
-  return isDate ? match : null;
+  const isInCode =
+    isAttached(tokens, match.endIndex) &&
+    !getToken(tokens, match.endIndex).tags.punctuation &&
+    !parts.month;
+  return isDate && !isInCode ? match : null;
 }

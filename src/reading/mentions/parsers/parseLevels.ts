@@ -145,20 +145,19 @@ export function parseLevels(
   const isYearSuffix = suffix.key.startsWith('year');
   if (
     !suffix.tags.levelSuffix ||
+    !needsSuffix ||
     (isYearSuffix && getToken(tokens, suffixIndex + 1).tags.number)
   ) {
     return needsSuffix ? null : { value: levels, endIndex };
   }
   if (
-    needsSuffix &&
-    isYearSuffix &&
     getToken(tokens, index - 1).tags.determiner &&
     suffix.key === 'year' &&
     !getToken(tokens, suffixIndex + 1).tags.people
   ) {
     return null;
   }
-  const offset = needsSuffix && isYearSuffix ? IRISH_SECONDARY_OFFSET : 0;
+  const offset = isYearSuffix ? IRISH_SECONDARY_OFFSET : 0;
   return {
     value: levels.map(level => level + offset),
     endIndex: suffixIndex + 1,

@@ -1,4 +1,5 @@
 import { intersects, listStems } from '../../mentions/stems';
+import type { Clause } from '../../mentions/types';
 import { hasDeadline } from '../mood';
 import { listBefore } from '../neighbours';
 import { isProse, renderPhrase } from '../phrases';
@@ -31,32 +32,35 @@ function describeSchoolDay(
   { clause, section }: Source,
   own: EventName | null,
 ): EventDescription | null {
-  const [heading] = section.clauses;
-  const defersToHeading =
-    !own &&
-    !clause.tags.nonEvent &&
-    heading?.line === section.heading &&
-    heading.dates.length === 0 &&
-    !heading.tags.diaryHeading;
-  const statement =
-    defersToHeading && !classifySchoolDay(clause) ? heading : clause;
-  const type = classifySchoolDay(statement);
+  const [first] = section.clauses;
+  const heading =
+    first?.line === section.heading &&
+    first.dates.length === 0 &&
+    !first.tags.diaryHeading
+      ? first
+      : null;
+  const type =
+    classifySchoolDay(clause) ??
+    (heading && !own && !clause.tags.nonEvent
+      ? classifySchoolDay(heading)
+      : null);
   if (!type) {
     return null;
   }
-  const closureName = type === 'closure' && findClosureName(statement);
-  const keepsOwnName =
-    own?.form === 'entry' ||
-    (type === 'closure' && own?.form === 'phrase' && !closureName);
-  const name = closureName
-    ? {
-        text: renderPhrase(statement.line, closureName),
-        form: 'phrase' as const,
-      }
-    : null;
+  const nameClosure = (source: Clause | null): EventName | null => {
+    const phrase = source && findClosureName(source);
+    return (
+      phrase && { text: renderPhrase(source.line, phrase), form: 'phrase' }
+    );
+  };
+  const closureName =
+    type === 'closure'
+      ? nameClosure(clause) ??
+        (own?.form === 'phrase' ? own : nameClosure(heading))
+      : null;
   return {
     type,
-    name: keepsOwnName ? own : name,
+    name: own?.form === 'entry' ? own : closureName,
     topic: null,
     isClear: !clause.tags.condition,
   };
@@ -89,17 +93,15 @@ function describeByTopic(
     own?.form === 'generic' &&
     topicType &&
     /\s/.test(topic) &&
+    !clause.tags.sameDay &&
     (isFirstDate(source) || (tags.outingNoun && clause.tags.outingNoun));
-  if (
-    own &&
-    !isRestated &&
-    !isMainDate &&
-    !(
-      own.form === 'place' &&
-      (topicType || isFirstDate(source)) &&
-      !section.audience
-    )
-  ) {
+  const isVenueOfTopic =
+    (own?.form === 'place' ||
+      (own?.form === 'destination' && topicType === 'occasion')) &&
+    (topicType || own.form === 'place') &&
+    isFirstDate(source) &&
+    (!section.audience || section.headingTags === tags || !section.heading);
+  if (own && !isRestated && !isMainDate && !isVenueOfTopic) {
     return null;
   }
   const { nonPast, time, audience } = clause.tags;
@@ -124,6 +126,23 @@ function describeByTopic(
   };
 }
 
+/** Whether `name` needs its heading to make sense: "Phonics" and "meeting". */
+function needsTopic(source: Source, { form }: EventName): boolean {
+  const { tags } = source.section.subject;
+  if (form === 'entry') {
+    return (
+      classifyTags(tags) !== null &&
+      !classifyTags(source.clause.tags) &&
+      !source.clause.tags.periodNoun
+    );
+  }
+  return (
+    isFirstDate(source) &&
+    (form === 'generic' ||
+      (form === 'phrase' && Boolean(tags.eventNoun || tags.periodNoun)))
+  );
+}
+
 /** Works out what happens on the date of a clause, from its words and its heading. */
 export function describeEvent(source: Source): EventDescription {
   const { clause, section } = source;
@@ -139,16 +158,11 @@ export function describeEvent(source: Source): EventDescription {
   }
   const name = own ?? nameEventByPosition(clause) ?? findEarlierName(source);
   const { topic } = section.subject;
-  const needsTopic =
-    name?.form === 'entry'
-      ? classifyTags(section.subject.tags) &&
-        !classifyTags(clause.tags) &&
-        !clause.tags.periodNoun
-      : name?.form === 'generic' || isFirstDate(source);
+
   const addsTopic =
     topic &&
     name &&
-    needsTopic &&
+    needsTopic(source, name) &&
     !intersects(listStems(topic), listStems(name.text));
   return {
     type:

@@ -66,6 +66,9 @@ function isEntry({ tokens, line, dates, tags }: Clause): boolean {
       (startsLine && dateIndex === 0));
   const isSentence =
     isProse(tokens) ||
+    (!startsLine &&
+      line.type === 'paragraph' &&
+      tokens[0]!.tags.functionWord) ||
     tags.permission ||
     (previous.tags.preposition &&
       (tags.generalVerb ||
@@ -81,6 +84,7 @@ function nameEntry({ tokens, line }: Clause): EventName | null {
   const segments = splitSegments(tokens).filter(
     segment =>
       !isProse(segment) &&
+      !segment[0]!.tags.negator &&
       !['in', 'at'].includes(segment[0]!.key) &&
       trimPhrase(segment).some(isNameWord),
   );
@@ -103,6 +107,9 @@ function nameEntry({ tokens, line }: Clause): EventName | null {
       token =>
         isContentWord(token) && (token.tags.placeNoun || !isEventWord(token)),
     );
+  if (phrase[0]!.tags.routineNoun && getToken(phrase, 1).tags.number) {
+    return null;
+  }
   const isDestination =
     segment[0]!.key === 'to' || (isPlace && !head.venueNoun);
   return isPlace && !isDestination && !head.routineNoun
@@ -161,11 +168,18 @@ function nameEventAt(
   const isVenue =
     (token.tags.placeNoun && before.tags.determiner) ||
     getToken(tokens, index + 1).tags.venueNoun;
+  const isNumbered =
+    token.tags.routineNoun && getToken(tokens, index + 1).tags.number;
   const isVerb =
     nounPhrase[0] === token &&
     (before.key === 'will' || before.tags.pronoun) &&
     !token.tags.routineNoun;
-  if (isVenue || isVerb || !(isEventWord(head) || head.tags.periodNoun)) {
+  if (
+    isVenue ||
+    isVerb ||
+    isNumbered ||
+    !(isEventWord(head) || head.tags.periodNoun)
+  ) {
     return null;
   }
   const phrase = addComplement(tokens, nounPhrase);
@@ -174,7 +188,9 @@ function nameEventAt(
     phrase.some(
       word =>
         word !== token &&
-        isNameWord(word) &&
+        isContentWord(word) &&
+        !word.tags.number &&
+        word.key !== 'school' &&
         !word.tags.numberName &&
         !word.tags.ordinalName,
     );

@@ -15,11 +15,23 @@ const FINISHING_VERBS = new Set([
   'released',
 ]);
 
+function isClosureWord(tokens: Token[], index: number): boolean {
+  const { tags, key } = tokens[index]!;
+  return Boolean(
+    tags.closureName ||
+      (key === 'break' && getToken(tokens, index - 1).tags.month),
+  );
+}
+
 /** Returns the name of a closure, unless it only locates: "after half term". */
 export function findClosureName({ tokens, tags }: Clause): Token[] | null {
-  for (let index = 0; tags.closureName && index < tokens.length; index++) {
+  for (
+    let index = 0;
+    (tags.closureName || tags.month) && index < tokens.length;
+    index++
+  ) {
     if (
-      tokens[index]!.tags.closureName &&
+      isClosureWord(tokens, index) &&
       !getToken(tokens, index + 1).tags.routineNoun &&
       !getToken(tokens, index + 1).tags.eventNoun
     ) {

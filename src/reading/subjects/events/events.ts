@@ -3,10 +3,11 @@ import { listStems } from '../../mentions/stems';
 import type { Clause, DateMention } from '../../mentions/types';
 import { findAudience, inheritAudience, WHOLE_SCHOOL } from '../audiences';
 import { getDateIntroducer } from '../mood';
+import { listFollowingDetails } from '../neighbours';
 import { isProse } from '../phrases';
 import type { EventStatement, EventType, Schedule, Source } from '../types';
 import { describeEvent, type EventDescription } from './describeEvent';
-import { classifyTags } from './eventTypes';
+import { classifySchoolDay, classifyTags } from './eventTypes';
 import { findClauseTime, findEventTime, listSittings } from './times';
 
 const NON_EVENT_INTRODUCERS = new Set(['until', 'since', 'after', 'before']);
@@ -65,9 +66,18 @@ function findTime(
   if (type === 'closure') {
     return null;
   }
-  return type === 'termEnd' || type === 'termStart'
-    ? findClauseTime(source.clause, date)
-    : findEventTime(source, date);
+  if (type !== 'termEnd' && type !== 'earlyFinish') {
+    return findEventTime(source, date);
+  }
+  const finish = listFollowingDetails(source).find(
+    other =>
+      other.line === source.clause.line &&
+      classifySchoolDay(other) === 'earlyFinish',
+  );
+  return (
+    findClauseTime(source.clause, date) ??
+    (finish ? findClauseTime(finish, null) : null)
+  );
 }
 
 /** Returns an event for each date and sitting of a clause, or one for its schedule. */

@@ -15,8 +15,13 @@ function isDated({ date, schedule }: RequestStatement): boolean {
   return date !== null || schedule !== null;
 }
 
-function getMinorUnits(request: RequestStatement): number {
+export function getMinorUnits(request: RequestStatement): number {
   return request.amountToken?.mention?.amount?.minorUnits ?? 0;
+}
+
+/** An application for a school place has nothing to do with the requests around it. */
+function isApplication({ action, trigger }: RequestStatement): boolean {
+  return action === 'apply' || trigger.key.startsWith('application');
 }
 
 function takeDeadline(
@@ -115,7 +120,9 @@ function linkCharge(
       ),
     );
   const payment = findDeadline(
-    other => other.kind === 'money' && !other.amountToken,
+    other =>
+      (other.kind === 'money' && !other.amountToken) ||
+      other.action === 'meetDeadline',
   );
   const deadline = payment ?? findDeadline(other => other.kind === 'form');
   const kit = findDeadline(other => other.kind === 'kit' && !other.schedule);
@@ -207,6 +214,7 @@ export function linkDeadlines(statements: Statement[]): Statement[] {
         .filter(
           other =>
             measureProximity(statement, other) > 0 &&
+            isApplication(other) === isApplication(statement) &&
             canOverlap(statement.audience, other.audience),
         );
       return linkRequest(statement, neighbours, absorbed) ?? [];

@@ -10,6 +10,7 @@ import {
   SAME_LINE,
   SAME_SENTENCE,
 } from '../neighbours';
+import { isProse } from '../phrases';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 
 function isPreparedFor(statement: Statement): statement is EventStatement {
@@ -48,50 +49,92 @@ function listNamedEvents(
     : [];
 }
 
+/** Whether an event in another paragraph, under no topic, is what `request` is for. */
+function isSameMatter(
+  request: RequestStatement,
+  event: EventStatement,
+  eventCount: number,
+): boolean {
+  const { clause, date, schedule, kind, theme } = request;
+  if (date?.date === event.date?.date) {
+    return true;
+  }
+  if (
+    schedule ||
+    (date &&
+      (kind === 'kit' ||
+        kind === 'other' ||
+        theme ||
+        clause.line.type !== 'paragraph' ||
+        clause.tokens[0]!.tags.date))
+  ) {
+    return false;
+  }
+  const isAdjacent = clause.line.index - event.clause.line.index === 1;
+  return Boolean(
+    eventCount === 1 ||
+      clause.tags.sameDay ||
+      (event.name?.form !== 'entry' && (isAdjacent || event.type === 'outing')),
+  );
+}
+
 /** Returns the event that `request` is for. */
 function chooseEvent(
   request: RequestStatement,
   events: EventStatement[],
 ): EventStatement | null {
-  const own = events.find(event => event.clause === request.clause);
+  const { topic } = request.section.subject;
+  const related = events.filter(event => measureProximity(request, event) > 0);
   const closest =
-    own ??
+    related.find(event => event.clause === request.clause) ??
     findClosest(
       request,
-      events.filter(event => event.isClear),
+      related.filter(
+        event => event.isClear && event.date?.date === request.date?.date,
+      ),
     ) ??
-    findClosest(request, events);
+    findClosest(
+      request,
+      related.filter(event => event.isClear),
+    ) ??
+    findClosest(request, related);
   if (closest && measureProximity(request, closest) >= SAME_LINE) {
-    return closest;
+    const isOtherErrand =
+      !topic &&
+      request.kind === 'kit' &&
+      request.date &&
+      request.date.date !== closest.date?.date;
+    return isOtherErrand ? null : closest;
+  }
+  if (
+    request.kind !== 'form' &&
+    request.kind !== 'money' &&
+    request.date &&
+    !request.audience &&
+    closest?.clause.tags.audience &&
+    !isProse(closest.clause.tokens)
+  ) {
+    return null;
   }
   const named = listNamedEvents(request, events);
   if (named.length > 0 || !closest) {
-    return findClosest(request, named) ?? named[0] ?? null;
-  }
-  const { topic } = request.section.subject;
-  if (!topic) {
-    // With no topic, only the paragraph just above is likely to be the same matter.
-    const related = events.filter(
-      event => measureProximity(request, event) > 0,
+    return (
+      findClosest(request, named) ??
+      named.find(event =>
+        named.every(
+          other => (other.date?.date ?? '') >= (event.date?.date ?? ''),
+        ),
+      ) ??
+      null
     );
-    const isOwnMatter =
-      request.theme ||
-      request.clause.line.type !== 'paragraph' ||
-      request.clause.tokens[0]!.tags.date;
-    const isAdjacent =
-      request.clause.line.index - closest.clause.line.index === 1;
-    return (related.length === 1 && !request.theme) ||
-      (!(isOwnMatter && request.date) &&
-        (isAdjacent ||
-          request.clause.tags.sameDay ||
-          closest.type === 'outing'))
-      ? closest
-      : null;
+  }
+  if (!topic) {
+    return isSameMatter(request, closest, related.length) ? closest : null;
   }
   // Across paragraphs, a request is for the subject's main event, not an aside.
   const isMain = (event: EventStatement) =>
     event.isClear && (event.type === 'outing' || event.name?.form === 'topic');
-  return findClosest(request, events.filter(isMain)) ?? closest;
+  return findClosest(request, related.filter(isMain)) ?? closest;
 }
 
 /** Returns `event` and the same event on other days for other classes or years. */
@@ -107,7 +150,9 @@ function listVariants(
       (measureProximity(request, event) < SAME_LINE &&
         measureProximity(event, other) > 0 &&
         (intersects(event.stems, other.stems) ||
-          measureProximity(request, other) > 0)));
+          (measureProximity(request, other) > 0 &&
+            (!request.clause.tags.eventNoun ||
+              (other.type === event.type && event.type === 'outing'))))));
   return events.filter(
     other =>
       other === event ||

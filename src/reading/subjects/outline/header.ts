@@ -1,5 +1,6 @@
 import { getToken } from '../../mentions/tokens';
 import type { Line } from '../../mentions/types';
+import { classifyTags } from '../events/eventTypes';
 import { isProse } from '../phrases';
 import type { Heading } from './headings';
 
@@ -16,8 +17,11 @@ export interface Header {
   isNewsletter: boolean;
 }
 
-/** A letter with this many topics is a newsletter, whatever it is called. */
-const NEWSLETTER_TOPIC_COUNT = 5;
+/** A letter with this many topics and no clear title is a newsletter. */
+const NEWSLETTER_TOPIC_COUNT = 3;
+/** With this many, only a trip's title makes it a letter about one thing. */
+const MAX_SUBTOPIC_COUNT = 5;
+
 const MIN_BODY_TOKEN_COUNT = 12;
 const MAX_HEADER_LINE_COUNT = 30;
 
@@ -38,11 +42,14 @@ function findTitle(
   salutation: Line | undefined,
 ): Heading | undefined {
   const candidates = headings.filter(heading => heading.topic);
+  const belowSalutation = candidates.filter(
+    ({ line }) => salutation && line.index > salutation.index,
+  );
+  const namesEvent = ({ tags }: Heading) => tags.eventNoun || tags.outingNoun;
   return (
-    candidates.find(({ tags }) => tags.eventNoun || tags.outingNoun) ??
-    candidates.find(
-      ({ line }) => salutation && line.index > salutation.index,
-    ) ??
+    belowSalutation.find(namesEvent) ??
+    candidates.find(namesEvent) ??
+    belowSalutation[0] ??
     candidates.find(
       ({ tags }) =>
         tags.noun || tags.placeNoun || tags.audience || tags.subjectLabel,
@@ -62,16 +69,31 @@ export function readHeader(lines: Line[], allHeadings: Heading[]): Header {
   const blockHeadings = allHeadings.filter(heading => !heading.isInline);
   const headings = blockHeadings.filter(({ line }) => line.index < bodyIndex);
   const masthead = headings.find(
-    ({ tags, topic }) => tags.newsletter && !(topic && tags.noun),
+    ({ tags, topic }) => tags.newsletter && !(topic && classifyTags(tags)),
   );
   const title = findTitle(headings, salutation);
   const topicCount = blockHeadings.filter(
-    ({ topic, tags, line }) =>
-      (topic || tags.diaryHeading) && line.index > bodyIndex,
+    ({ topic, tags, audience, line }) =>
+      (topic ||
+        tags.diaryHeading ||
+        !(
+          audience ||
+          tags.detailLabel ||
+          tags.kitListLabel ||
+          tags.honorific ||
+          tags.schoolType
+        )) &&
+      !tags.formNoun &&
+      line.index > bodyIndex,
   ).length;
+  const hasClearTitle =
+    title &&
+    (title.tags.outingNoun ||
+      (topicCount < MAX_SUBTOPIC_COUNT &&
+        (title.audience || !title.line.text.includes(','))));
   const isNewsletter =
     masthead !== undefined ||
-    (topicCount >= NEWSLETTER_TOPIC_COUNT && !title?.tags.outingNoun);
+    (topicCount >= NEWSLETTER_TOPIC_COUNT && !hasClearTitle);
   return {
     headings,
     salutations,

@@ -11,6 +11,7 @@ import type { Audience, Line, Token } from '../../mentions/types';
 import type { Tags } from '../../vocabulary/lexicon';
 import { findAudience } from '../audiences';
 import { isEventWord } from '../events/eventNames';
+import { takeWhile } from '../neighbours';
 import {
   getNounPhrase,
   isProse,
@@ -18,7 +19,6 @@ import {
   splitSegments,
   trimPhrase,
 } from '../phrases';
-import { isClothing } from '../requests/kitPhrases';
 
 export interface Heading {
   line: Line;
@@ -88,7 +88,12 @@ function getSubjectPhrase(segment: Token[]): Token[] {
   const isChatter =
     isProse(subject) ||
     (!tags.noun &&
-      (tags.honorific || tags.subordinator || subject[0]!.tags.preposition));
+      (tags.honorific ||
+        tags.subordinator ||
+        subject[0]!.tags.preposition ||
+        subject[0]!.tags.generalVerb ||
+        subject[0]!.tags.idiom ||
+        (tags.preposition && tags.determiner)));
   const eventIndex = segment.findIndex(isEventWord);
   const isAboutEvent =
     eventIndex >= 0 && (isChatter || eventIndex >= subject.length);
@@ -96,14 +101,28 @@ function getSubjectPhrase(segment: Token[]): Token[] {
     ? getNounPhrase(segment, eventIndex)
     : trimPhrase(isChatter ? [] : subject);
   // "Camp information" and "Disco reminder" are about the camp and the disco.
-  return getToken(phrase, phrase.length - 1).tags.noticeNoun
-    ? trimPhrase(phrase.slice(0, -1))
-    : phrase;
+  const suffix = takeWhile(
+    [...phrase].reverse(),
+    token =>
+      token.tags.noticeNoun === true &&
+      (!token.tags.formNoun || eventIndex >= 0),
+  );
+  return trimPhrase(phrase.slice(0, phrase.length - suffix.length));
+}
+
+/** Whether the token at `index` closes "(HPV)", which modifies the noun after it. */
+function isAcronymBracket(tokens: Token[], index: number): boolean {
+  return (
+    tokens[index]!.key === ')' &&
+    getToken(tokens, index - 1).tags.acronym === true
+  );
 }
 
 /** Returns the words of a heading that name its subject. */
 function findTopic(line: Line, tokens: Token[]): string | null {
-  const phrases = splitSegments(tokens)
+  const phrases = splitSegments(
+    tokens.filter((_, index) => !isAcronymBracket(tokens, index)),
+  )
     .map(getSubjectPhrase)
     .filter(phrase => !isGeneric(phrase));
   const phrase =
@@ -167,6 +186,43 @@ function isValue({ tags }: Token): boolean {
   return Boolean(tags.date || tags.time || tags.amount || tags.link);
 }
 
+/** Whether a short paragraph stands between prose and the lines that it introduces. */
+function isPlainHeading(lines: Line[], index: number): boolean {
+  const { tokens } = lines[index]!;
+  const previous = lines[index - 1];
+  const next = lines[index + 1];
+  if (
+    !next ||
+    next.type === 'heading' ||
+    isProse(tokens) ||
+    hasTag(tokens, 'codeLabel')
+  ) {
+    return false;
+  }
+  const followsProse =
+    !previous ||
+    previous.type === 'listItem' ||
+    previous.type === 'tableRow' ||
+    !isTitleLike(previous);
+  if (tokens.some(isValue)) {
+    return Boolean(
+      tokens[0]!.tags.date &&
+        !tokens.every(isLabelWord) &&
+        followsProse &&
+        !isTitleLike(next),
+    );
+  }
+  const introducesNext =
+    !isTitleLike(next) ||
+    next.type !== 'paragraph' ||
+    next.tokens[0]!.tags.date === true;
+  return (
+    introducesNext &&
+    (followsProse ||
+      tokens.some(token => isEventWord(token) || token.tags.newsletter))
+  );
+}
+
 function isHeadingLine(lines: Line[], index: number): boolean {
   const line = lines[index]!;
   const { tokens, type } = line;
@@ -175,45 +231,22 @@ function isHeadingLine(lines: Line[], index: number): boolean {
   }
   if (
     tokens.every(
-      ({ tags }) => tags.audience || tags.conjunction || tags.punctuation,
+      ({ tags }) =>
+        tags.audience || tags.classWord || tags.conjunction || tags.punctuation,
     )
   ) {
     return true;
   }
-  if (type === 'heading') {
-    // A poster sets its date, time and price as large as its title.
-    const isName = (token: Token) =>
-      !isLabelWord(token) && !token.tags.venueNoun;
-    return !tokens.some(isValue)
-      ? !hasTag(tokens, 'permission') || !tokens.some(isClothing)
-      : tokens.some(token => token.tags.weekly || isName(token));
+  if (type !== 'heading') {
+    return type === 'paragraph' && isPlainHeading(lines, index);
   }
-  // A plain short line is a heading if it stands between prose and what it introduces.
-  const previous = lines[index - 1];
-  const next = lines[index + 1];
-  const followsProse =
-    !previous ||
-    previous.type !== 'paragraph' ||
-    !isTitleLike(previous) ||
-    tokens.some(isEventWord);
-  const introducesNext =
-    next &&
-    (!isTitleLike(next) ||
-      (!tokens.some(isValue) &&
-        (next.type !== 'paragraph' || next.tokens[0]!.tags.date)));
-  return Boolean(
-    type === 'paragraph' &&
-      !hasTag(tokens, 'amount') &&
-      !hasTag(tokens, 'link') &&
-      !hasTag(tokens, 'codeLabel') &&
-      !isProse(tokens) &&
-      (!tokens.some(isValue) ||
-        (tokens[0]!.tags.date &&
-          !tokens.every(isLabelWord) &&
-          previous?.type !== 'heading')) &&
-      followsProse &&
-      introducesNext &&
-      next?.type !== 'heading',
+  // A poster sets its date, time and price as large as its title.
+  return (
+    !tokens.some(isValue) ||
+    tokens.some(
+      token =>
+        token.tags.weekly || !(isLabelWord(token) || token.tags.venueNoun),
+    )
   );
 }
 

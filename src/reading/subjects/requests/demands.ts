@@ -85,7 +85,7 @@ export function findDemands(source: Source, isDeadline: boolean): Demand[] {
   const isUnnamedForm =
     demands.length === 1 &&
     demands[0]!.action === 'return' &&
-    demands[0]!.objects.length === 0;
+    !demands[0]!.trigger.tags.formNoun;
   if (isUnnamedForm) {
     const named = findAntecedentDemand(source);
     return named?.kind === 'form'

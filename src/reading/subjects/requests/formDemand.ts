@@ -16,6 +16,8 @@ const ACTION_BY_NOUN: [Tag, Action][] = [
   ['bookingNoun', 'book'],
   ['orderNoun', 'order'],
 ];
+const ONLINE =
+  /^(?:online|portal|app|website|link|closes?|submit(?:ted)?|e ?consent)$/;
 const CONSENT = /^(?:e ?)?consent$|^permission$/;
 
 /** Describes the form that `clause` names. `isReturned` tells paper from online. */
@@ -25,7 +27,9 @@ export function describeForm(
 ): Demand {
   const nounIndex = findTagIndex(tokens, 'formNoun');
   const trigger = tokens[nounIndex]!;
-  const phrase = getNounPhrase(tokens, nounIndex);
+  const phrase = getNounPhrase(tokens, nounIndex).filter(
+    ({ tags }) => !tags.styleNoun && !tags.levelPrefix,
+  );
   if (CONSENT.test(phrase[phrase.length - 1]!.key)) {
     const purpose = phrase
       .slice(0, -1)
@@ -51,7 +55,7 @@ export function describeForm(
     kind: 'form',
     action: isReturned ? 'return' : 'complete',
     trigger,
-    objects: [renderPhrase(line, phrase)],
+    objects: trigger.tags.slipPart ? [] : [renderPhrase(line, phrase)],
   };
 }
 
@@ -72,9 +76,9 @@ export function findFormDemand(
     );
     return describeForm(
       clause,
-      Boolean(
-        tags.deliverVerb || isOnPaper || !(tags.completeVerb || tags.link),
-      ),
+      isOnPaper ||
+        (!tokens.some(({ key, tags: { link } }) => link || ONLINE.test(key)) &&
+          Boolean(tags.deliverVerb || !tags.completeVerb)),
     );
   }
   for (const [tag, action] of ACTION_BY_VERB) {
@@ -97,7 +101,7 @@ export function findFormDemand(
     tags.deliverVerb &&
     !tags.workNoun &&
     !tags.kitNoun &&
-    /^(?:sign|complete|fill)/.test(getToken(tokens, signIndex).key)
+    /^(?:sign|complete|fill)\b/.test(getToken(tokens, signIndex).key)
   ) {
     return {
       kind: 'form',

@@ -3,7 +3,7 @@ import { findTagIndex, getToken } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/lexicon';
 import { classifyTags } from '../events/eventTypes';
-import { findDirective } from '../mood';
+import { findDirective, isConditional } from '../mood';
 import { isProse, renderPhrase } from '../phrases';
 import type { Action, Demand } from '../types';
 import { findDirectObject, isClothing, listKitPhrases } from './kitPhrases';
@@ -14,6 +14,8 @@ interface KitVerb {
   /** When the verb asks for kit even if its object is not in the vocabulary. */
   takesAnyObject: (clause: Clause, verb: Token) => boolean;
 }
+
+const MAX_ALTERNATIVES_LENGTH = 28;
 
 function isDated({ dates, tags }: Clause): boolean {
   return Boolean(
@@ -48,11 +50,59 @@ const KIT_VERBS: KitVerb[] = [
   { tag: 'kitListLabel', action: 'bring', takesAnyObject: () => false },
 ];
 
-function findKitVerb(clause: Clause, { tag }: KitVerb): number {
-  const isSelfEvident = tag === 'need' || tag === 'kitListLabel';
-  return isSelfEvident && clause.tags[tag]
-    ? findTagIndex(clause.tokens, tag)
-    : findDirective(clause, tag);
+function findKitVerb(clause: Clause, tag: Tag): number {
+  if (!clause.tags[tag]) {
+    return -1;
+  }
+  const index =
+    tag === 'need' || tag === 'kitListLabel'
+      ? findTagIndex(clause.tokens, tag)
+      : findDirective(clause, tag);
+  return isConditional(clause.tokens, index) ? -1 : index;
+}
+
+/** Renders kit, with alternatives as one object: "hat or cap". */
+function renderObjects({ tokens, line }: Clause, phrases: Token[][]): string[] {
+  const objects: string[] = [];
+  phrases.forEach((phrase, index) => {
+    const previous = phrases[index - 1];
+    const between = previous
+      ? tokens.slice(tokens.indexOf(previous[0]!), tokens.indexOf(phrase[0]!))
+      : [];
+    const text = renderPhrase(line, phrase);
+    const isAlternative = between.some(({ key }) => key === 'or');
+    if (!isAlternative) {
+      objects.push(text);
+    } else if (
+      objects[objects.length - 1]!.length + text.length <=
+      MAX_ALTERNATIVES_LENGTH
+    ) {
+      objects.push(`${objects.pop()} or ${text}`);
+    }
+  });
+  return objects;
+}
+
+function createKitDemand(
+  clause: Clause,
+  action: Action,
+  trigger: Token,
+  phrases: Token[][],
+): Demand {
+  const { wearVerb, arriveInVerb } = clause.tags;
+  const isWorn = (phrase: Token[], index: number) =>
+    phrase.some(isClothing) || (action === 'wear' && index === 0);
+  const worn =
+    action === 'wear' || wearVerb || arriveInVerb ? phrases.filter(isWorn) : [];
+  const wornObjects = renderObjects(clause, worn);
+  const objects = [
+    ...wornObjects,
+    ...renderObjects(
+      clause,
+      phrases.filter(phrase => !worn.includes(phrase)),
+    ),
+  ];
+  return { kind: 'kit', action, trigger, objects, wornObjects };
 }
 
 /** Whether kit is asked for with no verb: "Wellies by Friday", "hats are welcome". */
@@ -65,6 +115,7 @@ function impliesRequest(clause: Clause, isDeadline: boolean): boolean {
   const isPlea =
     tags.obligation &&
     !tags.generalVerb &&
+    !tokens[0]!.tags.negator &&
     (isDated(clause) || !tags.auxiliary || tags.possession);
   const isDressCode =
     tags.clothingNoun &&
@@ -75,7 +126,8 @@ function impliesRequest(clause: Clause, isDeadline: boolean): boolean {
         !classifyTags(tags) &&
         !tags.past &&
         !tags.generalVerb &&
-        !tags.periodNoun));
+        !tags.periodNoun &&
+        !tokens.some(({ key }) => key === 'by')));
   return Boolean(isDeadline || isField || isPlea || isDressCode);
 }
 
@@ -84,39 +136,41 @@ export function findKitDemand(
   clause: Clause,
   isDeadline: boolean,
 ): Demand | null {
-  const { tokens, tags, line } = clause;
+  const { tokens, tags } = clause;
   const phrases =
     tags.kitNoun || tags.clothingNoun || tags.styleNoun
       ? listKitPhrases(tokens, Boolean(tags.wearVerb || tags.arriveInVerb))
       : [];
-  const renderAll = (objects: Token[][]) =>
-    objects.map(phrase => renderPhrase(line, phrase));
-  for (const kitVerb of KIT_VERBS) {
-    const index = findKitVerb(clause, kitVerb);
+  for (const { tag, action, takesAnyObject } of KIT_VERBS) {
+    const index = findKitVerb(clause, tag);
     if (index < 0) {
       continue;
     }
     const verb = tokens[index]!;
-    const object = kitVerb.takesAnyObject(clause, verb)
+    const object = takesAnyObject(clause, verb)
       ? findDirectObject(tokens, index)
       : [];
-    const following = phrases.filter(phrase => phrase[0]!.start > verb.start);
+    const firstVerb = tokens.find(
+      token =>
+        token === verb ||
+        token.tags.wearVerb ||
+        token.tags.arriveInVerb ||
+        token.tags.need,
+    )!;
+    const following = phrases.filter(
+      phrase => phrase[0]!.start > firstVerb.start,
+    );
     const known =
       following.length > 0 || object.length > 0 ? following : phrases;
     const isKnown =
       object.length === 0 || known.some(phrase => intersects(phrase, object));
     const objects = isKnown ? known : [object, ...known];
     const hasObject =
-      kitVerb.tag === 'arriveInVerb'
+      tag === 'arriveInVerb'
         ? following.some(phrase => phrase.some(isClothing))
         : objects.length > 0;
     if (hasObject || verb.key.includes('dress')) {
-      return {
-        kind: 'kit',
-        action: kitVerb.action,
-        trigger: verb,
-        objects: renderAll(objects),
-      };
+      return createKitDemand(clause, action, verb, objects);
     }
   }
   if (!phrases[0] || !impliesRequest(clause, isDeadline)) {
@@ -125,10 +179,12 @@ export function findKitDemand(
   const isWorn =
     !isDeadline && phrases.every(phrase => phrase.some(isClothing));
   return {
-    kind: 'kit',
-    action: isWorn ? 'wear' : 'bring',
-    trigger: phrases[0][0]!,
-    objects: renderAll(phrases),
+    ...createKitDemand(
+      clause,
+      isWorn ? 'wear' : 'bring',
+      phrases[0][0]!,
+      phrases,
+    ),
     isImplied: true,
   };
 }

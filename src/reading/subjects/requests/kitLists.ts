@@ -9,7 +9,7 @@ const MAX_LIST_ENTRY_COUNT = 40;
 function isListEntry({ type, tokens }: Line): boolean {
   const isOtherMatter = tokens.some(
     ({ tags }) =>
-      tags.date ||
+      (tags.date && type !== 'tableRow') ||
       tags.repeat ||
       tags.signOff ||
       tags.honorific ||

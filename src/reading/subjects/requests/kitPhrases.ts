@@ -1,4 +1,9 @@
-import { getToken, isContentWord } from '../../mentions/tokens';
+import {
+  findTagIndex,
+  getToken,
+  hasTag,
+  isContentWord,
+} from '../../mentions/tokens';
 import type { Token } from '../../mentions/types';
 import { findPhraseStart, getObjectPhrase } from '../phrases';
 
@@ -46,11 +51,18 @@ export function listKitPhrases(
   includesStyles: boolean,
 ): Token[][] {
   const phrases: Token[][] = [];
+  let isAside = false;
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;
+    // A remark in brackets or a reason after the list names no more kit.
+    isAside = token.key === '(' || (isAside && token.key !== ')');
+    if (phrases.length > 0 && token.tags.subordinator && !isAside) {
+      break;
+    }
     if (
-      !isKit(token) &&
-      !(includesStyles && token.tags.styleNoun && !token.isNegated)
+      (isAside && phrases.length > 0) ||
+      (!isKit(token) &&
+        !(includesStyles && token.tags.styleNoun && !token.isNegated))
     ) {
       continue;
     }
@@ -64,7 +76,11 @@ export function listKitPhrases(
       cursor--;
     }
     const preposition = getToken(tokens, cursor).key;
-    const isWorn = preposition === 'in' && phrase.some(isClothing);
+    const isWorn =
+      preposition === 'in' &&
+      (phrases.length === 0
+        ? phrase.some(isClothing)
+        : hasTag(phrase, 'clothingNoun'));
     if (
       (isWorn || !NON_OBJECT_PREPOSITIONS.has(preposition)) &&
       !isOtherObject(phrase)
@@ -83,6 +99,18 @@ export function findDirectObject(tokens: Token[], verbIndex: number): Token[] {
     ['as', 'in', 'like'].includes(getToken(tokens, verbIndex + 1).key);
   const object = getObjectPhrase(tokens, isCostume ? verbIndex + 1 : verbIndex);
   const [first] = object;
+  if (
+    !first &&
+    ['it', 'them'].includes(getToken(tokens, verbIndex + 1).key) &&
+    getToken(tokens, verbIndex - 1).key === 'and'
+  ) {
+    // "Decorate an egg and bring it" asks for the first verb's object.
+    const antecedent = getObjectPhrase(
+      tokens,
+      findTagIndex(tokens, 'determiner'),
+    );
+    return isOtherObject(antecedent) ? [] : antecedent;
+  }
   if (!first || first.isNegated || isOtherObject(object)) {
     return [];
   }
@@ -91,7 +119,8 @@ export function findDirectObject(tokens: Token[], verbIndex: number): Token[] {
   const isAdjective =
     !first.tags.noun &&
     !first.key.endsWith('s') &&
-    getToken(tokens, index + 1).key === ',' &&
-    !getToken(tokens, index + 2).tags.determiner;
+    (getToken(tokens, index + 1).tags.determiner ||
+      (getToken(tokens, index + 1).key === ',' &&
+        !getToken(tokens, index + 2).tags.determiner));
   return isAdjective ? [] : object;
 }

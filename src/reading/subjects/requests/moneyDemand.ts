@@ -6,6 +6,7 @@ import {
 } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/lexicon';
+import { isEventWord } from '../events/eventNames';
 import { findDirective, hasDirective } from '../mood';
 import {
   findPhraseStart,
@@ -14,6 +15,7 @@ import {
   renderPhrase,
 } from '../phrases';
 import type { Demand } from '../types';
+import { isKit } from './kitPhrases';
 
 const PHRASE_PUNCTUATION = new Set([',', '(', ')', CELL_SEPARATOR]);
 const COPULAS = new Set(['is', 'are', 'cost', 'costs', 'costing']);
@@ -111,18 +113,28 @@ function findGoods(tokens: Token[], triggerIndex: number): Token[] {
           triggerIndex - 1,
         )
       : [];
-  const object =
-    getToken(tokens, triggerIndex + 1).key === 'for'
-      ? getObjectPhrase(tokens, triggerIndex + 1)
-      : [];
+  const purposeIndex = tokens.findIndex(
+    ({ key }, index) => key === 'for' && index > triggerIndex,
+  );
+  const object = purposeIndex >= 0 ? getObjectPhrase(tokens, purposeIndex) : [];
   const isGoods = (phrase: Token[]) =>
     phrase.length > 0 &&
     !phrase.some(
       ({ tags }) =>
-        tags.charge || tags.total || tags.moneyNoun || tags.levelPrefix,
+        tags.charge ||
+        tags.total ||
+        tags.moneyNoun ||
+        tags.levelPrefix ||
+        tags.numberName ||
+        tags.periodNoun,
     ) &&
     !phrase.every(({ tags }) => tags.detailLabel || tags.outingNoun);
-  return [subject, object].find(isGoods) ?? [];
+  return (
+    [
+      subject,
+      object.some(isKit) || object.some(isEventWord) ? object : [],
+    ].find(isGoods) ?? []
+  );
 }
 
 function findTrigger(clause: Clause, isDeadline: boolean): Token | undefined {

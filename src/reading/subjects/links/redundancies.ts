@@ -2,7 +2,7 @@ import { addDaysToDate } from '../../../utils/dates';
 import { isTitleLike } from '../../mentions/lines';
 import { intersects } from '../../mentions/stems';
 import { listAfter, listBefore } from '../neighbours';
-import type { EventStatement, Statement } from '../types';
+import type { EventStatement, RequestStatement, Statement } from '../types';
 
 /** Whether the kit for `event` says all that a parent needs: "Wear PJs for Pajama Day". */
 function isCoveredByKit(
@@ -17,7 +17,7 @@ function isCoveredByKit(
         (other.kind === 'kit' || other.kind === 'other'),
     );
   if (event.schedule) {
-    return kit.some(request => request.schedule);
+    return !event.time && kit.some(request => request.schedule);
   }
   const isThemeDay =
     event.type === 'occasion' &&
@@ -58,19 +58,32 @@ function isUmbrella(event: EventStatement, neighbours: Statement[]): boolean {
   return days.length >= (date.precision === 'week' ? 1 : 2);
 }
 
-/** Removes the events that other statements already put on the list. */
-export function removeRedundantEvents(statements: Statement[]): Statement[] {
+/** Whether a deadline that names nothing repeats that of a request, as a slip's title does. */
+function isRepeatedDeadline(
+  { action, date }: RequestStatement,
+  neighbours: Statement[],
+): boolean {
+  return (
+    action === 'meetDeadline' &&
+    neighbours.some(
+      other =>
+        other.kind !== 'event' &&
+        other.action !== action &&
+        other.date?.date === date?.date,
+    )
+  );
+}
+
+/** Removes the statements that others already put on the list. */
+export function removeRedundancies(statements: Statement[]): Statement[] {
   return statements.filter((statement, index) => {
-    if (statement.kind !== 'event') {
-      return true;
-    }
     const neighbours = [
       ...listBefore(statements, index),
       ...listAfter(statements, index),
     ];
-    return (
-      !isCoveredByKit(statement, neighbours) &&
-      !isUmbrella(statement, neighbours)
-    );
+    return statement.kind === 'event'
+      ? !isCoveredByKit(statement, neighbours) &&
+          !isUmbrella(statement, neighbours)
+      : !isRepeatedDeadline(statement, neighbours);
   });
 }

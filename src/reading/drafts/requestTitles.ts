@@ -1,0 +1,165 @@
+import { i18n } from '../../i18n';
+import { tokenize } from '../mentions/tokenize';
+import { collectTags } from '../mentions/tokens';
+import { isClothing, isKit } from '../subjects/requests/kitPhrases';
+import type { Action, RequestStatement } from '../subjects/types';
+import { quoteClause } from './eventTitles';
+import { listSubjectForms } from './subjectNames';
+import { sharesStem, uncapitalize } from './wording';
+
+/** Builds a title only when the more informative ones before it are too long. */
+type TitleBuilder = () => string;
+type Template = Action | 'payFor' | 'dressAs';
+
+const MAX_TITLE_OBJECT_COUNT = 3;
+/** A subject of up to three plain words can modify a noun: "farm trip form". */
+const COMPOUNDABLE_SUBJECT =
+  /^(?!.* (?:to|of|the|and|at|in) )\S+(?: \S+){0,2}$/;
+
+function describe(template: Template, object: string): string {
+  return i18n.t(`drafts.action.${template}`, { object });
+}
+
+function addSubject(title: string, subject: string): string {
+  return sharesStem(title, subject)
+    ? title
+    : i18n.t('drafts.forSubject', { title, subject });
+}
+
+function joinObjects(objects: string[]): string {
+  const last = objects[objects.length - 1]!;
+  return objects.length > 1
+    ? i18n.t('drafts.list', { head: objects.slice(0, -1).join(', '), last })
+    : last;
+}
+
+function describeObjects(
+  { action, trigger, objects, wornObjects = [] }: RequestStatement,
+  objectCount: number,
+): string {
+  const carried = objects
+    .filter(object => !wornObjects.includes(object))
+    .map(uncapitalize);
+  const worn = objects
+    .filter(object => wornObjects.includes(object))
+    .map(uncapitalize);
+  if (carried.length === 0) {
+    const isCostume =
+      trigger.key.includes('dress') && !tokenize(worn[0]!).some(isClothing);
+    return describe(
+      isCostume ? 'dressAs' : 'wear',
+      joinObjects(worn.slice(0, objectCount)),
+    );
+  }
+  return worn[0] && objectCount > 1
+    ? i18n.t('drafts.wearAndBring', {
+        worn: worn[0],
+        carried: joinObjects(carried.slice(0, objectCount - 1)),
+      })
+    : describe(
+        action === 'wear' ? 'bring' : action,
+        joinObjects(carried.slice(0, objectCount)),
+      );
+}
+
+function listObjectTitles(
+  request: RequestStatement,
+  subjects: string[],
+): TitleBuilder[] {
+  const counts = request.objects
+    .slice(0, MAX_TITLE_OBJECT_COUNT)
+    .map((_, index) => index + 1)
+    .reverse();
+  return [
+    ...subjects.flatMap(subject =>
+      counts.map(
+        count => () => addSubject(describeObjects(request, count), subject),
+      ),
+    ),
+    ...counts.map(count => () => describeObjects(request, count)),
+  ];
+}
+
+function listCompoundTitles(
+  template: Template,
+  object: string,
+  subjects: string[],
+): TitleBuilder[] {
+  const combine = (subject: string) => () =>
+    COMPOUNDABLE_SUBJECT.test(subject) && !sharesStem(object, subject)
+      ? describe(template, `${subject} ${object}`)
+      : addSubject(describe(template, object), subject);
+  return [...subjects.map(combine), () => describe(template, object)];
+}
+
+function listPaymentTitles(object: string, subjects: string[]): TitleBuilder[] {
+  const tokens = tokenize(object);
+  const { moneyNoun, instalmentNoun, ticketNoun } = collectTags(tokens);
+  const isBalance = /^remain/i.test(object);
+  if (
+    instalmentNoun ||
+    ticketNoun ||
+    (moneyNoun && tokens.length === 1 && !object.includes(' '))
+  ) {
+    return listCompoundTitles(
+      ticketNoun ? 'payFor' : 'pay',
+      isBalance ? i18n.t('drafts.balance') : object,
+      subjects,
+    );
+  }
+  const isSubjectFuller =
+    subjects[0] &&
+    subjects[0].length > object.length &&
+    (sharesStem(object, subjects[0]) || (!moneyNoun && !tokens.some(isKit)));
+  return [
+    ...(isSubjectFuller ? subjects : []).map(
+      subject => () => describe('payFor', subject),
+    ),
+    () => describe(moneyNoun ? 'pay' : 'payFor', object),
+  ];
+}
+
+/** Returns the titles that `request` could have, most informative first. */
+export function listRequestTitles(
+  request: RequestStatement,
+  subjectName: string | null,
+): TitleBuilder[] {
+  const { action, kind, clause } = request;
+  const object = request.objects[0] && uncapitalize(request.objects[0]);
+  const subjects = subjectName ? listSubjectForms(subjectName) : [];
+  const describeAlone = () => i18n.t(`drafts.withoutObject.${action}`);
+  if (action === 'meetDeadline') {
+    return [() => describe(action, uncapitalize(quoteClause(clause)))];
+  }
+  if (
+    action === 'consent' ||
+    (!object && (kind === 'kit' || action === 'return'))
+  ) {
+    return [
+      ...(object && !subjectName ? [object] : subjects).map(
+        subject => () => addSubject(describeAlone(), subject),
+      ),
+      describeAlone,
+    ];
+  }
+  const isSubjectEnough =
+    action === 'register' ||
+    action === 'reply' ||
+    (action === 'book' &&
+      (clause.tags.bookingNoun || /^places?$/.test(object ?? '')));
+  if (!object || (isSubjectEnough && subjectName)) {
+    return [
+      ...subjects.map(
+        subject => () =>
+          describe(action === 'pay' ? 'payFor' : action, subject),
+      ),
+      describeAlone,
+    ];
+  }
+  if (kind === 'money') {
+    return listPaymentTitles(object, subjects);
+  }
+  return kind === 'form' && (action === 'return' || action === 'complete')
+    ? listCompoundTitles(action, object, subjects)
+    : listObjectTitles(request, subjects);
+}
