@@ -1,31 +1,29 @@
-import pdfWorkerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import { type CSSProperties, useEffect, useEffectEvent, useRef } from 'react';
 import { MAX_IMPORT_PAGES } from '../../src/constants/limits';
 import type { FileStore } from '../../src/services/files';
 import type { PdfViewerProps } from '../../src/services/views';
+import { browserRuntime } from '../reader/browserReader';
+import { renderPage, withPdf } from '../reader/pdf';
 
-async function appendPages(
+function appendPages(
   container: HTMLElement,
   bytes: Uint8Array,
   signal: AbortSignal,
 ) {
-  const pdfJs = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  pdfJs.GlobalWorkerOptions.workerSrc = pdfWorkerUrl;
-  const pdf = await pdfJs.getDocument({ data: bytes }).promise;
-  const pageCount = Math.min(pdf.numPages, MAX_IMPORT_PAGES);
-  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
-    const page = await pdf.getPage(pageNumber);
-    const viewport = page.getViewport({ scale: 2 });
-    const canvas = document.createElement('canvas');
-    Object.assign(canvas, { width: viewport.width, height: viewport.height });
-    await page.render({ canvas, viewport }).promise;
-    if (signal.aborted) {
-      break;
+  return withPdf(bytes, browserRuntime, async pdf => {
+    const pageCount = Math.min(pdf.numPages, MAX_IMPORT_PAGES);
+    for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
+      const canvas = await renderPage(
+        await pdf.getPage(pageNumber),
+        browserRuntime,
+      );
+      if (signal.aborted) {
+        return;
+      }
+      canvas.style.width = '100%';
+      container.append(canvas);
     }
-    canvas.style.width = '100%';
-    container.append(canvas);
-  }
-  await pdf.destroy();
+  });
 }
 
 export function createBrowserPdfViewer(files: FileStore) {

@@ -17,3 +17,14 @@ export function formatShareName({ files }: IncomingShare): string {
     ? i18n.t('inbox.names.withOthers', { name, count: files.length - 1 })
     : name;
 }
+
+/** Adds `subject` to an unnamed share, so that past imports can be told apart. */
+export function formatImportName(
+  share: IncomingShare,
+  subject: string | undefined,
+): string {
+  const name = formatShareName(share);
+  return subject && share.files.every(file => file.name === '')
+    ? i18n.t('inbox.names.withSubject', { name, subject })
+    : name;
+}

@@ -108,6 +108,11 @@ describe('a moved event', () => {
     ).toEqual([]);
   });
 
+  test('leaves another term’s event when no previous date is stated', () => {
+    const items = [{ ...TRIP, dueDate: '2027-07-07' }];
+    expect(reviewDrafts([buildMove({}, null)], { items }).updates).toEqual([]);
+  });
+
   test('moves nothing of a sibling whom the letter is not for', () => {
     expect(
       reviewDrafts([buildMove({ childIds: ['mia'] })], { items: ITEMS })

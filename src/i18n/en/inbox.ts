@@ -15,6 +15,7 @@ export const inbox = {
     photo_other: '{{count}} photos',
     text: 'Shared text',
     letter: 'Letter',
+    withSubject: '{{name}}: {{subject}}',
     withOthers: '{{name}} and {{count}} more',
   },
   sources: {

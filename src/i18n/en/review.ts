@@ -125,7 +125,7 @@ export const review = {
   saveChanges: 'Save changes',
   saved: {
     added_one: '{{count}} item added for {{dates}}',
-    added_other: '{{count}} items added for {{dates}}',
+    added_other: '{{count}} items added: {{dates}}',
     moved: 'Moved to {{dates}}',
     updated: 'Your list is up to date',
     show: 'Show',

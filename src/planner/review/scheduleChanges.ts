@@ -10,12 +10,20 @@ import {
   isSpecificKeyword,
 } from './keywords';
 
+/** Beyond this, an event with the same title is probably another term's. */
+const MAX_INFERRED_MOVE_DAYS = 60;
+
 export function isCancellation(draft: Pick<ReviewDraft, 'scheduleChange'>) {
   return draft.scheduleChange?.type === 'cancelled';
 }
 
 function includesDate(item: Item, date: IsoDate): boolean {
   return item.dueDate <= date && date <= (item.endDate ?? item.dueDate);
+}
+
+function isNearbyOneOff(item: Item, newDate: IsoDate | null): boolean {
+  const dayCount = newDate ? countDaysBetween(item.dueDate, newDate) : 0;
+  return item.seriesId === null && Math.abs(dayCount) <= MAX_INFERRED_MOVE_DAYS;
 }
 
 /**
@@ -28,7 +36,9 @@ function findTargets(draft: ReviewDraft, openItems: Item[]): Item[] {
     draft.scheduleChange?.previousDate ??
     (isCancellation(draft) ? draft.dueDate : null);
   const candidates = openItems.filter(item =>
-    statedDate ? includesDate(item, statedDate) : item.seriesId === null,
+    statedDate
+      ? includesDate(item, statedDate)
+      : isNearbyOneOff(item, draft.dueDate),
   );
   const matchesTitle = (item: Item) =>
     areKeywordsNested(extractKeywords(item.title), keywords);

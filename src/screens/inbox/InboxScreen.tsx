@@ -40,15 +40,13 @@ export function InboxScreen() {
           }
         />
       }
-      footer={
-        <Button
-          label={t('inbox.import')}
-          icon="add"
-          isBusy={isImporting}
-          onPress={importLetter}
-        />
-      }
     >
+      <Button
+        label={t('inbox.import')}
+        icon="add"
+        isBusy={isImporting}
+        onPress={importLetter}
+      />
       <WaitingShares />
       <ImportHistory />
     </Screen>

@@ -66,7 +66,7 @@ export const DraftCard = memo(function DraftCardContent({
       {draft.sourceLine !== '' && (
         <SourceLine text={draft.sourceLine} highlights={draft.highlights} />
       )}
-      {draft.notes !== null && (
+      {draft.notes !== null && draft.notes !== draft.sourceLine && (
         <LinkedText
           text={t('review.draft.notes', { notes: draft.notes })}
           variant="detail"

@@ -8,7 +8,7 @@ import { useRunCommand } from '../../../hooks/useRunCommand';
 import { useShowWeek } from '../../../hooks/useShowWeek';
 import { useToast } from '../../../hooks/useToast';
 import { formatDateRange } from '../../../i18n/format';
-import { formatShareName } from '../../../i18n/formatShare';
+import { formatImportName } from '../../../i18n/formatShare';
 import type { ShareReading } from '../../../store/imports/readShare';
 import type { SaveSummary } from '../../../store/imports/saveImport';
 import { useDiscardShare } from './useDiscardShare';
@@ -17,7 +17,7 @@ import type { ReviewState } from './useReview';
 /** Returns the two ways to end a review, and guards every other way out. */
 export function useReviewCompletion(
   { share }: ShareReading,
-  { review, result, isDirty }: ReviewState,
+  { review, result, entries, isDirty }: ReviewState,
 ) {
   const { t } = useTranslation();
   const { imports, services } = useCore();
@@ -53,9 +53,10 @@ export function useReviewCompletion(
   }
 
   async function saveReview() {
+    const draft = entries.find(entry => entry.isChecked)?.draft;
     const details = {
       id: share.id,
-      fileName: formatShareName(share),
+      fileName: formatImportName(share, draft?.subject ?? draft?.title),
       mimeType: share.files[0]?.mimeType ?? '',
       receivedAt: share.receivedAt,
       readerMode: result.readerMode,
