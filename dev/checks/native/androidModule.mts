@@ -1,4 +1,4 @@
-import { findAll, readText } from './support.mjs';
+import { findAll, findMissingFragments, readText } from './support.mjs';
 
 // The CLI ignores `javaPackageName`; the Gradle build applies it.
 const SPECS_DIRECTORY =
@@ -25,16 +25,13 @@ export function* checkAndroidModule(name: string, codegenDirectory: string) {
   const expectedFragments = {
     [`modules/${name}Module.kt`]: [
       `import ${codegenConfig.android.javaPackageName}.Native${name}Spec`,
-      ...findAll(spec, /public abstract void (.*);/g).map(convertToKotlin),
+      ...findAll(spec, /public abstract \w+ (.*);/g).map(convertToKotlin),
       ...findAll(spec, /void (emitOn\w+\(\))/g),
     ],
     'modules/CoatpegPackage.kt': [`Native${name}Spec.NAME to ::${name}Module`],
     'MainApplication.kt': ['add(CoatpegPackage())'],
   };
   for (const [fileName, fragments] of Object.entries(expectedFragments)) {
-    const path = `${SOURCE_DIRECTORY}/${fileName}`;
-    yield* fragments
-      .filter(fragment => !readText(path).includes(fragment))
-      .map(fragment => `${path} lacks: ${fragment}`);
+    yield* findMissingFragments(`${SOURCE_DIRECTORY}/${fileName}`, fragments);
   }
 }

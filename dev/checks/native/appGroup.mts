@@ -1,5 +1,5 @@
 import plist, { type PlistObject } from 'plist';
-import { listFiles, readText } from './support.mjs';
+import { findMissingFragments, listFiles, readText } from './support.mjs';
 
 const CONFIG_PATH = 'ios/Config/Project.xcconfig';
 const ENTITLEMENTS_PATH = 'Config/AppGroup.entitlements';
@@ -11,14 +11,10 @@ function readPlistValue(path: string, key: string): string {
 
 /** Checks that every target takes its App Group from the one build setting. */
 export function* checkAppGroup() {
-  for (const setting of [
+  yield* findMissingFragments(CONFIG_PATH, [
     'COATPEG_APP_GROUP = group.',
     `CODE_SIGN_ENTITLEMENTS = ${ENTITLEMENTS_PATH}`,
-  ]) {
-    if (!readText(CONFIG_PATH).includes(setting)) {
-      yield `${CONFIG_PATH} lacks: ${setting}`;
-    }
-  }
+  ]);
 
   const references = [
     {

@@ -1,51 +1,38 @@
-import { findAll, readText } from './support.mjs';
+import { findAll, findMissingFragments, readAsOneLine } from './support.mjs';
 
 const SPECS_HEADER =
   'build/generated/ios/ReactCodegen/CoatpegSpecs/CoatpegSpecs.h';
 
-function readOnOneLine(path: string): string {
-  return readText(path).replace(/\s+/g, ' ');
+/** Converts `run:path promise:promise` to `run:promise:`. */
+function getSelector(message: string): string {
+  return findAll(message, /(\w+:)/g).join('') || message;
 }
 
 /** `name` is the spec's name without the "Native" prefix. */
 export function* checkIosModule(name: string, codegenDirectory: string) {
-  const wrapperPath = `ios/Coatpeg/Modules/RCTNative${name}.mm`;
-  const swiftPath = `ios/Coatpeg/Modules/${name}Module.swift`;
-  const wrapper = readOnOneLine(wrapperPath);
-  const [spec = ''] = findAll(
-    readOnOneLine(`${codegenDirectory}/${SPECS_HEADER}`),
+  const [spec] = findAll(
+    readAsOneLine(`${codegenDirectory}/${SPECS_HEADER}`),
     new RegExp(`@protocol Native${name}Spec (.*?) namespace`, 'g'),
   );
   if (!spec) {
-    yield `Codegen produced no Native${name}Spec protocol`;
+    throw new Error(`Codegen produced no Native${name}Spec protocol`);
   }
 
-  const expectedFragments = [
-    ...findAll(spec, /(- \(void\)[^;]*\)reject);/g),
+  const wrapperPath = `ios/Coatpeg/Modules/RCTNative${name}.mm`;
+  const protocol = spec.slice(0, spec.indexOf('@end'));
+  yield* findMissingFragments(wrapperPath, [
+    ...findAll(protocol, /(- \([^;]*);/g),
     ...findAll(spec, /(emitOn\w+)/g).map(emitter => `[self ${emitter}]`),
     `return @"Native${name}";`,
     `facebook::react::Native${name}SpecJSI`,
-  ];
-  for (const fragment of expectedFragments) {
-    if (!wrapper.includes(fragment)) {
-      yield `${wrapperPath} lacks: ${fragment}`;
-    }
-  }
+  ]);
 
-  for (const call of findAll(
-    wrapper,
+  const messages = findAll(
+    readAsOneLine(wrapperPath),
     new RegExp(`\\[${name}Module (.*?)\\];`, 'g'),
-  )) {
-    const selector = findAll(call, /(\w+:)/g).join('');
-    if (!readText(swiftPath).includes(`@objc(${selector})`)) {
-      yield `${swiftPath} lacks the selector ${selector}`;
-    }
-  }
-
-  const { codegenConfig } = JSON.parse(readText('package.json'));
-  if (
-    codegenConfig.ios.modulesProvider[`Native${name}`] !== `RCTNative${name}`
-  ) {
-    yield `package.json does not register RCTNative${name} in modulesProvider`;
-  }
+  );
+  yield* findMissingFragments(
+    `ios/Coatpeg/Modules/${name}Module.swift`,
+    messages.map(message => `@objc(${getSelector(message)})`),
+  );
 }

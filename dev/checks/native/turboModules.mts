@@ -1,7 +1,21 @@
+import { existsSync } from 'node:fs';
 import { basename } from 'node:path';
 import { checkAndroidModule } from './androidModule.mjs';
+import { checkCppModule } from './cppModule.mjs';
 import { checkIosModule } from './iosModule.mjs';
-import { listFiles, runTool } from './support.mjs';
+import { findMissingFragments, listFiles, runTool } from './support.mjs';
+
+function* checkModule(name: string, codegenDirectory: string) {
+  yield* findMissingFragments('package.json', [
+    `"Native${name}": "RCTNative${name}"`,
+  ]);
+  if (existsSync(`cpp/${name}Module.h`)) {
+    yield* checkCppModule(name, codegenDirectory);
+  } else {
+    yield* checkIosModule(name, codegenDirectory);
+    yield* checkAndroidModule(name, codegenDirectory);
+  }
+}
 
 /** Runs codegen on the specs and compares both platforms with its output. */
 export function checkTurboModules(codegenDirectory: string): string[] {
@@ -16,8 +30,5 @@ export function checkTurboModules(codegenDirectory: string): string[] {
   }
   return listFiles('src/services/phone/specs/Native*.ts')
     .map(path => basename(path, '.ts').replace('Native', ''))
-    .flatMap(name => [
-      ...checkIosModule(name, codegenDirectory),
-      ...checkAndroidModule(name, codegenDirectory),
-    ]);
+    .flatMap(name => [...checkModule(name, codegenDirectory)]);
 }

@@ -14,9 +14,9 @@ import type { Services } from '..';
 import { RELEASE_SETTINGS } from '../../constants/release';
 import type { Core } from '../../store/core';
 import { createHttpPurchaseVerifier } from '../httpPurchaseVerifier';
-import { createMinuteClock } from '../minuteClock';
 import { createPhoneBilling } from './billing';
 import { createPhoneCalendar } from './calendar';
+import { createPhoneClock } from './clock';
 import { openPhoneDatabase } from './database';
 import { createPhoneDateTimePicker } from './dateTimePicker';
 import {
@@ -28,6 +28,7 @@ import {
 import { createDoneQueue } from './doneQueue';
 import { createPhoneFiles } from './files';
 import { createPhoneIncomingShares } from './incomingShares';
+import { getPhoneLocale } from './locale';
 import { createPhonePdfViewer } from './PdfViewer';
 import { createPhonePickers } from './pickers';
 import { createPhoneReader } from './reader';
@@ -35,20 +36,22 @@ import { registerReminderHandlers } from './reminderHandlers';
 import { createPhoneReminders } from './reminders';
 import NativeBilling from './specs/NativeBilling';
 import NativeLetterReader from './specs/NativeLetterReader';
+import NativeLocale from './specs/NativeLocale';
 import NativeSharedStorage from './specs/NativeSharedStorage';
+import NativeTimeZone from './specs/NativeTimeZone';
 import NativeWidget from './specs/NativeWidget';
 import { createPhoneWidget } from './widget';
 
 /** Injects the real native libraries into the phone adapters. */
 export function createPhoneServices(): Services {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
-  const clock = createMinuteClock(() => new Date());
+  const clock = createPhoneClock(NativeTimeZone);
   const doneQueue = createDoneQueue(FileSystem, NativeSharedStorage);
 
   return {
     clock,
     lifecycle: createPhoneLifecycle(AppState),
-    locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    locale: getPhoneLocale(NativeLocale),
     openDatabase: () =>
       openPhoneDatabase({ openSqlite, fileSystem: FileSystem, platform }),
     keyValueStore: AsyncStorage,
