@@ -219,7 +219,7 @@ test('a review survives a purchase from its paywall', async ({ preview }) => {
   await getDraftField(preview.app, 'Title').click();
   await preview.getTextField('Title').fill('Lunches');
   await getSaveButton(preview).click();
-  await preview.getButton(/^Buy for/).click();
+  await preview.getButton(/^Subscribe/).click();
   await saveReview(preview);
 
   await expect(getItemRow(preview, 'Lunches')).toBeVisible();

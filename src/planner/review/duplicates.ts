@@ -1,3 +1,4 @@
+import type { IsoDate } from '../../types/dates';
 import type {
   Item,
   ItemTemplate,
@@ -7,6 +8,7 @@ import type {
 import type { ReviewDraft } from '../../types/review';
 import { countDaysBetween, getWeekStart } from '../../utils/dates';
 import { isDeepEqual } from '../../utils/equality';
+import { getLastDate } from '../week';
 import {
   containsKeywords,
   extractKeywords,
@@ -47,16 +49,13 @@ function isSameTask(draft: ReviewDraft, item: ItemTemplate): boolean {
 }
 
 function coversDates(item: Item, { dueDate, endDate }: ReviewDraft): boolean {
-  return (
-    item.dueDate === dueDate &&
-    (item.endDate ?? item.dueDate) >= (endDate ?? dueDate)
-  );
+  return item.dueDate === dueDate && getLastDate(item) >= (endDate ?? dueDate);
 }
 
 function coversRecurrence(
   series: SeriesSummary,
   { rule, endDate }: Recurrence,
-  startDate: string,
+  startDate: IsoDate,
 ): boolean {
   const seriesEndDate = series.recurrence.endDate;
   const dayCount = countDaysBetween(

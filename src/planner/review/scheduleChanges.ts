@@ -2,6 +2,7 @@ import type { IsoDate } from '../../types/dates';
 import type { Item } from '../../types/items';
 import type { ReviewDraft, ScheduleUpdate } from '../../types/review';
 import { addDaysToDate, countDaysBetween } from '../../utils/dates';
+import { getLastDate, isOpen } from '../week';
 import { shiftEndDate } from './edits';
 import {
   areKeywordsNested,
@@ -18,7 +19,7 @@ export function isCancellation(draft: Pick<ReviewDraft, 'scheduleChange'>) {
 }
 
 function includesDate(item: Item, date: IsoDate): boolean {
-  return item.dueDate <= date && date <= (item.endDate ?? item.dueDate);
+  return item.dueDate <= date && date <= getLastDate(item);
 }
 
 function isNearbyOneOff(item: Item, newDate: IsoDate | null): boolean {
@@ -145,7 +146,7 @@ export function planScheduleUpdates(
   }
   const openItems = items.filter(
     item =>
-      item.status === 'open' &&
+      isOpen(item) &&
       (draft.childIds.length === 0 || draft.childIds.includes(item.childId)),
   );
   const updates = findTargets(draft, openItems).flatMap(target => {

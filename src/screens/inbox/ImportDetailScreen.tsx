@@ -11,6 +11,8 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useCalendarActions } from '../../hooks/useCalendarActions';
 import { useCore } from '../../hooks/useCore';
 import { useCoreQuery } from '../../hooks/useCoreQuery';
+import { useRunCommand } from '../../hooks/useRunCommand';
+import { isOpen } from '../../planner/week';
 import type { ScreenProps } from '../../types/navigation';
 import { ItemRow } from '../item/components/ItemRow';
 import { useItemActions } from '../item/hooks/useItemActions';
@@ -23,6 +25,7 @@ export function ImportDetailScreen({ route }: ScreenProps<'ImportDetail'>) {
   const { imports } = useCore();
   const actions = useItemActions();
   const { addItemsToCalendar } = useCalendarActions();
+  const { requireWriteAccess } = useRunCommand();
   const detail = useCoreQuery(
     useCallback(
       () =>
@@ -39,11 +42,13 @@ export function ImportDetailScreen({ route }: ScreenProps<'ImportDetail'>) {
     <Screen
       header={<ScreenHeader title={t('inbox.detail.title')} />}
       footer={
-        items.some(item => item.status === 'open') && (
+        items.some(isOpen) && (
           <Button
             label={t('item.actions.addToCalendar')}
             icon="calendar-outline"
-            onPress={() => addItemsToCalendar(items)}
+            onPress={() =>
+              requireWriteAccess() && addItemsToCalendar(items, 'series')
+            }
           />
         )
       }
