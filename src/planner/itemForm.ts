@@ -4,7 +4,6 @@ import type { IsoDate } from '../types/dates';
 import type { Item, ItemFields, Recurrence } from '../types/items';
 import { isDeepEqual } from '../utils/equality';
 import { formatAmountInput, parseAmount } from './money';
-import { getRulePeriod, parseOccurrenceId } from './recurrence/periods';
 import {
   itemFieldSchemas,
   moneySchema,
@@ -105,22 +104,4 @@ export function diffItemInputs(
     return { changes, recurrences: edited.recurrences };
   }
   return changedNames.length > 0 ? { changes } : null;
-}
-
-/**
- * Returns the date from which the edited rule applies. A new version of a
- * series starts with the occurrence's week or month, unless its date changes.
- */
-export function getRecurrenceStartDate(
-  item: Item | null,
-  { dueDate, recurrences }: Pick<ItemInput, 'dueDate' | 'recurrences'>,
-): IsoDate {
-  if (!item?.recurrence || item.dueDate !== dueDate) {
-    return dueDate;
-  }
-  const period = getRulePeriod(item.recurrence.rule);
-  const isSamePeriod = recurrences.some(
-    ({ rule }) => getRulePeriod(rule) === period,
-  );
-  return (isSamePeriod && parseOccurrenceId(item.id)?.periodStart) || dueDate;
 }

@@ -2,9 +2,6 @@ import type { IsoDate, Weekday } from '../types/dates';
 import type { Recurrence, RecurrenceRule } from '../types/items';
 import { getWeekday, WEEKDAYS } from '../utils/dates';
 import { moveRuleToDate } from './recurrence/periods';
-import { previewOccurrenceDates } from './recurrence/preview';
-
-const NEXT_DATE_COUNT = 3;
 
 /*
  * A form holds a list of recurrences: empty for a one-off item, one entry for
@@ -80,14 +77,4 @@ export function alignRecurrencesToDate(
         ...recurrence,
         rule: moveRuleToDate(recurrence.rule, dueDate),
       }));
-}
-
-/** Returns the first three dates, from today on, that saving would give. */
-export function listNextDates(
-  input: Parameters<typeof previewOccurrenceDates>[0],
-): IsoDate[] {
-  // A past `dueDate` can give one overdue date.
-  return previewOccurrenceDates(input, NEXT_DATE_COUNT + 1)
-    .filter(date => date >= input.today)
-    .slice(0, NEXT_DATE_COUNT);
 }

@@ -66,7 +66,7 @@ test('the heading and the tab show the count and the money owed', async ({
 
 test('missed occurrences share one row that expands', async ({ preview }) => {
   await openWithMissedDinnerMoney(preview);
-  await getItemRow(preview, 'Dinner money').click();
+  await getItemRow(preview, 'Dinner money', getOverdueRows(preview)).click();
   await expect(getOverdueRows(preview)).toContainText([
     '2 × £12.00 · 10 days late',
     'Mon 28 Dec',

@@ -2,11 +2,10 @@ import fc from 'fast-check';
 import {
   createItemFormSchema,
   diffItemInputs,
-  getRecurrenceStartDate,
   toFormValues,
   toItemInput,
 } from '../../src/planner/itemForm';
-import { listNextDates } from '../../src/planner/recurrenceEditing';
+import { previewOccurrenceDates } from '../../src/planner/recurrence/preview';
 import { addDaysToDate } from '../../src/utils/dates';
 import {
   buildFortnightly,
@@ -112,10 +111,7 @@ test('the previewed dates of an edited rule are those that saving gives', async 
         );
         const item = (await listItems())[occurrenceIndex];
         const recurrences = [edited];
-        const dueDate = getRecurrenceStartDate(item, {
-          dueDate: item.dueDate,
-          recurrences,
-        });
+        const { dueDate } = item;
 
         await app.core.items.updateItem(item.id, {
           changes: { title: 'Edited' },
@@ -127,14 +123,10 @@ test('the previewed dates of an edited rule are those that saving gives', async 
           .filter(({ title }) => title === 'Edited')
           .map(saved => saved.dueDate);
         expect(
-          listNextDates({
-            childId,
-            dueDate,
-            recurrences,
-            today,
-            children,
-            holidays,
-          }),
+          previewOccurrenceDates(
+            { item, childId, dueDate, recurrences, today, children, holidays },
+            3,
+          ),
         ).toEqual(savedDates.slice(0, 3));
       },
     ),

@@ -7,7 +7,7 @@ import {
   toggleWeekday,
 } from '../../planner/recurrenceEditing';
 import type { IsoDate } from '../../types/dates';
-import type { Recurrence } from '../../types/items';
+import type { Item, Recurrence } from '../../types/items';
 import { ListCard } from '../common/Card';
 import { SwitchRow } from '../common/SwitchRow';
 import { DateField } from '../forms/DateField';
@@ -23,8 +23,8 @@ interface RecurrenceFieldProps {
   recurrences: Recurrence[];
   /** Gives a new rule its weekday or day of the month. */
   dueDate: IsoDate;
-  /** The earliest date on which an occurrence may fall. Defaults to `dueDate`. */
-  startDate?: IsoDate;
+  /** The saved item that is being edited, if any. */
+  item?: Item | null;
   /** Selects the school whose holidays the next dates skip. */
   childId: string | null;
   /** Shown beside the end date, the only part that can be invalid. */
@@ -35,7 +35,7 @@ interface RecurrenceFieldProps {
 export function RecurrenceField({
   recurrences,
   dueDate,
-  startDate = dueDate,
+  item,
   childId,
   error,
   onChange,
@@ -105,7 +105,8 @@ export function RecurrenceField({
           </ListCard>
           <RecurrenceSummary
             recurrences={recurrences}
-            startDate={startDate}
+            dueDate={dueDate}
+            item={item}
             childId={childId}
           />
         </>

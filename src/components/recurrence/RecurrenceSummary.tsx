@@ -4,25 +4,27 @@ import { type Palette, RADIUS, SPACING } from '../../constants/theme';
 import { useAppState, useToday } from '../../hooks/useCore';
 import { useThemedStyles } from '../../hooks/useTheme';
 import { formatDate, formatList, formatRecurrence } from '../../i18n/format';
-import {
-  getSelectedWeekdays,
-  listNextDates,
-} from '../../planner/recurrenceEditing';
+import { previewOccurrenceDates } from '../../planner/recurrence/preview';
+import { getSelectedWeekdays } from '../../planner/recurrenceEditing';
 import type { IsoDate } from '../../types/dates';
-import type { Recurrence } from '../../types/items';
+import type { Item, Recurrence } from '../../types/items';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
+const NEXT_DATE_COUNT = 3;
+
 interface RecurrenceSummaryProps {
   recurrences: Recurrence[];
-  startDate: IsoDate;
+  dueDate: IsoDate;
+  item?: Item | null;
   childId: string | null;
 }
 
 /** The rule in words, and its next dates. */
 export function RecurrenceSummary({
   recurrences,
-  startDate,
+  dueDate,
+  item,
   childId,
 }: RecurrenceSummaryProps) {
   const { t } = useTranslation();
@@ -35,14 +37,18 @@ export function RecurrenceSummary({
     return null;
   }
 
-  const nextDates = listNextDates({
-    childId: childId ?? '',
-    dueDate: startDate,
-    recurrences,
-    today,
-    children,
-    holidays,
-  }).map(date => formatDate(date, today));
+  const nextDates = previewOccurrenceDates(
+    {
+      item,
+      childId: childId ?? '',
+      dueDate,
+      recurrences,
+      today,
+      children,
+      holidays,
+    },
+    NEXT_DATE_COUNT,
+  ).map(date => formatDate(date, today));
 
   return (
     <View aria-live="polite" style={styles.summary}>

@@ -6,7 +6,6 @@ import { TimeField } from '../../../components/forms/TimeField';
 import { RecurrenceField } from '../../../components/recurrence/RecurrenceField';
 import { SPACING } from '../../../constants/theme';
 import { translateValidationError } from '../../../i18n/validation';
-import { getRecurrenceStartDate } from '../../../planner/itemForm';
 import { alignRecurrencesToDate } from '../../../planner/recurrenceEditing';
 import type { IsoDate } from '../../../types/dates';
 import type { Recurrence } from '../../../types/items';
@@ -82,10 +81,7 @@ export function ScheduleFields({ form, item, scope }: ScheduleFieldsProps) {
       <RecurrenceField
         recurrences={recurrences.value}
         dueDate={dueDate.value}
-        startDate={getRecurrenceStartDate(item, {
-          dueDate: dueDate.value,
-          recurrences: recurrences.value,
-        })}
+        item={item}
         childId={childId}
         error={translateValidationError(errors.recurrences?.[0]?.endDate)}
         onChange={changeRecurrences}
