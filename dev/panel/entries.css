@@ -13,6 +13,7 @@
 }
 #panel .entry p {
   flex: 1;
+  white-space: normal;
 }
 #panel .entry strong {
   display: block;
