@@ -16,6 +16,9 @@ const ENTRY_COUNT = 63;
 /** How far past the last entry a series' next occurrence is looked for. */
 const LOOKAHEAD_DAY_COUNT = 63;
 
+/** By count of days. Most rows repeat one, and plural look-ups are slow. */
+type OverdueLabelCache = Map<number, string>;
+
 export interface WidgetInput {
   today: IsoDate;
   children: Child[];
@@ -51,15 +54,25 @@ function listItemsOpenOn(date: IsoDate, items: Item[]): Item[] {
   return overdue.concat(upcoming);
 }
 
-function formatRelativeLabel(item: Item, date: IsoDate): string {
-  return isOverdue(item, date)
-    ? formatDaysLate(getLastDate(item), date)
-    : formatRelativeDate(getLatestDate([item.dueDate, date]), date);
+function formatRelativeLabel(
+  item: Item,
+  date: IsoDate,
+  overdueLabels: OverdueLabelCache,
+): string {
+  if (!isOverdue(item, date)) {
+    return formatRelativeDate(getLatestDate([item.dueDate, date]), date);
+  }
+  const lastDate = getLastDate(item);
+  const dayCount = countDaysBetween(lastDate, date);
+  const label = overdueLabels.get(dayCount) ?? formatDaysLate(lastDate, date);
+  overdueLabels.set(dayCount, label);
+  return label;
 }
 
 function planEntry(
   { today, children, items, omittedCount }: WidgetInput,
   index: number,
+  overdueLabels: OverdueLabelCache,
 ): WidgetEntry {
   const date = addDaysToDate(today, index);
   const openItems = listItemsOpenOn(date, items);
@@ -78,7 +91,7 @@ function planEntry(
       childColour: child.colour,
       dateLabel: isLastEntry
         ? formatDate(item.dueDate, date)
-        : formatRelativeLabel(item, date),
+        : formatRelativeLabel(item, date, overdueLabels),
       isOverdue: isOverdue(item, date),
     };
   });
@@ -86,9 +99,10 @@ function planEntry(
 }
 
 export function planWidgetSnapshot(input: WidgetInput): WidgetSnapshot {
+  const overdueLabels: OverdueLabelCache = new Map();
   return {
     entries: Array.from({ length: ENTRY_COUNT }, (_, index) =>
-      planEntry(input, index),
+      planEntry(input, index, overdueLabels),
     ),
     heading: i18n.t('widget.heading'),
     emptyLabel: i18n.t('widget.empty'),
