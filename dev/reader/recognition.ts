@@ -1,13 +1,15 @@
 import { imageSize } from 'image-size';
-import type { Word } from 'tesseract.js';
-import { getMedian } from '../../src/reading/layout/geometry';
+import type { PSM, Word } from 'tesseract.js';
 import type { TextPage, TextRun } from '../../src/services/reader';
 import type { ReaderRuntime } from './runtime';
 
 /** An A4 page at about 200 dpi. */
 export const OCR_LONG_SIDE_PIXELS = 2400;
 
-const IDEAL_WORD_HEIGHT_PIXELS = 24;
+/** Reads ruled tables well, but assumes one type size and skips a poster's title. */
+const SINGLE_BLOCK_MODE = '6' as PSM.SINGLE_BLOCK;
+const AUTOMATIC_MODE = '3' as PSM.AUTO;
+const MAX_POSTER_WORDS = 60;
 
 /** Images are decoded at full size, at 4 bytes a pixel, before downscaling. */
 const MAX_IMAGE_PIXELS = 52_000_000;
@@ -28,14 +30,7 @@ export async function renderImage(
     );
   }
   const scale = OCR_LONG_SIDE_PIXELS / Math.max(width, height);
-  return drawScaled(await runtime.decodeImage(bytes), scale, runtime);
-}
-
-function drawScaled(
-  image: ImageBitmap | HTMLCanvasElement,
-  scale: number,
-  runtime: ReaderRuntime,
-): HTMLCanvasElement {
+  const image = await runtime.decodeImage(bytes);
   const canvas = runtime.createCanvas(
     Math.ceil(image.width * scale),
     Math.ceil(image.height * scale),
@@ -48,28 +43,27 @@ function drawScaled(
   return canvas;
 }
 
-/** Tesseract skips very large type, so a poster is recognized again, smaller. */
 export async function recognizeText(
   canvas: HTMLCanvasElement,
   runtime: ReaderRuntime,
 ): Promise<TextPage> {
-  const page = await runTesseract(canvas, runtime);
-  const wordHeight = getMedian(page.runs.map(run => run.height)) ?? 0;
-  return wordHeight > 2 * IDEAL_WORD_HEIGHT_PIXELS
-    ? runTesseract(
-        drawScaled(canvas, IDEAL_WORD_HEIGHT_PIXELS / wordHeight, runtime),
-        runtime,
-      )
-    : page;
+  const page = await runTesseract(canvas, SINGLE_BLOCK_MODE, runtime);
+  return page.runs.length > MAX_POSTER_WORDS
+    ? page
+    : runTesseract(canvas, AUTOMATIC_MODE, runtime);
 }
 
 async function runTesseract(
   canvas: HTMLCanvasElement,
+  segmentationMode: PSM,
   runtime: ReaderRuntime,
 ): Promise<TextPage> {
   const worker = await runtime.getOcrWorker();
-  // Without this, Tesseract prints its resolution estimate for every page.
-  await worker.setParameters({ debug_file: '/dev/null' });
+  await worker.setParameters({
+    tessedit_pageseg_mode: segmentationMode,
+    // Without this, Tesseract prints its resolution estimate for every page.
+    debug_file: '/dev/null',
+  });
   const { data } = await worker.recognize(
     await runtime.exportCanvas(canvas),
     { rotateAuto: true },

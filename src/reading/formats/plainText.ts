@@ -7,6 +7,7 @@ import {
 import { createTextFragment, type Fragment } from '../structure/fragments';
 import { normalizeText } from '../structure/normalizeText';
 import {
+  containsSentenceEnd,
   continuesText,
   endsSentence,
   endsWithConnective,
@@ -148,7 +149,7 @@ function leadsToSentenceEnd(lines: string[], startIndex: number): boolean {
     index += 1
   ) {
     const line = lines[index] ?? '';
-    if (endsSentence(line) || /[a-z]{3}[.!?] |:$/i.test(line)) {
+    if (containsSentenceEnd(line) || line.endsWith(':')) {
       return true;
     }
     if (!fillsWidth(lines, index)) {

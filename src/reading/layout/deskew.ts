@@ -1,6 +1,6 @@
 import type { TextPage, TextRun } from '../../services/reader';
 import { getMedian } from './geometry';
-import { fitLineHeights } from './wholeLines';
+import { fitLineHeights } from './lineMetrics';
 
 const MAX_SKEW_DEGREES = 12;
 const STEP_DEGREES = 0.25;

@@ -1,15 +1,22 @@
-import { startsInLowerCase, startsWithBullet } from '../structure/textShape';
+import {
+  startsInLowerCase,
+  startsWithBullet,
+  startsWithDate,
+} from '../structure/textShape';
 import {
   areAligned,
+  containsCenter,
   doBoxesIntersect,
   getBounds,
   getCenterY,
   getHeight,
   getHorizontalOverlap,
+  groupIntoColumns,
   type Box,
   type Segment,
 } from './geometry';
 import { findRightNeighbors, getLineGap } from './neighbors';
+import type { ProseLines } from './proseLines';
 import { buildRows, type TableRow } from './tableRows';
 
 /** In ems. */
@@ -21,15 +28,14 @@ const ROW_TOLERANCE = 0.35;
 const MAX_KEY_LINES = 3;
 const MAX_KEY_LENGTH = 60;
 
+const MIN_KEYED_ROW_SHARE = 0.6;
+const MIN_DATED_ROW_SHARE = 0.75;
 const MAX_CUT_ROW_SHARE = 0.3;
-
-/** Maps each line of a wrapped paragraph of sentences to all of its lines. */
-export type ProseLines = Map<Segment, Segment[]>;
 
 type ColumnPair = [left: Segment[], right: Segment[]];
 
 /**
- * Returns the bounds of each table. Two neighbouring columns belong to a table
+ * Returns the rows of each table. Two neighbouring columns belong to a table
  * where their cells line up row after row, which columns of prose do not.
  * `segments` is sorted by `top`.
  */
@@ -37,7 +43,7 @@ export function findTables(
   segments: Segment[],
   lineGap: number,
   proseLines: ProseLines,
-): Box[] {
+): TableRow[][] {
   const rightNeighbors = findRightNeighbors(segments);
   const visited = new Map<Segment, Set<Segment>>();
   let tables: Box[] = [];
@@ -49,16 +55,18 @@ export function findTables(
     const pair = growColumnPair(segments, left, right, lineGap);
     const rightColumn = new Set(pair[1]);
     pair[0].forEach(segment => visited.set(segment, rightColumn));
-    for (const rows of findAlignedRanges(buildRows(pair, lineGap))) {
-      const cutRows = rows.filter(row =>
-        row.some(cell => cutsParagraph(cell, proseLines)),
-      );
-      if (cutRows.length <= MAX_CUT_ROW_SHARE * rows.length) {
+    for (const rows of findAlignedRanges(
+      buildRows(pair, lineGap, proseLines),
+    )) {
+      if (isDiary(rows) || !cutsProse(rows, proseLines)) {
         tables = mergeBounds(tables, getBounds(rows.flat(2)));
       }
     }
   }
-  return tables;
+  return tables.map(table => {
+    const members = segments.filter(segment => containsCenter(table, segment));
+    return buildRows(groupIntoColumns(members), lineGap, proseLines);
+  });
 }
 
 /** Follows two columns down the page until text spans them or breaks their alignment. */
@@ -140,10 +148,15 @@ function findAlignedRanges(rows: TableRow[]): TableRow[][] {
       ranges.push([]);
     }
   }
-  const minKeyCount = ranges.length === 1 ? 2 : 3;
+  const hasMergedCells = fullRows
+    .flat(2)
+    .some(line => line.text.includes('\t'));
+  const minKeyCount = (ranges.length === 1 ? 2 : 3) - (hasMergedCells ? 1 : 0);
   return ranges.filter(range => {
     const keyCount = range.filter(row => row.some(isKeyCell)).length;
-    return keyCount >= minKeyCount && keyCount > 0.6 * range.length;
+    return (
+      keyCount >= minKeyCount && keyCount > MIN_KEYED_ROW_SHARE * range.length
+    );
   });
 }
 
@@ -158,9 +171,25 @@ function areCellsLevel(row: TableRow): boolean {
   );
 }
 
-function cutsParagraph(cell: Segment[], proseLines: ProseLines): boolean {
-  return [cell[0]!, cell.at(-1)!].some(line =>
-    proseLines.get(line)?.some(other => !cell.includes(other)),
+function isDiary(rows: TableRow[]): boolean {
+  const datedRows = rows.filter(
+    ([key]) => isKeyCell(key!) && startsWithDate(key![0]!.text),
+  );
+  return (
+    datedRows.length > 2 &&
+    datedRows.length >= MIN_DATED_ROW_SHARE * rows.length
+  );
+}
+
+/** True if the rows split paragraphs, as when a side box lines up with prose by chance. */
+function cutsProse(rows: TableRow[], proseLines: ProseLines): boolean {
+  const isPartOfParagraph = (cell: Segment[]) =>
+    [cell[0]!, cell.at(-1)!].some(line =>
+      proseLines.get(line)?.some(other => !cell.includes(other)),
+    );
+  return (
+    rows.filter(row => row.some(isPartOfParagraph)).length >
+    MAX_CUT_ROW_SHARE * rows.length
   );
 }
 

@@ -53,6 +53,17 @@ export function doBoxesIntersect(first: Box, second: Box): boolean {
   );
 }
 
+export function containsCenter(bounds: Box, box: Box): boolean {
+  const x = getCenterX(box);
+  const y = getCenterY(box);
+  return (
+    x >= bounds.left &&
+    x <= bounds.right &&
+    y >= bounds.top &&
+    y <= bounds.bottom
+  );
+}
+
 export function areOnSameLine(first: Box, second: Box): boolean {
   return (
     getVerticalOverlap(first, second) >
@@ -140,10 +151,9 @@ export function getTypicalValue<Item extends { text: string }>(
   segments: Item[],
   getValue: (segment: Item) => number,
 ): number {
-  const sorted = [...segments].sort(
-    (first, second) => getValue(first) - getValue(second),
-  );
-  let remaining = segments.reduce((sum, { text }) => sum + text.length, 0) / 2;
-  const median = sorted.find(({ text }) => (remaining -= text.length) < 0);
-  return median ? getValue(median) : 0;
+  const entries = segments
+    .map(segment => ({ value: getValue(segment), weight: segment.text.length }))
+    .sort((first, second) => first.value - second.value);
+  let remaining = entries.reduce((sum, { weight }) => sum + weight, 0) / 2;
+  return entries.find(({ weight }) => (remaining -= weight) < 0)?.value ?? 0;
 }

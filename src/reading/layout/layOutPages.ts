@@ -8,7 +8,7 @@ import {
   startsWithBullet,
 } from '../structure/textShape';
 import { joinWrappedLines } from '../structure/wraps';
-import { removeCalendarGrids } from './calendarGrids';
+import { removePlannerGrids } from './calendarGrids';
 import { getHeight, getTypicalValue, type SegmentPage } from './geometry';
 import { findRegions, type Region } from './regions';
 import { removeRunningHeaders } from './runningHeaders';
@@ -27,7 +27,7 @@ export async function layOutPages(
     segmentPages.push({
       width,
       height,
-      segments: removeCalendarGrids(buildSegments(runs)),
+      segments: removePlannerGrids(buildSegments(runs)),
     });
   });
 

@@ -1,7 +1,7 @@
 import {
+  containsSentenceEnd,
   continuesText,
   countWords,
-  endsSentence,
   endsWithConnective,
   splitsDate,
   startsInLowerCase,
@@ -38,7 +38,7 @@ export function splitParagraphs(
     const paragraph = paragraphs.at(-1);
     if (
       paragraph &&
-      !isOutdented(paragraph, line) &&
+      !isOutdented(paragraph[0]!, line) &&
       canContinueParagraph(
         paragraph[0]!.text,
         paragraph.at(-1)!.text,
@@ -54,12 +54,12 @@ export function splitParagraphs(
   return paragraphs;
 }
 
-/** True if `line` starts left of the bullet that began `paragraph`. */
-function isOutdented([firstLine]: Segment[], line: Segment): boolean {
-  return (
-    startsWithBullet(firstLine!.text) &&
-    line.left < firstLine!.left - getHeight(line) / 2
-  );
+/** True if `line` starts left of a list item's bullet, or under a row's first cell. */
+function isOutdented(firstLine: Segment, line: Segment): boolean {
+  const indent = (line.left - firstLine.left) / getHeight(line);
+  return firstLine.text.includes('\t')
+    ? indent < 1 && !continuesText(firstLine.text, line.text)
+    : indent < -0.5 && startsWithBullet(firstLine.text);
 }
 
 function isWrapped(stack: Segment[], index: number, pageBoxes: Box[]): boolean {
@@ -112,7 +112,7 @@ function isInsideProse(
     if (!fillsColumn(line, next, nearbyLines, pageBoxes)) {
       return false;
     }
-    if (endsSentence(next.text) || /\w\w[.!?] |:$/.test(next.text)) {
+    if (containsSentenceEnd(next.text) || next.text.endsWith(':')) {
       return true;
     }
   }

@@ -1,27 +1,30 @@
 import { createTextFragment, type Fragment } from '../structure/fragments';
 import { flattenTable } from '../structure/tables';
-import { countWords, endsSentence } from '../structure/textShape';
+import { endsSentence } from '../structure/textShape';
 import { joinWrappedLines } from '../structure/wraps';
-import { findTables, type ProseLines } from './findTables';
+import { findMonthGridColumns } from './calendarGrids';
+import { findTables } from './findTables';
 import {
   doBoxesIntersect,
   getBounds,
   getCenterX,
-  getCenterY,
   getHeight,
   getTypicalValue,
-  groupIntoColumns,
+  groupIntoBands,
+  sortByLeft,
   type Box,
   type Segment,
   type SegmentPage,
 } from './geometry';
-import { joinSplitLines } from './joinSplitLines';
+import { joinJustifiedWords, joinTabbedText } from './joinSplitLines';
+import { markMergedCells } from './mergedCells';
 import { measureLineGap } from './neighbors';
 import { splitParagraphs } from './paragraphs';
+import { findProseLines } from './proseLines';
 import { sortInReadingOrder } from './readingOrder';
 import { repairRecognition } from './repairRecognition';
 import { buildStacks } from './stacks';
-import { buildRows } from './tableRows';
+import type { TableRow } from './tableRows';
 
 /** A table, or lines of text with no paragraph spacing between them. */
 export interface Region extends Box {
@@ -29,47 +32,42 @@ export interface Region extends Box {
 }
 
 const MIN_PROMINENT_SIZE_RATIO = 1.08;
-const MIN_PROSE_LINE_WORDS = 5;
+const MAX_TITLE_LENGTH = 50;
 
-/** Parts of the analysis are quadratic. A year's calendar has about 600 segments. */
-const MAX_ANALYZED_SEGMENTS = 1000;
+/** Parts of the analysis are quadratic. A dense timetable has about 300 segments. */
+const MAX_ANALYZED_SEGMENTS = 600;
 
-/** Returns the regions of one page in reading order.  */
-export function findRegions(
-  { segments, width }: SegmentPage,
-  bodySize: number,
-): Region[] {
-  if (segments.length > MAX_ANALYZED_SEGMENTS) {
-    return segments.map(segment => ({
-      ...segment,
-      fragments: [createTextFragment(segment.text)],
-    }));
+/** Returns the regions of `page` in reading order. */
+export function findRegions(page: SegmentPage, bodySize: number): Region[] {
+  if (page.segments.length > MAX_ANALYZED_SEGMENTS) {
+    return groupIntoBands(page.segments).map(toRowRegion);
   }
+  const gridColumns = findMonthGridColumns(page.segments);
+  const segments = joinJustifiedWords(
+    markMergedCells(excludeSegments(page.segments, gridColumns.flat())),
+  );
   const lineGap = measureLineGap(segments);
   const proseLines = findProseLines(segments, lineGap);
   const tables = findTables(segments, lineGap, proseLines);
-  const lines = joinSplitLines(
-    segments.filter(
-      segment => !tables.some(table => containsCenter(table, segment)),
-    ),
+  if (gridColumns.length > 0) {
+    tables.push([
+      gridColumns.map(column => column.slice(0, 1)),
+      gridColumns.map(column => column.slice(1)),
+    ]);
+  }
+  const lines = joinTabbedText(
+    excludeSegments(segments, tables.flat(3)),
     proseLines,
   );
+
+  const tableRegions = tables.map(rows => toTableRegion(rows, bodySize));
   // Equal margins show how long a line could be on a page of short lines.
   const content = getBounds(segments);
   const pageBoxes = [
     ...lines,
-    ...tables,
-    { ...content, right: width - content.left },
+    ...tableRegions,
+    { ...content, right: page.width - content.left },
   ];
-
-  const tableRegions = tables.map(table => ({
-    ...table,
-    fragments: readTable(
-      segments.filter(segment => containsCenter(table, segment)),
-      lineGap,
-      bodySize,
-    ),
-  }));
   const textRegions = buildStacks(lines, lineGap).map(stack => ({
     ...getBounds(stack),
     fragments: readStack(stack, pageBoxes, bodySize),
@@ -81,18 +79,38 @@ export function findRegions(
   );
 }
 
-function findProseLines(segments: Segment[], lineGap: number): ProseLines {
-  return new Map(
-    buildStacks(segments, lineGap)
-      .flatMap(stack => splitParagraphs(stack, segments))
-      .filter(
-        lines =>
-          lines.length > 1 &&
-          countWords(lines[0]!.text) >= MIN_PROSE_LINE_WORDS &&
-          lines.some(line => /\w[.!?](?: |$)/.test(line.text)),
-      )
-      .flatMap(lines => lines.map(line => [line, lines] as const)),
+function excludeSegments(segments: Segment[], excluded: Segment[]): Segment[] {
+  const excludedSet = new Set(excluded);
+  return segments.filter(segment => !excludedSet.has(segment));
+}
+
+function toRowRegion(band: Segment[]): Region {
+  const cells = sortByLeft(band).map(segment => segment.text);
+  return { ...getBounds(band), fragments: [{ type: 'tableRow', cells }] };
+}
+
+function toTableRegion(rows: TableRow[], bodySize: number): Region {
+  const columns = rows[0]!.map((_, index) => rows.flatMap(row => row[index]!));
+  const cells = rows.map(row =>
+    row.map((lines, index) => readStack(lines, columns[index]!, bodySize)),
   );
+  return { ...getBounds(columns.flat()), fragments: flattenTable(cells) };
+}
+
+function readStack(
+  stack: Segment[],
+  pageBoxes: Box[],
+  bodySize: number,
+): Fragment[] {
+  return splitParagraphs(stack, pageBoxes).map((lines, index) => {
+    const isProminent =
+      getTypicalValue(lines, getHeight) >= MIN_PROMINENT_SIZE_RATIO * bodySize;
+    return createTextFragment(
+      repairRecognition(joinWrappedLines(lines.map(line => line.text))),
+      isProminent ? 'prominent' : 'plain',
+      index === 0,
+    );
+  });
 }
 
 /** Narrows text that flows round a box on its right, so that a gutter shows. */
@@ -106,50 +124,10 @@ function clipAtSideBoxes(region: Region, regions: Region[]): Region {
   return { ...region, right: Math.min(region.right, ...sideBoxEdges) };
 }
 
-function containsCenter(bounds: Box, box: Box): boolean {
-  const x = getCenterX(box);
-  const y = getCenterY(box);
-  return (
-    x >= bounds.left &&
-    x <= bounds.right &&
-    y >= bounds.top &&
-    y <= bounds.bottom
-  );
-}
-
-function readTable(
-  segments: Segment[],
-  lineGap: number,
-  bodySize: number,
-): Fragment[] {
-  const columns = groupIntoColumns(segments);
-  return flattenTable(
-    buildRows(columns, lineGap).map(row =>
-      row.map((cell, index) => readStack(cell, columns[index]!, bodySize)),
-    ),
-  );
-}
-
-function readStack(
-  stack: Segment[],
-  pageBoxes: Box[],
-  bodySize: number,
-): Fragment[] {
-  return splitParagraphs(stack, pageBoxes).map((lines, index) =>
-    createTextFragment(
-      repairRecognition(joinWrappedLines(lines.map(line => line.text))),
-      getTypicalValue(lines, getHeight) >= MIN_PROMINENT_SIZE_RATIO * bodySize
-        ? 'prominent'
-        : 'plain',
-      index === 0,
-    ),
-  );
-}
-
 function isTitleOrTable({ fragments }: Region): boolean {
   return fragments.every(
     fragment =>
       fragment.type === 'tableRow' ||
-      (fragment.text.length < 50 && !endsSentence(fragment.text)),
+      (fragment.text.length < MAX_TITLE_LENGTH && !endsSentence(fragment.text)),
   );
 }

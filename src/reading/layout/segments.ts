@@ -8,12 +8,10 @@ import {
   getWidth,
   sortByLeft,
   sortByTop,
-  toBox,
   type Segment,
 } from './geometry';
-import { normalizeHeights } from './glyphBoxes';
+import { prepareRuns } from './prepareRuns';
 import { repairRecognition } from './repairRecognition';
-import { markMergedCells } from './wholeLines';
 
 /** Horizontal gaps, in ems. */
 const MIN_SPACE = 0.11;
@@ -21,7 +19,6 @@ const MAX_WORD_GAP = 0.75;
 const MAX_BULLET_GAP = 4;
 
 const MIN_LINE_OVERLAP = 0.4;
-const MAX_SUPERSCRIPT_GROWTH = 1.4;
 const LONE_BULLET = /^\s*(?:[^\w\s£$€&|]|[oe]|\d{1,2}[.)])\s*$/;
 const ORDINAL_SUFFIX = /^(?:st|nd|rd|th)$/i;
 
@@ -34,18 +31,11 @@ interface OpenSegment {
 
 /** Joins runs into segments, sorted by `top`. */
 export function buildSegments(textRuns: TextRun[]): Segment[] {
-  const runs = normalizeHeights(
-    textRuns
-      .filter(isUsableRun)
-      .map(run => ({ ...toBox(levelRun(run)), text: run.text })),
-  );
+  const runs = prepareRuns(textRuns);
   const bodySize = getTypicalValue(runs, getHeight);
   const segments: OpenSegment[] = [];
   let reachable: OpenSegment[] = [];
-  const wordRuns = runs
-    .filter(run => !isTableBorder(run, bodySize))
-    .map(run => removeSuperscriptHeight(run, bodySize));
-  for (const run of sortByLeft(markMergedCells(wordRuns, bodySize))) {
+  for (const run of sortByLeft(runs)) {
     reachable = reachable.filter(
       ({ guide, right }) =>
         run.left - right <=
@@ -65,39 +55,6 @@ export function buildSegments(textRuns: TextRun[]): Segment[] {
   return sortByTop(
     segments.map(closeSegment).filter(({ text }) => hasWords(text)),
   );
-}
-
-function isUsableRun({ text, x, y, width, height }: TextRun): boolean {
-  return (
-    text.trim() !== '' && height > 0 && Number.isFinite(x + y + width + height)
-  );
-}
-
-/** Shrinks the box of vertical or diagonal text, which would span many lines. */
-function levelRun(run: TextRun): TextRun {
-  const maxHeight = (8 * run.width) / run.text.length;
-  return run.text.length > 3 && run.height > maxHeight && maxHeight > 0
-    ? { ...run, height: Math.min(run.width, maxHeight / 4) }
-    : run;
-}
-
-/** Recognition reads a ruled line as a tall, thin character. */
-function isTableBorder(run: Segment, bodySize: number): boolean {
-  return (
-    /^[|Il1[\]]$/.test(run.text) &&
-    getHeight(run) > 1.15 * bodySize &&
-    getWidth(run) < 0.2 * getHeight(run)
-  );
-}
-
-/** A raised ordinal makes a whole-line run look as if it were in larger type. */
-function removeSuperscriptHeight(run: Segment, bodySize: number): Segment {
-  const ratio = getHeight(run) / bodySize;
-  return ratio > 1 &&
-    ratio < MAX_SUPERSCRIPT_GROWTH &&
-    /\d ?(?:st|nd|rd|th)\b/.test(run.text)
-    ? { ...run, top: run.bottom - bodySize }
-    : run;
 }
 
 function isFullSize(run: Segment): boolean {

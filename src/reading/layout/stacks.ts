@@ -1,4 +1,4 @@
-import { continuesText } from '../structure/textShape';
+import { continuesText, splitsDate } from '../structure/textShape';
 import { areAligned, getHeight, type Segment } from './geometry';
 import { findLowerNeighbors, getLineGap } from './neighbors';
 
@@ -58,7 +58,7 @@ function isNextLine(line: Segment, next: Segment, lineGap: number): boolean {
   if (!isHanging && !areAligned(line, next, MAX_INDENT * getHeight(line))) {
     return false;
   }
-  return continuesText(line.text, next.text)
+  return continuesText(line.text, next.text) || splitsDate(line.text, next.text)
     ? sizeRatio <= MAX_SIZE_RATIO ** 2
     : sizeRatio <= MAX_SIZE_RATIO &&
         getLineGap(line, next) <= lineGap + LINE_GAP_TOLERANCE;

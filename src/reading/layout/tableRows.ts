@@ -1,121 +1,177 @@
-import { continuesText } from '../structure/textShape';
+import {
+  MONTH_PATTERN,
+  startsWithDate,
+  WEEKDAY_PATTERN,
+} from '../structure/textShape';
 import {
   getBounds,
   getHeight,
   getTypicalValue,
   groupIntoBands,
+  sortByTop,
   type Segment,
 } from './geometry';
+import { continuesLine, type ProseLines } from './proseLines';
 
 /** The lines of each cell, by column. */
 export type TableRow = Segment[][];
 
 /** In ems. A gap this much wider than the line gap is cell padding. */
 const MIN_PADDING = 0.18;
+const MIN_LINE_GAP = 0.15;
 
+const WEEKDAY_THEN_DATE = new RegExp(
+  `^${WEEKDAY_PATTERN},?\\n(?:\\d|${MONTH_PATTERN}\\.? \\d)`,
+  'i',
+);
+const DAY_THEN_MONTH = new RegExp(
+  `\\d(?:st|nd|rd|th)?\\n${MONTH_PATTERN}(?: \\d{4})?$`,
+  'i',
+);
+const MONTH = new RegExp(`\\b${MONTH_PATTERN}`, 'i');
+
+/** Where fewer of a column's lines name a month, a month alone is a title. */
+const MIN_INLINE_MONTH_SHARE = 0.4;
+
+/** The lines that lie side by side across the table. */
 interface Band {
   cells: TableRow;
+  /** By column, how the cell relates to the line above it. */
+  states: ('new' | 'continued' | 'empty')[];
   /** Whether a wider gap than a line's separates it from the band above. */
   isSeparated: boolean;
 }
 
 /** Splits the lines of `columns` into rows, keeping wrapped cells whole. */
-export function buildRows(columns: Segment[][], lineGap: number): TableRow[] {
-  const bands = buildBands(columns, lineGap);
+export function buildRows(
+  columns: Segment[][],
+  lineGap: number,
+  proseLines: ProseLines,
+): TableRow[] {
+  const bands = buildBands(columns, lineGap, proseLines);
   const separatedCount = bands.filter(band => band.isSeparated).length;
   const unseparatedCount = bands.filter(
     (band, index) =>
-      !band.isSeparated && startsRow(bands[index - 1]!.cells, band.cells),
+      !band.isSeparated && startsRow(band, bands[index - 1]!.cells),
   ).length;
   const hasPadding = separatedCount > unseparatedCount + 1;
 
   const rows: TableRow[] = [];
-  bands.forEach(({ cells, isSeparated }, index) => {
+  bands.forEach((band, index) => {
     const row = rows.at(-1);
-    const nextCells = bands[index + 1]?.cells;
     if (
       !row ||
-      isSeparated ||
-      repeatsKey(row, cells) ||
+      band.isSeparated ||
+      repeatsKey(band, row, key => key.endsWith(':')) ||
+      repeatsDatedEntry(band, row) ||
       (!hasPadding &&
-        (startsRow(row, cells) || startsCenteredRow(row, cells, nextCells)))
+        (startsRow(band, row) || startsCenteredRow(band, bands[index + 1])))
     ) {
-      rows.push(cells.map(cell => [...cell]));
+      rows.push(band.cells.map(cell => [...cell]));
     } else {
-      cells.forEach((cell, columnIndex) => row[columnIndex]!.push(...cell));
+      band.cells.forEach((cell, columnIndex) =>
+        row[columnIndex]!.push(...cell),
+      );
     }
   });
   return rows;
 }
 
-function buildBands(columns: Segment[][], lineGap: number): Band[] {
-  const columnIndexes = new Map(
-    columns.flatMap((column, index) =>
-      column.map(segment => [segment, index] as const),
-    ),
+function buildBands(
+  columns: Segment[][],
+  lineGap: number,
+  proseLines: ProseLines,
+): Band[] {
+  const columnSets = columns.map(column => new Set(column));
+  const continuations = new Set(
+    columns.flatMap(column => findContinuations(column, proseLines)),
   );
   const em = getTypicalValue(columns.flat(), getHeight);
-  const groups = groupIntoBands(columns.flat(), 0.15 * em);
+  const groups = groupIntoBands(columns.flat(), MIN_LINE_GAP * em);
   const bounds = groups.map(getBounds);
   const gaps = bounds.map(
     ({ top }, index) => (top - (bounds[index - 1]?.bottom ?? -Infinity)) / em,
   );
-  const minGap = Math.max(0.15, Math.min(lineGap, ...gaps));
-  return groups.map((group, index) => ({
-    cells: columns.map((_, columnIndex) =>
-      group.filter(segment => columnIndexes.get(segment) === columnIndex),
-    ),
-    isSeparated: gaps[index]! > minGap + MIN_PADDING,
-  }));
-}
-
-/** Returns, by column, whether `cells` starts new text, continues `row` or is empty. */
-function compareCells(
-  row: TableRow,
-  cells: TableRow,
-): ('new' | 'continued' | 'empty')[] {
-  return cells.map(([line], columnIndex) => {
-    const lineAbove = row[columnIndex]!.at(-1);
-    if (!line) {
-      return 'empty';
-    }
-    return lineAbove && continuesText(lineAbove.text, line.text)
-      ? 'continued'
-      : 'new';
+  const minGap = Math.max(MIN_LINE_GAP, Math.min(lineGap, ...gaps));
+  return groups.map((group, index) => {
+    const cells = columnSets.map(column =>
+      group.filter(segment => column.has(segment)),
+    );
+    return {
+      cells,
+      states: cells.map(([line]) => {
+        if (!line) {
+          return 'empty';
+        }
+        return continuations.has(line) ? 'continued' : 'new';
+      }),
+      isSeparated: index === 0 || gaps[index]! > minGap + MIN_PADDING,
+    };
   });
 }
 
-/** True if both start with a label such as "Cost:". */
-function repeatsKey(row: TableRow, cells: TableRow): boolean {
-  const keys = [row, cells].map(([firstCell]) => firstCell?.at(-1)?.text ?? '');
+/** Returns the lines of `column` that carry on the sentence or date above them. */
+function findContinuations(
+  column: Segment[],
+  proseLines: ProseLines,
+): Segment[] {
+  const lines = sortByTop(column);
+  const hasInlineMonths =
+    lines.filter(line => MONTH.test(line.text)).length >=
+    MIN_INLINE_MONTH_SHARE * lines.length;
+  return lines.slice(1).filter((line, index) => {
+    const upper = lines[index]!;
+    const text = `${upper.text}\n${line.text}`;
+    return (
+      continuesLine(upper, line, proseLines) ||
+      WEEKDAY_THEN_DATE.test(text) ||
+      (hasInlineMonths && DAY_THEN_MONTH.test(text))
+    );
+  });
+}
+
+/** True if the first cells of `band` and `row` both satisfy `isKey`. */
+function repeatsKey(
+  band: Band,
+  row: TableRow,
+  isKey: (text: string) => boolean,
+): boolean {
   return (
-    cells.slice(1).some(cell => cell.length > 0) &&
-    keys.every(key => key.endsWith(':'))
+    band.states[0] === 'new' &&
+    [row, band.cells].every(([firstCell]) => isKey(firstCell?.[0]?.text ?? ''))
   );
 }
 
-function startsRow(row: TableRow, cells: TableRow): boolean {
-  const states = compareCells(row, cells);
+/** True if every cell of `band` is new, and one has a date as the row's does. */
+function repeatsDatedEntry({ cells, states }: Band, row: TableRow): boolean {
+  return (
+    states.every(state => state === 'new') &&
+    cells.some((cell, index) =>
+      [cell, row[index]!].every(lines => MONTH.test(lines[0]?.text ?? '')),
+    )
+  );
+}
+
+function startsRow(band: Band, row: TableRow): boolean {
+  const { states } = band;
   const newCount = states.filter(state => state === 'new').length;
   const hasSecondKey = states[0] === 'new' && row[0]!.length > 0;
   return hasSecondKey
-    ? newCount > 1 || !states.includes('continued')
+    ? newCount > 1 ||
+        !states.includes('continued') ||
+        repeatsKey(band, row, startsWithDate)
     : newCount > 1 && !states.includes('continued');
 }
 
 /** True for the first line of a tall cell whose key is centred beside its second. */
 function startsCenteredRow(
-  row: TableRow,
-  cells: TableRow,
-  nextCells?: TableRow,
+  { states }: Band,
+  nextBand: Band | undefined,
 ): boolean {
-  if (
-    !nextCells ||
-    cells[0]!.length > 0 ||
-    compareCells(row, cells).includes('continued')
-  ) {
-    return false;
-  }
-  const nextStates = compareCells(cells, nextCells);
-  return nextStates[0] === 'new' && nextStates.includes('continued');
+  return (
+    states[0] === 'empty' &&
+    !states.includes('continued') &&
+    nextBand?.states[0] === 'new' &&
+    nextBand.states.includes('continued')
+  );
 }

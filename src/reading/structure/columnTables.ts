@@ -1,4 +1,9 @@
-import { endsSentence, MONTH_PATTERN, WEEKDAY_PATTERN } from './textShape';
+import {
+  endsSentence,
+  MONTH_PATTERN,
+  startsWithDate,
+  WEEKDAY_PATTERN,
+} from './textShape';
 
 const MAX_TITLE_LENGTH = 30;
 const MAX_CARD_ROWS = 5;
@@ -62,4 +67,18 @@ export function findTitleRows(rows: string[][]): number[] {
   return rows.flatMap((row, index) =>
     index === 0 || (titleKind && findTitleKind(row) === titleKind) ? index : [],
   );
+}
+
+/** True for a diary set in columns, where each cell has its own date and event. */
+export function isDiaryInColumns(rows: string[][]): boolean {
+  return rows.flat().every(cell => {
+    const event = cell
+      .split(/ [-–] |: /)
+      .slice(1)
+      .at(-1);
+    return (
+      !cell ||
+      (startsWithDate(cell) && event !== undefined && !startsWithDate(event))
+    );
+  });
 }

@@ -35,3 +35,9 @@ export function countCharacters(fragments: Fragment[]): number {
     0,
   );
 }
+
+export function isBetweenRows(fragments: Fragment[], index: number): boolean {
+  return [fragments[index - 1], fragments[index + 1]].every(
+    fragment => fragment && getFragmentText(fragment).includes('\t'),
+  );
+}

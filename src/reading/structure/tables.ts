@@ -1,4 +1,8 @@
-import { findTitleRows, hasIndependentColumns } from './columnTables';
+import {
+  findTitleRows,
+  hasIndependentColumns,
+  isDiaryInColumns,
+} from './columnTables';
 import {
   countCharacters,
   createTextFragment,
@@ -33,6 +37,9 @@ export function flattenTable(rows: Cell[][]): Fragment[] {
     return rows.flat(2);
   }
   const texts = rows.map(row => row.map(joinCell));
+  if (isDiaryInColumns(texts)) {
+    return rows.flat(2);
+  }
   if (hasIndependentColumns(texts)) {
     const titleIndexes = findTitleRows(texts);
     return titleIndexes.flatMap((titleIndex, index) =>

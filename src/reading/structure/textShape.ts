@@ -6,6 +6,8 @@ export const MONTH_PATTERN =
 const BULLET = /^(?:[•●○◦▪▫■◆♦❖►▶➢➤→✓✔★·‣⁃∙]\s*|(?:[-–—*+o]|\d{1,2}\))\s+)/;
 const LIST_NUMBER = /^\d\.\s+(?=[A-Z])/;
 const SENTENCE_END = /[.!?]["'’”)]?$/;
+const ABBREVIATION =
+  /\b(?:mon|tues?|weds?|thu|thurs?|fri|jan|feb|mar|apr|aug|sept?|oct|nov|dec|mrs?|ms|dr|st|approx|ext)\. /gi;
 const LABEL = /^[A-Z0-9][^:.!?]{0,28}:\s/;
 const LEADING_DATE = new RegExp(
   `^(?:${WEEKDAY_PATTERN}|${MONTH_PATTERN}\\.? ?\\d|w/[bc]|\\d+[a-z]{2} ?[-–] ?\\d+[a-z]{2}(?! grade)|\\d{1,2}[/.]\\d{1,2}\\b|` +
@@ -34,6 +36,13 @@ export function removeBullet(text: string): string {
 
 export function endsSentence(text: string): boolean {
   return SENTENCE_END.test(text.slice(-2));
+}
+
+/** Ignores the full stops of "Mar. 9" and "Mrs. Boyd". */
+export function containsSentenceEnd(text: string): boolean {
+  return /[a-z\d][.!?]["'’”)]?(?: [A-Za-z]|$)|[.!?]$/.test(
+    text.replace(ABBREVIATION, ''),
+  );
 }
 
 /** Matches "Cost: £5". */
@@ -80,4 +89,9 @@ export function formatOrdinal(day: number): string {
   const suffix =
     day > 10 && day < 20 ? 'th' : ['st', 'nd', 'rd'][(day % 10) - 1];
   return `${day}${suffix ?? 'th'}`;
+}
+
+/** True for a reply slip's line, with a blank to fill in or a box to tick. */
+export function hasFormField(text: string): boolean {
+  return /\.{5}|_{3}|[☐□]/.test(text);
 }

@@ -12,8 +12,8 @@ const HYPHENATED_PREFIX =
   /\b(?:[a-z]|non|pre|mid|half|after|drop|pick|sign|top|self|well|one|two|three|long|short|full|part|\w+-\w+)-$/i;
 const UNFINISHED_LINK = /(?:https?:\/\/|www\.)\S*[-_=?&]$/;
 
-/** A line with cells, or one that starts with an emoji, a tick box or a timestamp. */
-const STARTS_ENTRY = /\t|^[\u2600-\u27bf\ud83c-\ud83e]|^\[\d/;
+/** Cells, a leading emoji, tick box or timestamp, or a calendar's day number. */
+const STARTS_ENTRY = /\t|^[\u2600-\u27bf\ud83c-\ud83e]|^\[\d|^\d{1,2}$/;
 
 /**
  * Given that `previousLine` fills its column, returns whether `nextLine` is its
