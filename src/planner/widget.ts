@@ -5,7 +5,7 @@ import type { DateRange, IsoDate } from '../types/dates';
 import type { Child } from '../types/family';
 import type { Item } from '../types/items';
 import { getLatestDate } from '../utils/dateOrder';
-import { addDaysToDate } from '../utils/dates';
+import { addDaysToDate, countDaysBetween } from '../utils/dates';
 import { getLastDate, isOverdue } from './week';
 
 export const WIDGET_ROW_COUNT = 5;
