@@ -23,6 +23,7 @@ import {
   applyVerifications,
   getVerificationOutcome,
   verifyPurchases,
+  type Verification,
   type VerificationOutcome,
 } from './verifyPurchases';
 
@@ -114,21 +115,22 @@ export function createPurchasesFeature({
       applyVerifications(cache, verifications, clock.now().toISOString()),
     );
     // Only once access is saved: the store redelivers an unfinished purchase.
-    const activePurchases = verifications
-      .filter(
-        ({ purchase, result }) =>
-          result?.active && storePurchases.includes(purchase),
-      )
-      .map(({ purchase }) => purchase);
-    hasUnfinishedPurchase = !(
-      isSaved &&
-      (await isFulfilled(
-        Promise.all(
-          activePurchases.map(purchase => billing.finishPurchase(purchase)),
-        ),
-      ))
-    );
+    const isFinished =
+      isSaved && (await finishActivePurchases(storePurchases, verifications));
+    hasUnfinishedPurchase = !isFinished;
     return getVerificationOutcome(verifications);
+  }
+
+  /** Returns false if the store failed to finish any of them. */
+  function finishActivePurchases(
+    storePurchases: StorePurchase[],
+    verifications: Verification[],
+  ): Promise<boolean> {
+    const requests = verifications
+      .filter(({ result }) => result?.active)
+      .filter(({ purchase }) => storePurchases.includes(purchase))
+      .map(({ purchase }) => billing.finishPurchase(purchase));
+    return isFulfilled(Promise.all(requests));
   }
 
   /** Serialized, so that an old response cannot overwrite a newer one. */
