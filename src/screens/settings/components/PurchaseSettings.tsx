@@ -10,7 +10,14 @@ import { useCore } from '../../../hooks/useCore';
 import { useRunCommand } from '../../../hooks/useRunCommand';
 import { usePalette } from '../../../hooks/useTheme';
 import { useToast } from '../../../hooks/useToast';
-import { isPurchasedStatus } from '../../../planner/access';
+import { isPurchasedStatus, type AccessStatus } from '../../../planner/access';
+
+/** A subscription that grants no access can still be retrying its payment. */
+const MANAGEABLE_STATUSES: AccessStatus[] = [
+  'weekly',
+  'purchaseEnded',
+  'unverified',
+];
 
 export function PurchaseSettings() {
   const { t } = useTranslation();
@@ -27,22 +34,22 @@ export function PurchaseSettings() {
 
   return (
     <ListSection title={t('purchases.settings.title')}>
-      <ListRow title={title} subtitle={detail} />
+      <ListRow icon="ribbon-outline" title={title} subtitle={detail} />
       {!isPurchasedStatus(status) && (
         <ListRow
+          icon="lock-open-outline"
           title={t(
             status === 'unverified' ? 'purchases.check' : 'purchases.unlock',
           )}
-          colour="primary"
           hasChevron
           onPress={() => navigation.navigate('Paywall')}
         />
       )}
-      {status === 'weekly' && (
+      {MANAGEABLE_STATUSES.includes(status) && (
         <ListRow
           role="link"
+          icon="card-outline"
           title={t('purchases.settings.manage')}
-          colour="primary"
           hasChevron
           onPress={openSubscriptions}
         />
@@ -68,8 +75,8 @@ function RestoreRow() {
 
   return (
     <ListRow
+      icon="refresh-outline"
       title={t('purchases.restore')}
-      colour="primary"
       trailing={
         isRestoring && (
           <ActivityIndicator
