@@ -1,10 +1,10 @@
-import type { Block } from '../../src/reading/document';
 import { readWithRules } from '../../src/reading/readWithRules';
 import type {
   ChildProfile,
   Draft,
   ReadingContext,
 } from '../../src/types/drafts';
+import { parseBlocks } from './parseBlocks';
 
 /** A Thursday. */
 export const TODAY = '2027-01-07';
@@ -21,29 +21,6 @@ export function createChild(
     className: null,
     ...fields,
   };
-}
-
-/** One block for each line: "# heading", "- list item", "cell | cell" or a paragraph. */
-export function parseBlocks(text: string): Block[] {
-  return text
-    .split('\n')
-    .map(line => line.trim())
-    .filter(Boolean)
-    .map((line): Block => {
-      if (line.includes('|')) {
-        return {
-          type: 'tableRow',
-          cells: line.split('|').map(cell => cell.trim()),
-        };
-      }
-      if (/^[#-] /.test(line)) {
-        return {
-          type: line[0] === '#' ? 'heading' : 'listItem',
-          text: line.slice(2),
-        };
-      }
-      return { type: 'paragraph', text: line };
-    });
 }
 
 export function readLetter(

@@ -6,6 +6,7 @@ export const drafts = {
     consent: 'Give {{object}}',
     book: 'Book {{object}}',
     order: 'Order {{object}}',
+    placeOrder: 'Place {{object}} order',
     register: 'Sign up for {{object}}',
     apply: 'Apply for {{object}}',
     reply: 'Reply about {{object}}',

@@ -18,6 +18,9 @@ const MAX_GROUP_SIZE = 12;
 
 function isSameEvent(first: EventStatement, second: EventStatement): boolean {
   const isRelated = measureProximity(first, second) > 0;
+  if (first.time !== second.time && second.clause.tags.sameDay) {
+    return false;
+  }
   if (!first.isClear || !second.isClear) {
     return isRelated || intersects(first.stems, second.stems);
   }
@@ -57,7 +60,8 @@ function isSameRequest(
     first.kind === 'kit' &&
     proximity < SAME_LINE &&
     hasDeadline(first.clause) !== hasDeadline(second.clause) &&
-    Boolean(first.event);
+    first.event !== null &&
+    first.date !== second.date;
   const describe = ({ objects, event, section }: RequestStatement) =>
     (isOtherErrand
       ? objects

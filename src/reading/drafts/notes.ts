@@ -1,6 +1,6 @@
 import { MAX_NOTES_LENGTH } from '../../constants/limits';
 import { i18n } from '../../i18n';
-import { findTagIndex, getToken } from '../mentions/tokens';
+import { findTagIndex, getToken, hasTag } from '../mentions/tokens';
 import type { Clause } from '../mentions/types';
 import {
   listAfter,
@@ -16,6 +16,8 @@ const PLACE_LABELS = new Set(['where', 'venue', 'location']);
 const CODE =
   /^(?: number| is)?[\s:#]{1,3}((?=[a-z/-]{0,20}\d)[a-z\d/-]{3,30})/i;
 const MAX_CODE_DISTANCE = 50;
+/** Under no topic, a link or code is at most this many lines below its request. */
+const MAX_INSTRUCTION_LINE_COUNT = 2;
 
 export function getSentenceText({ line, sentence }: Clause): string {
   return line.text.slice(sentence.start, sentence.end);
@@ -33,7 +35,12 @@ function findPlace({ tokens, line, sentence }: Clause): string | undefined {
     .map(({ key }, index) =>
       key === 'in' || key === 'at' ? getObjectPhrase(tokens, index) : [],
     )
-    .find(phrase => getToken(phrase, phrase.length - 1).tags.placeNoun);
+    .find(
+      phrase =>
+        getToken(phrase, phrase.length - 1).tags[
+          phrase.length > 1 ? 'placeNoun' : 'venueNoun'
+        ],
+    );
   return place && capitalize(renderPhrase(line, place));
 }
 
@@ -77,7 +84,14 @@ function listInstructions({ clause, section, index }: Statement): Clause[] {
     ...nearby.filter(
       other =>
         other.line !== clause.line &&
-        (section.subject.topic || other.line.index === clause.line.index + 1),
+        !(
+          hasTag(other.line.tokens, 'date') &&
+          hasTag(other.line.tokens, 'eventNoun')
+        ) &&
+        (section.subject.topic ||
+          (other.line.index > clause.line.index &&
+            other.line.index - clause.line.index <=
+              MAX_INSTRUCTION_LINE_COUNT)),
     ),
   ];
 }

@@ -9,7 +9,7 @@ import { sharesStem, uncapitalize } from './wording';
 
 /** Builds a title only when the more informative ones before it are too long. */
 type TitleBuilder = () => string;
-type Template = Action | 'payFor' | 'dressAs';
+type Template = Action | 'payFor' | 'dressAs' | 'placeOrder';
 
 const MAX_TITLE_OBJECT_COUNT = 3;
 /** A subject of up to three plain words can modify a noun: "farm trip form". */
@@ -110,7 +110,9 @@ function listPaymentTitles(object: string, subjects: string[]): TitleBuilder[] {
   const isSubjectFuller =
     subjects[0] &&
     subjects[0].length > object.length &&
-    (sharesStem(object, subjects[0]) || (!moneyNoun && !tokens.some(isKit)));
+    (sharesStem(object, subjects[0]) ||
+      (!moneyNoun &&
+        (!tokens.some(isKit) || /^(?:book|gift|item)s$/.test(object))));
   return [
     ...(isSubjectFuller ? subjects : []).map(
       subject => () => describe('payFor', subject),
@@ -155,6 +157,9 @@ export function listRequestTitles(
       ),
       describeAlone,
     ];
+  }
+  if (action === 'order' && request.trigger.key.endsWith('s')) {
+    return [() => describe('placeOrder', object)];
   }
   if (kind === 'money') {
     return listPaymentTitles(object, subjects);

@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
-import { tokenize } from '../mentions/tokenize';
-import { isEventWord } from '../subjects/events/eventNames';
+import { isPluralEvent } from '../subjects/events/describeEvent';
+import { measureProximity, SAME_LINE } from '../subjects/neighbours';
 import type { EventStatement, Statement } from '../subjects/types';
 import { uncapitalize } from './wording';
 
@@ -8,11 +8,6 @@ const MAX_QUALIFIER_WORD_COUNT = 3;
 const OUTING_TO_PLACE =
   /^(trip|visit|excursion|outing|tour) to (?:the )?(.+)$/i;
 const COMPLEMENT = / (?:to|at|in|about|for|from|with) .*$/i;
-
-/** "Performances" heads several events, and is part of the name of none. */
-function isPluralEvent(topic: string): boolean {
-  return topic.endsWith('s') && tokenize(topic).some(isEventWord);
-}
 
 /** Returns an event's name, completed where its own words are not enough. */
 export function getEventName({ name, topic }: EventStatement): string | null {
@@ -38,7 +33,15 @@ export function getSubjectName(statement: Statement): string | null {
     event && (event.isClear || event === statement) && !isNamedByTopic
       ? getEventName(event)
       : null;
+  const goods =
+    statement.kind === 'form' &&
+    statement.action === 'order' &&
+    (!event || measureProximity(statement, event) < SAME_LINE) &&
+    !statement.section.subject.tags.kitNoun
+      ? statement.theme
+      : null;
   const name =
+    goods ??
     eventName ??
     event?.topic ??
     topic ??

@@ -64,6 +64,7 @@ export function splitClauses(
   const sentence = {
     start: tokens[0]!.start,
     end: tokens[tokens.length - 1]!.end,
+    tokens,
   };
   const clauses: Clause[] = [];
   let startIndex = 0;
@@ -93,7 +94,15 @@ export function splitClauses(
         clauseDates.length > 0 &&
         !isDateList(tokens.slice(dateIndex + 1, index))
       ) {
-        endClause(findSplitIndex(tokens, dateIndex + 1, index));
+        // In "Mon - art, Tue - PE", each date starts its own entry.
+        const isAgenda = [dateIndex, index].every(
+          cursor =>
+            getToken(tokens, cursor - 1).tags.punctuation &&
+            [':', '-'].includes(getToken(tokens, cursor + 1).key),
+        );
+        endClause(
+          isAgenda ? index : findSplitIndex(tokens, dateIndex + 1, index),
+        );
       }
       clauseDates.push(dates[dateCount++]!);
       dateIndex = index;

@@ -36,6 +36,10 @@ export function toChildKeys(child: ChildProfile): ChildKeys {
   };
 }
 
+function isNumbered(classKey: string): boolean {
+  return /^\d/.test(classKey);
+}
+
 /**
  * A name overrules a class, and a class overrules a level. A child whose
  * profile lacks the level or class cannot be excluded by it.
@@ -45,8 +49,13 @@ export function isInAudience(child: ChildKeys, audience: Audience): boolean {
   if (childIds.length > 0) {
     return childIds.includes(child.id);
   }
-  if (classKeys.length > 0 && child.classKey) {
-    return classKeys.includes(child.classKey);
+  // "Room 12" says nothing about a child whose class is known by its teacher.
+  const { classKey } = child;
+  if (
+    classKey &&
+    classKeys.some(other => isNumbered(other) === isNumbered(classKey))
+  ) {
+    return classKeys.includes(classKey);
   }
   return (
     levels.length === 0 || child.level === null || levels.includes(child.level)

@@ -9,8 +9,9 @@ import {
 import { isInPastTense } from './dates/tense';
 import { isTitleLike, parseMonthHeading } from './lines';
 import { markNegation } from './negation';
+import { isYear } from './parsers/parseNumericDate';
 import { splitSentences } from './sentences';
-import { getToken, isContentWord } from './tokens';
+import { getToken, hasTag, isContentWord } from './tokens';
 import type { Clause, DateMention, DateOrder, Line, Token } from './types';
 
 const MAX_RECENT_DATE_COUNT = 6;
@@ -24,6 +25,7 @@ export function createDateScope(
     baseDate,
     order,
     monthHeading: null,
+    schoolYear: null,
     weekStart: null,
     recentDates: [],
     previousEntryDate: null,
@@ -52,6 +54,17 @@ function findNamedWeek(tokens: Token[], scope: DateScope): IsoDate | null {
   return null;
 }
 
+/** Returns the 2026 of a heading such as "Term dates 2026/27". */
+function findSchoolYear({ tokens }: Line): number | null {
+  const index = tokens.findIndex(isYear);
+  const { value } = getToken(tokens, index);
+  return index >= 0 &&
+    getToken(tokens, index + 2).value % 100 === (value + 1) % 100 &&
+    hasTag(tokens, 'diaryHeading')
+    ? value
+    : null;
+}
+
 function isBareWeekday({ token }: DateMention): boolean {
   const parts = token.mention?.date?.first;
   return Boolean(parts?.weekday && !parts.day);
@@ -71,6 +84,18 @@ function resolveSentenceDates(
     }
     const mention = { token, ...resolved };
     const previous = dates[dates.length - 1];
+    if (
+      mention.precision === 'reference' &&
+      mention.date === previous?.date &&
+      isContentWord(getToken(sentence, index - 1))
+    ) {
+      // The weekday of "10 Feb: Ash Wednesday" is part of a name.
+      Object.assign(token, {
+        mention: null,
+        tags: { noun: true, periodNoun: true },
+      });
+      return;
+    }
     // "Tomorrow, 5 May" states one date twice.
     if (
       previous &&
@@ -108,6 +133,7 @@ export function readClauses(lines: Line[], scope: DateScope): Clause[] {
     scope.weekStart = (startsWithDate && agendaWeekStart) || headingWeekStart;
     if (line.type === 'heading' && !startsWithDate) {
       scope.recentDates = [];
+      scope.schoolYear = findSchoolYear(line) ?? scope.schoolYear;
     }
     for (const sentence of splitSentences(line)) {
       markNegation(sentence);

@@ -105,8 +105,8 @@ export interface DateMention {
 /** A part of a sentence that has at most one date or list of dates. */
 export interface Clause {
   line: Line;
-  /** The range of the whole sentence, shared by its clauses. */
-  sentence: TextRange;
+  /** The whole sentence, shared by its clauses. */
+  sentence: TextRange & { tokens: Token[] };
   tokens: Token[];
   /** The union of the tags of the tokens that are not negated. */
   tags: Tags;

@@ -1,13 +1,16 @@
 import { mergeAudiences } from '../mentions/family';
+import { ALL_LEVELS } from '../mentions/parsers/parseLevels';
 import { intersects } from '../mentions/stems';
 import { getToken } from '../mentions/tokens';
-import type { Audience, Token } from '../mentions/types';
+import type { Audience, Clause, Token } from '../mentions/types';
+import { hasDeadline } from './mood';
 import { listEarlierInLine } from './neighbours';
 import type { Source } from './types';
 
+const EXCEPTION_MARKERS = new Set(['except', 'excluding']);
 const PRESENT_MARKERS = new Set(['current', 'currently', 'now', 'present']);
 /** Precede a group that is mentioned and not addressed: "run by Year 6". */
-const NON_ADDRESSEE_MARKERS = new Set(['by', 'except', 'including']);
+const NON_ADDRESSEE_MARKERS = new Set(['by', 'including']);
 const NON_ADDRESSEE_SUFFIXES = new Set([
   'classroom',
   'playground',
@@ -42,6 +45,16 @@ function readAddressee(tokens: Token[], index: number): Audience | null {
     NON_ADDRESSEE_SUFFIXES.has(next.key)
   ) {
     return null;
+  }
+  if (
+    EXCEPTION_MARKERS.has(marker.key) ||
+    (marker.key === 'for' &&
+      EXCEPTION_MARKERS.has(getToken(tokens, index - 2).key))
+  ) {
+    return {
+      ...WHOLE_SCHOOL,
+      levels: ALL_LEVELS.filter(level => !audience.levels.includes(level)),
+    };
   }
   return NEXT_LEVEL_MARKERS.has(previous.key)
     ? {
@@ -108,6 +121,17 @@ function isDisjoint<Value>(first: Value[], second: Value[]): boolean {
   return first.length > 0 && second.length > 0 && !intersects(first, second);
 }
 
+function announcesOwnEvent(clause: Clause): boolean {
+  const { eventNoun, closureName, termStart, periodNoun, hypernym } =
+    clause.tags;
+  return (
+    clause.dates.length > 0 &&
+    Boolean(eventNoun || closureName || termStart || periodNoun) &&
+    !hypernym &&
+    !hasDeadline(clause)
+  );
+}
+
 /** Returns the audience of a clause, else of its paragraph, else of its heading. */
 export function inheritAudience(source: Source): Audience | null {
   const { clause, section } = source;
@@ -115,16 +139,25 @@ export function inheritAudience(source: Source): Audience | null {
   if (own || clause.tags.everyone) {
     return own ?? section.audience;
   }
+  // A new event ends the reach of an audience, unless it opens the paragraph.
+  let hasNewEvent = announcesOwnEvent(clause);
   for (const earlier of listEarlierInLine(source)) {
+    const opensParagraph =
+      earlier.sentence.tokens[0] === earlier.line.tokens[0];
+    const isInReach =
+      opensParagraph || earlier.sentence === clause.sentence || !hasNewEvent;
     const isNews =
       earlier.tags.past &&
       !earlier.tags.nonPast &&
-      earlier.tokens[0] !== earlier.line.tokens[0];
+      !earlier.line.tokens[0]!.tags.audience;
     const audience =
-      earlier.tags.audience && !isNews ? findAudience(earlier.tokens) : null;
+      earlier.tags.audience && isInReach && !isNews
+        ? findAudience(earlier.tokens)
+        : null;
     if (audience) {
       return audience;
     }
+    hasNewEvent ||= announcesOwnEvent(earlier);
   }
   return section.audience;
 }

@@ -19,8 +19,12 @@ const DATE_FILLERS = new Set([
   '(',
 ]);
 const DEADLINE_PREPOSITIONS = new Set(['by', 'before']);
-const CLOSING_VERBS = new Set(['close', 'closes', 'closing']);
+/** Mark a deadline only if the sentence is about something to submit. */
+const CLOSING_WORDS = new Set(['close', 'closes', 'closing', 'due to']);
+
 const MAX_CONDITION_TOKEN_COUNT = 6;
+const PARTICIPLE = /^\w{2,}(?:ed|[^r]ing|aring)\b|^(?:paid|sent|brought)/;
+const PERFECT_MARKERS = new Set(['been', 'has', 'have', 'was', 'were', 'who']);
 const SCHOOL_PRONOUNS = new Set(['we', 'i']);
 
 /** Returns the word that introduces a date: "by" in "by noon on Friday". */
@@ -38,36 +42,34 @@ export function getDateIntroducer(
   return getToken(tokens, index);
 }
 
+function isSubmission({ tags, key }: Token): boolean {
+  return Boolean(
+    tags.formNoun ||
+      tags.bookingNoun ||
+      tags.orderNoun ||
+      tags.moneyNoun ||
+      tags.ticketNoun ||
+      tags.workNoun ||
+      tags.registerVerb ||
+      tags.payVerb ||
+      tags.replyVerb ||
+      key === 'sales',
+  );
+}
+
 /** Whether the date of `clause` is the last day to do something. */
 export function hasDeadline(clause: Clause): boolean {
-  const { tags, tokens, dates } = clause;
+  const { tags, tokens, dates, sentence } = clause;
   if (!dates[0]) {
     return false;
   }
-  const introducer = getDateIntroducer(clause, dates[0]);
-  const isSubmission =
-    tags.formNoun ||
-    tags.bookingNoun ||
-    tags.orderNoun ||
-    tags.moneyNoun ||
-    tags.ticketNoun ||
-    tags.registerVerb ||
-    tags.workNoun ||
-    tags.payVerb ||
-    tags.replyVerb ||
-    tokens.some(({ key }) => key === 'sales');
-  return Boolean(
-    DEADLINE_PREPOSITIONS.has(introducer.key) ||
-      tags.deadline ||
-      tokens.some(
-        ({ key }) =>
-          key === 'due back' ||
-          key === 'due in' ||
-          (key === 'due to' && isSubmission) ||
-          (isSubmission && CLOSING_VERBS.has(key)),
-      ) ||
-      (isSubmission && introducer.key === 'until'),
-  );
+  const { key: introducer } = getDateIntroducer(clause, dates[0]);
+  if (DEADLINE_PREPOSITIONS.has(introducer) || tags.deadline) {
+    return true;
+  }
+  const isClosing =
+    introducer === 'until' || tokens.some(({ key }) => CLOSING_WORDS.has(key));
+  return isClosing && sentence.tokens.some(isSubmission);
 }
 
 /** Whether the token at `index` is inside an "if" clause. */
@@ -83,62 +85,68 @@ export function isConditional(tokens: Token[], index: number): boolean {
   return false;
 }
 
+/** Whether a word that can be a verb is a noun here: "the book", "Nature Reserve". */
+function isUsedAsNoun(verb: Token, previous: Token, next: Token): boolean {
+  const { tags, key } = previous;
+  if (tags.determiner && !['all', 'each', 'both'].includes(key)) {
+    return true;
+  }
+  return verb.tags.noun
+    ? Boolean(
+        isContentWord(previous) ||
+          tags.amount ||
+          (tags.preposition && key !== 'to') ||
+          next.tags.orderNoun,
+      )
+    : verb.isCapitalized && isContentWord(previous) && !next.isCapitalized;
+}
+
+/** Whether a verb says what the school does, or what has been done. */
+function isReport(verb: Token, { key }: Token, subject: Token): boolean {
+  const { donateVerb, wearVerb } = verb.tags;
+  return (
+    PERFECT_MARKERS.has(key) ||
+    SCHOOL_PRONOUNS.has(key) ||
+    (SCHOOL_PRONOUNS.has(subject.key) && !donateVerb) ||
+    (key === 'be' && subject.key === 'will' && !wearVerb && !donateVerb) ||
+    (key === 'will' && isContentWord(subject))
+  );
+}
+
+function isImperative(verb: Token, { tags, key }: Token): boolean {
+  const startsCommand =
+    tags.punctuation ||
+    tags.clauseBreak ||
+    tags.conjunction ||
+    tags.mention ||
+    tags.people ||
+    key === 'to' ||
+    key === 'do';
+  return startsCommand && !PARTICIPLE.test(verb.key);
+}
+
 /** Whether the verb at `index` tells or allows the family to do something. */
-export function isDirective(clause: Clause, index: number): boolean {
-  const { tokens, tags: clauseTags } = clause;
+function isDirective({ tokens, tags, dates }: Clause, index: number): boolean {
   const verb = tokens[index]!;
   let cursor = index - 1;
   while (getToken(tokens, cursor).tags.adverb) {
     cursor--;
   }
-  const { tags, key } = getToken(tokens, cursor);
-  const subject = getToken(tokens, cursor - 1);
-  const isNoun =
-    (tags.determiner || (tags.amount && verb.tags.noun)) &&
-    key !== 'all' &&
-    key !== 'each' &&
-    key !== 'both';
-  const isReport =
-    ['been', 'has', 'have', 'was', 'were', 'who'].includes(key) ||
-    SCHOOL_PRONOUNS.has(key) ||
-    (SCHOOL_PRONOUNS.has(subject.key) && !verb.tags.donateVerb) ||
-    (key === 'be' &&
-      subject.key === 'will' &&
-      !verb.tags.wearVerb &&
-      !verb.tags.donateVerb) ||
-    (key === 'will' && isContentWord(subject));
-  const isInName =
-    verb.isCapitalized &&
-    isContentWord(getToken(tokens, cursor)) &&
-    !getToken(tokens, index + 1).isCapitalized;
+  const previous = getToken(tokens, cursor);
   if (
-    isNoun ||
-    isInName ||
-    isReport ||
-    isConditional(tokens, index) ||
-    (verb.tags.noun &&
-      (isContentWord(getToken(tokens, cursor)) ||
-        (tags.preposition && key !== 'to')))
+    isUsedAsNoun(verb, previous, getToken(tokens, index + 1)) ||
+    isReport(verb, previous, getToken(tokens, cursor - 1)) ||
+    isConditional(tokens, index)
   ) {
     return false;
   }
-  const isImperative =
-    (tags.punctuation ||
-      tags.clauseBreak ||
-      tags.conjunction ||
-      tags.mention ||
-      tags.people ||
-      key === 'to' ||
-      key === 'do') &&
-    !/^\w{2,}(?:ed|[^r]ing|aring)\b|^(?:paid|sent|brought)/.test(verb.key);
-  return Boolean(
-    isImperative ||
-      clauseTags.obligation ||
-      clauseTags.permission ||
-      clauseTags.need ||
-      clauseTags.repeat ||
-      clause.dates.length > 0,
-  );
+  const isAsked =
+    tags.obligation ||
+    tags.permission ||
+    tags.need ||
+    tags.repeat ||
+    dates.length > 0;
+  return isAsked || verb.key === 'collecting' || isImperative(verb, previous);
 }
 
 /** Returns the index of the first directive verb with `tag`, or -1. */

@@ -46,7 +46,9 @@ export function listFollowingDetails({ section, index }: Source): Clause[] {
   return takeWhile(
     listAfter(section.clauses, index),
     ({ dates, tags }) =>
-      !tags.signOff && dates.every(date => date.precision === 'reference'),
+      !tags.signOff &&
+      !(tags.sameDay && tags.eventNoun && tags.time) &&
+      dates.every(date => date.precision === 'reference'),
   );
 }
 

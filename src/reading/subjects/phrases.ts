@@ -172,9 +172,7 @@ export function trimPhrase(tokens: Token[]): Token[] {
   );
   const canEnd = (index: number) =>
     !isYear(tokens[index]!) &&
-    (continuesPhrase(tokens, index) ||
-      tokens[index]!.tags.start ||
-      tokens[index]!.tags.finish);
+    (continuesPhrase(tokens, index) || tokens[index]!.tags.finish);
   let endIndex = tokens.length;
   while (endIndex > 0 && !canEnd(endIndex - 1)) {
     endIndex--;

@@ -63,6 +63,7 @@ function isTimetable(
       (clause.tags.sportLessonNoun && clause.tags.nonPast));
   return Boolean(
     section.headingTags.weekly ||
+      (precision === 'weekday' && section.headingTags.timetable) ||
       (precision === 'weekday' && isRoutine(source) && isHabit),
   );
 }

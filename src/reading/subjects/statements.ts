@@ -1,4 +1,4 @@
-import { getToken, isContentWord } from '../mentions/tokens';
+import { findTagIndex, getToken, isContentWord } from '../mentions/tokens';
 import type { Clause, Line, Token } from '../mentions/types';
 import { inheritAudience } from './audiences';
 import { isEventWord } from './events/eventNames';
@@ -72,18 +72,21 @@ function announcesEvent(
 /** Gives "a concert at 2pm the same afternoon" the last date of its section. */
 function resolveSameDay(source: Source): Source {
   const { clause, section, index } = source;
-  const { sameDay, time, eventNoun } = clause.tags;
-  const dated =
+  const { sameDay, time, eventNoun, closed, earlyFinish } = clause.tags;
+  const isEvent =
     sameDay &&
-    time &&
-    eventNoun &&
     clause.dates.length === 0 &&
+    ((time && eventNoun) || closed || earlyFinish);
+  const date =
+    isEvent &&
     listBefore(section.clauses, index).find(
       other => other.dates.length > 0 && !hasDeadline(other),
-    );
-  return dated
-    ? { ...source, clause: { ...clause, dates: dated.dates } }
-    : source;
+    )?.dates[0];
+  if (!date) {
+    return source;
+  }
+  const token = getToken(clause.tokens, findTagIndex(clause.tokens, 'sameDay'));
+  return { ...source, clause: { ...clause, dates: [{ ...date, token }] } };
 }
 
 function createRequest(
@@ -109,7 +112,7 @@ function createRequest(
     isClear: true,
     event: null,
     theme:
-      source.section.subject.topic ||
+      (source.section.subject.topic && demand.action !== 'order') ||
       demand.kind === 'kit' ||
       demand.kind === 'other'
         ? null
@@ -150,6 +153,22 @@ function readClause(source: Source, kitList: Line[]): Statement[] {
     !isDeadline &&
     (demands.length === 0 || announcesEvent(clause, demands));
   const events = hasEvent ? findEvents(source, schedule) : [];
+  if (
+    schedule &&
+    demands.length === 0 &&
+    clause.tags.sportLessonNoun &&
+    events[0]?.isClear
+  ) {
+    demands = [
+      {
+        kind: 'kit',
+        action: 'bring',
+        objects: [],
+        trigger: clause.tokens[0]!,
+        isImplied: true,
+      },
+    ];
+  }
   const requests = demands.flatMap(demand => {
     const request = createRequest(
       source,

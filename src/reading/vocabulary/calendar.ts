@@ -49,9 +49,9 @@ export const CALENDAR = {
     every fortnight, every two weeks, every other week, biweekly`,
   monthly: `of each month, of every month, each month, every month, monthly`,
   /** Makes a date in its clause a deadline. */
-  deadline: `due, due date, deadline, closing date, no later than, not later than,
-    at the latest, cut off, last day to, last day for, last date, final date,
-    payable, overdue`,
+  deadline: `due, due date, deadline, closing date, no later than,
+    not later than, at the latest, cut off, last day to, last day for,
+    last date, final date, payable, overdue, was due, were due`,
   start: `start, starts, starting, begin, begins, beginning, commence, commences,
     commencing, first lesson, first session, with effect from`,
   finish: `end, ends, ending, finish, finishes, finishing, last lesson,
@@ -63,15 +63,17 @@ export const CALENDAR = {
     same afternoon, same morning, same evening, that evening, that night`,
   /** Refers to a deadline that is stated elsewhere. */
   sameDeadline: `same date, same day, by then, by this date, by that date`,
+  /** Makes the date of an event the deadline of a request. */
+  beforehand: `before, prior to, in advance of, ahead of, in time for`,
   urgent: `asap, as soon as possible, as soon as you can, immediately, urgently,
     straight away, right away, earliest convenience`,
   /** Advice that always applies. */
   standing: `every day, each day, daily, everyday, at all times, always,
     all weathers, as usual, policy`,
-  moved: `moved, moving to, moves to, postponed, postpone, rescheduled, reschedule,
-    rearranged, rearrange, brought forward, put back, pushed back, new date,
-    change of date, date change, changed to, changed from, will now, is now on,
-    revised date, switched`,
+  moved: `moved, moving to, moves to, postponed, postpone, rescheduled,
+    reschedule, rearranged, rearrange, brought forward, put back, pushed back,
+    new date, change of date, date change, changed to, changed from, will now,
+    is now on, revised date, switched, extended`,
   cancelled: `cancelled, canceled, cancel, cancelling, canceling, called off,
     not go ahead, not be going ahead, not going ahead, no longer take place,
     no longer going ahead, not be running, not running, not take place,
@@ -79,5 +81,6 @@ export const CALENDAR = {
     wont go ahead, no longer be`,
   /** Introduces the date that an event had before it moved. */
   formerly: `originally, previously, was to, were to, was due, was going to,
-    instead of, rather than, not, was, from`,
+    instead of, rather than, not, was, from, planned for, scheduled for,
+    planned to, scheduled to, booked for`,
 };

@@ -51,11 +51,14 @@ export const EVENT_CUES = {
     marking period, report cards, will be issued, comes home, going home,
     is on leave, will be sent, will be emailed, will be shared, will receive,
     clocks, daylight saving, daylight savings, will be handed, be drawn,
-    open daily, open on, are open`,
+    open daily, open on, are open, lost and found, lost property, backup date,
+    back up date, backup day, back up day, rain date, reserve date,
+    reserve day, wet weather date, postponement date, alternative date,
+    prices go up`,
   /** A time that is not the start of its event. */
   lateTime: `back, return, returning, returns, collect, collected, collection,
-    pick up, picked up, home time, until, till, finish, finishes, finishing, end,
-    ends, lunch, office, ring, call, phone`,
+    pick up, picked up, home time, until, till, finish, finishes, finishing,
+    end, ends, lunch, office, ring, call, phone, dismissal, dismissed`,
   /** Makes "by 8am on Friday" a start time and not a deadline. */
   arrival: `arrive, arrives, arriving, arrival, be at, seated, collected, picked up`,
   /** A place within the school. */

@@ -9,7 +9,8 @@ export const REQUEST_NOUNS = {
     proposal, passport, certificate, cert, ballot, expression of interest,
     order envelope, verification, preference, signature, bottom portion,
     lower portion, bottom half, tear off, section below, sheet, note below,
-    care plan, health plan, action plan`,
+    care plan, health plan, action plan, immunization record,
+    immunisation record, vaccination record`,
   bookingNoun: `appointment, booking, slot, time slot, reservation`,
   orderNoun: `order, ordering, pre order`,
   moneyNoun: `money, monies, payment, contribution, donation, fee, dinner money,
@@ -55,7 +56,8 @@ export const REQUEST_NOUNS = {
     photograph, card, gift, flower, item, goods, material, inhaler, medication,
     copy, produce, ice cream, yearbook, thank you note, carton, postcard,
     recess, crisps, tissues, wipes, guide, dictionary, mat, cushion, lantern,
-    pumpkin, seeds, decoration, treat, valentine, sleeping mat, mug, hamper`,
+    pumpkin, seeds, decoration, treat, valentine, sleeping mat, mug, hamper,
+    whistle, rug, picnic blanket`,
 };
 
 /** Names of events, in the singular. Regular plurals are implied. */
@@ -93,7 +95,12 @@ export const EVENT_NOUNS = {
     colour run, color run, egg hunt, bake off, meet up, info night, kickoff,
     worship, christingle, remembrance, harvest, science week, book parade,
     late start, delayed opening, no school uniform, non school uniform,
-    outdoor school, teddy bears picnic, farewell, pickup, civvies day, game`,
+    outdoor school, teddy bears picnic, farewell, pickup, civvies day, game,
+    detention, strike action, industrial action, work experience, coaching,
+    challenge, measurement, eye test`,
+  /** Can refer back to an event of any more specific name. */
+  hypernym: `event, trip, visit, excursion, outing, tour, show, performance,
+    production, session, lesson, workshop, celebration, meeting, photographer`,
   /** Names an event only with a modifier: "Viking Day". */
   periodNoun: `day, morning, afternoon, evening, night, week, weekend`,
   /** Lessons and clubs that usually repeat. */

@@ -18,12 +18,12 @@ export const REQUEST_VERBS = {
   payVerb: `pay, paid, paying, settle, settled, top up, topped up, clear the,
     contribute, owe, owes, owed, owing, chip in`,
   bringVerb: `bring, brings, bringing, bring in, bring along, brought, pack,
-    be brought in, send with, take along, come with, arrive with`,
+    be brought in, send with, take along, come with, arrive with, byo`,
   wearVerb: `wear, wears, wearing, worn, dress, dressed, dress up, dressed up,
     dressing up, come dressed`,
   /** Asks for clothing only when its object is kit: "come in pyjamas". */
   arriveInVerb: `come in, come to school, come into school, comes to school,
-    arrive in, be in, attend in, attend school in, to school in`,
+    arrive in, be in, attend in, attend school in`,
   buyVerb: `buy, purchase, purchased`,
   donateVerb: `donate, donating, collecting, in return for, in exchange for`,
 };
@@ -45,8 +45,9 @@ export const AMOUNT_CUES = {
     maximum, max, subsidy, put in, thanks to, thank you for, last year,
     last years, was, were, spent, paid so far, come through, rrp, in the shops,
     less, budget, has paid, have paid, you paid, income, earn, late fee,
-    late collection, contributed, subsidised, subsidized, off, lost, came to,
-    cleared, gift of, valued`,
+    late collection, contributed, subsidised, subsidized, off, lost, cleared,
+    gift of, valued, refunds, reimbursed, rise, rising, increase, increased,
+    increasing, remains`,
   /** The amount applies to some families only. */
   concession: `pupil premium, free school meals, fsm, concession, concessions,
     reduced, sibling, siblings, additional, extra, adults, adult`,

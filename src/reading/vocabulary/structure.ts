@@ -30,6 +30,12 @@ export const STRUCTURE = {
     help, class, classes, grades, term, am, pm, after school, before school,
     lunchtime, optional, tbc, tba, tbd, away, student, pupil, name, teacher,
     mandatory`,
+  /** In a heading with no event noun, names the sender and not the subject. */
+  organisation: `friends of, pta, pto, ptfa, pac, trust, governing body, district`,
+  /** Says nothing about which outing it modifies. */
+  plainModifier: `educational, school, class`,
+  /** Over lone weekdays, makes them weekly. */
+  timetable: `timetable, specials, routine, routines, weekly schedule`,
   /** Ends a heading without being part of its subject. */
   noticeNoun: `information, info, reminder, update, news, notice, letter,
     details, arrangements, dates, invitation, announcement, season, permission,

@@ -34,6 +34,8 @@ export interface DateScope {
   baseDate: IsoDate;
   order: DateOrder;
   monthHeading: DateParts | null;
+  /** The year in which the school year of a calendar starts. */
+  schoolYear: number | null;
   /** The Monday of the week that the sentence or its heading names. */
   weekStart: IsoDate | null;
   /** The latest dates of the current section, newest first. */
@@ -45,6 +47,7 @@ export interface DateScope {
 type Resolution = ResolvedDate & Pick<DateMention, 'precision'>;
 
 const FRIDAY = 5;
+const AUGUST = 8;
 /** A list entry this long before the previous entry belongs to the next year. */
 const LIST_ROLLOVER_DAY_COUNT = 270;
 
@@ -155,6 +158,12 @@ function resolveCalendarDate(
   if (year) {
     const date = createDate(year, month, day);
     return date ? resolveFullDate(date, weekday, baseDate) : null;
+  }
+  const calendarDate =
+    scope.schoolYear &&
+    createDate(scope.schoolYear + (month < AUGUST ? 1 : 0), month, day);
+  if (calendarDate && !checkWeekday(calendarDate, weekday).warning) {
+    return { date: calendarDate, warning: null };
   }
   const nextDate = findNextDate(baseDate, month, day);
   if (!nextDate) {

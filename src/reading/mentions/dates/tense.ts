@@ -19,6 +19,7 @@ function isPastMarker(tokens: Token[], index: number): boolean | null {
   ) {
     return false;
   }
+
   // A participle after "be" or a determiner has no tense of its own.
   if (
     previous.tags.determiner ||

@@ -1,5 +1,4 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import type { Weekday } from '../../../types/dates';
 import {
   BOUNDARY,
   getToken,
@@ -18,131 +17,14 @@ import {
   type Match,
   type Token,
 } from '../types';
-import { isYear, parseNumericDate } from './parseNumericDate';
+import { parseDateParts, skipPunctuation } from './parseDateParts';
 import { parseTime } from './parseTime';
 
-const WEEKDAY_MODIFIERS = new Set(['this', 'next', 'last', 'coming', 'the']);
 /** Abbreviations that are also ordinary words. */
 const AMBIGUOUS_WEEKDAYS = new Set(['sat', 'sun', 'wed']);
 const DAY_INTRODUCERS = new Set(['the', 'on', 'by', 'until', 'before', 'due']);
 const MAX_LIST_LENGTH = 8;
 const COMMON_YEAR = 2001;
-
-function skipPunctuation(tokens: Token[], index: number, keys: string): number {
-  const { key, tags } = getToken(tokens, index);
-  return key && tags.punctuation && keys.includes(key) ? index + 1 : index;
-}
-
-/** Parses a day of the month with its optional ordinal suffix. */
-function parseDay(tokens: Token[], index: number): Match<number> | null {
-  const { tags, key, value } = getToken(tokens, index);
-  if (!tags.number) {
-    return null;
-  }
-  const next = getToken(tokens, index + 1);
-  // The keys 5 and 6 adjoin T, so "th" is often mistyped as "5h" or "6h".
-  if (next.key === 'h' && /^\d\d?[56]$/.test(key)) {
-    return { value: Math.floor(value / 10), endIndex: index + 2 };
-  }
-  if (key.length > 2 || value < 1 || value > 31) {
-    return null;
-  }
-  if (isOrdinalSuffix(tokens, index + 1)) {
-    return { value, endIndex: index + 2 };
-  }
-  const isOtherNumber =
-    (!isRangeConnector(next) && parseTime(tokens, index)) ||
-    ('.:'.includes(next.key) &&
-      isAttached(tokens, index + 2) &&
-      getToken(tokens, index + 2).tags.number);
-  return isOtherNumber ? null : { value, endIndex: index + 1 };
-}
-
-function appendYear(
-  tokens: Token[],
-  match: Match<DateParts>,
-): Match<DateParts> {
-  const yearIndex = skipPunctuation(tokens, match.endIndex, ',•-');
-  const year = getToken(tokens, yearIndex);
-  return isYear(year)
-    ? { value: { ...match.value, year: year.value }, endIndex: yearIndex + 1 }
-    : match;
-}
-
-/** Parses "7 June 2027", "June 7th", "7/6" or a lone day number. */
-function parseDayAndMonth(
-  tokens: Token[],
-  index: number,
-): Match<DateParts> | null {
-  const first = getToken(tokens, index);
-  if (first.tags.month) {
-    const dayIndex = skipKey(
-      tokens,
-      skipPunctuation(tokens, index + 1, '.•'),
-      'the',
-    );
-    const day = parseDay(tokens, dayIndex);
-    return (
-      day &&
-      appendYear(tokens, {
-        ...day,
-        value: { month: first.value, day: day.value },
-      })
-    );
-  }
-  const numeric = first.tags.number ? parseNumericDate(tokens, index) : null;
-  const day = numeric ? null : parseDay(tokens, index);
-  if (!day) {
-    return numeric;
-  }
-  // Text recognition reads a raised ordinal suffix as a quotation mark.
-  const suffixEnd = isAttached(tokens, day.endIndex)
-    ? skipPunctuation(tokens, day.endIndex, '-"”\'’™°*')
-    : day.endIndex;
-  const monthIndex = skipKey(tokens, suffixEnd, 'of');
-  const month = getToken(tokens, monthIndex);
-  return month.tags.month
-    ? appendYear(tokens, {
-        value: { day: day.value, month: month.value },
-        endIndex: monthIndex + 1,
-      })
-    : { value: { day: day.value }, endIndex: day.endIndex };
-}
-
-/** Parses one date, with or without its weekday. */
-function parseParts(tokens: Token[], index: number): Match<DateParts> | null {
-  const first = getToken(tokens, index);
-  if (!first.tags.weekday) {
-    return parseDayAndMonth(tokens, skipKey(tokens, index, 'the'));
-  }
-  const weekday = first.value as Weekday;
-  const nameEnd = first.key.endsWith('day')
-    ? index + 1
-    : skipKey(tokens, index + 1, '.');
-  const restIndex = skipKey(
-    tokens,
-    skipPunctuation(tokens, nameEnd, ',(-·:'),
-    'the',
-  );
-  const rest = parseDayAndMonth(tokens, restIndex);
-  const isRestADate =
-    rest &&
-    (rest.value.month ||
-      isOrdinalSuffix(tokens, restIndex + 1) ||
-      (restIndex === nameEnd && !parseTime(tokens, restIndex))) &&
-    (rest.value.month ||
-      !getToken(tokens, rest.endIndex).key.startsWith('grade'));
-  if (!isRestADate) {
-    const { key } = getToken(tokens, index - 1);
-    const modifier = WEEKDAY_MODIFIERS.has(key) ? key : undefined;
-    return { value: { weekday, modifier }, endIndex: index + 1 };
-  }
-  const isBracketed = getToken(tokens, nameEnd).key === '(';
-  return {
-    value: { ...rest.value, weekday },
-    endIndex: isBracketed ? skipKey(tokens, rest.endIndex, ')') : rest.endIndex,
-  };
-}
 
 function parseRangeEnd(
   tokens: Token[],
@@ -157,7 +39,7 @@ function parseRangeEnd(
   const isMove = tokens
     .slice(Math.max(0, index - 4), index)
     .some(token => token.tags.moved);
-  const last = parseParts(tokens, first.endIndex + 1);
+  const last = parseDateParts(tokens, first.endIndex + 1);
   if (!last || (isMove && connector.key === 'to')) {
     return null;
   }
@@ -182,13 +64,53 @@ function findListEnd(tokens: Token[], index: number): DateParts | null {
   for (let count = 0; count < MAX_LIST_LENGTH; count++) {
     const next =
       isListConnector(getToken(tokens, cursor)) &&
-      parseParts(tokens, skipKey(tokens, cursor + 1, 'and'));
+      parseDateParts(tokens, skipKey(tokens, cursor + 1, 'and'));
     if (!next || next.value.month) {
       return next ? next.value : null;
     }
     cursor = next.endIndex;
   }
   return null;
+}
+
+/** Returns the month that starts a list such as "May 4, 11 and 18". */
+function findListMonth(
+  tokens: Token[],
+  index: number,
+  endIndex: number,
+): number | undefined {
+  if (
+    !isListConnector(getToken(tokens, index - 1)) ||
+    isContentWord(getToken(tokens, endIndex)) ||
+    parseTime(tokens, index)
+  ) {
+    return undefined;
+  }
+  let cursor = index - 1;
+  const isInList = () =>
+    getToken(tokens, cursor).tags.number ||
+    isListConnector(getToken(tokens, cursor)) ||
+    isOrdinalSuffix(tokens, cursor);
+  while (index - cursor < MAX_LIST_LENGTH * 2 && isInList()) {
+    cursor--;
+  }
+  const { tags, value } = getToken(
+    tokens,
+    getToken(tokens, cursor).key === '.' ? cursor - 1 : cursor,
+  );
+  return tags.month && getToken(tokens, cursor + 1).tags.number
+    ? value
+    : undefined;
+}
+
+/** Gives the first date of a range or list the month and year stated after it. */
+function completeParts(parts: DateParts, later: DateParts | null): void {
+  if (!parts.day || !later?.day || !later.month) {
+    return;
+  }
+  const previousMonth = ((later.month + 10) % 12) + 1;
+  parts.month ??= parts.day > later.day ? previousMonth : later.month;
+  parts.year ??= later.year && later.year - (parts.month > later.month ? 1 : 0);
 }
 
 /** Parses "end of September". */
@@ -229,7 +151,7 @@ function isPartialDate(
   }
   if (weekday) {
     return (
-      Boolean(day || modifier) ||
+      Boolean(day || (modifier && modifier !== 'the')) ||
       !AMBIGUOUS_WEEKDAYS.has(getToken(tokens, index).key) ||
       (previous.key !== 'the' && DAY_INTRODUCERS.has(previous.key)) ||
       (previous === BOUNDARY && isSeparator(next))
@@ -266,27 +188,23 @@ export function parseDate(
   }
   const isWeek = tags.weekPrefix === true;
   const startIndex = isWeek ? skipPunctuation(tokens, index + 1, '/:.') : index;
-  const first = parseParts(tokens, startIndex);
+  const first = parseDateParts(tokens, startIndex);
   if (!first) {
     return null;
   }
   const last = parseRangeEnd(tokens, index, first);
   const parts = first.value;
-  if (parts.day && !parts.month) {
-    const source = last?.value ?? findListEnd(tokens, first.endIndex);
+  if (last) {
+    completeParts(parts, last.value);
+  } else if (parts.day && !parts.month) {
+    const listEnd = findListEnd(tokens, first.endIndex);
+    // In "room 3, Monday 10 May", the number is not the first of two dates.
     const isListed =
       parts.weekday ||
       isOrdinalSuffix(tokens, startIndex + 1) ||
-      !source?.weekday;
-    if (source?.month && source.day && isListed) {
-      const isMonthBefore = parts.day > source.day;
-      parts.month = isMonthBefore
-        ? ((source.month + 10) % 12) + 1
-        : source.month;
-    }
-  }
-  if (parts.month && last?.value.month && last.value.year) {
-    parts.year ??= last.value.year - (parts.month > last.value.month ? 1 : 0);
+      !listEnd?.weekday;
+    completeParts(parts, isListed ? listEnd : null);
+    parts.month ??= findListMonth(tokens, startIndex, first.endIndex);
   }
   const match = {
     value: { first: parts, last: last?.value ?? null, isWeek },

@@ -32,6 +32,8 @@ function listRange(first: number, last: number): number[] {
   return levels;
 }
 
+export const ALL_LEVELS = listRange(-1, MAX_LEVEL);
+
 /** Whether a named level is used in another sense, such as a school's name. */
 function isOtherSense(tokens: Token[], index: number): boolean {
   const { key } = getToken(tokens, index);

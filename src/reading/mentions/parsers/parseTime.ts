@@ -83,6 +83,7 @@ export function parseTime(
     suffix ||
     end?.value.suffix ||
     separator === ':' ||
+    (end && TIME_PREPOSITIONS.has(previous.key)) ||
     (separator &&
       (end ||
         TIME_PREPOSITIONS.has(previous.key) ||

@@ -1,135 +1,152 @@
 import { intersects } from '../../mentions/stems';
-import type { Clause } from '../../mentions/types';
+import type { Token } from '../../mentions/types';
 import { getDateIntroducer } from '../mood';
 import { listAfter, listBefore, measureProximity } from '../neighbours';
-import { getObjectPhrase } from '../phrases';
-import type { EventStatement, Statement } from '../types';
-import { isEventWord } from './eventNames';
+import type { EventStatement, RequestStatement, Statement } from '../types';
+import { findDeniedEvent } from './eventNames';
 import { classifyTags } from './eventTypes';
 
-function listSentenceClauses({
-  section,
-  clause,
-  index,
-}: EventStatement): Clause[] {
-  return [
-    clause,
-    ...listBefore(section.clauses, index),
-    ...listAfter(section.clauses, index),
-  ].filter(other => other.sentence === clause.sentence);
+const NEW_DATE_INTRODUCERS = new Set([
+  'to',
+  'until',
+  'for',
+  'is',
+  'be',
+  'take place',
+  'held',
+]);
+/** Mark a former date only directly before it: "not Monday", "from 4 May". */
+const WEAK_FORMER_MARKERS = new Set(['not', 'was', 'from']);
+
+function isChangeCue({ tags, isNegated }: Token): boolean {
+  return Boolean(tags.moved || tags.cancelled) && !isNegated;
 }
 
-/** Whether a clause says that an event is not on: "No swimming on 4 May". */
-function isDenied({ tokens, tags }: Clause): boolean {
-  return (
-    !classifyTags(tags) &&
-    !tags.earlyFinish &&
-    !tags.termEnd &&
-    !tags.periodNoun &&
-    tokens.some(
-      ({ key }, index) =>
-        key === 'no' && getObjectPhrase(tokens, index).some(isEventWord),
-    )
-  );
-}
-
-/** Whether the date of `event` is one on which it will no longer happen. */
-function isFormerDate(event: EventStatement): boolean {
-  const { clause, date } = event;
-  if (!date || event.type === 'closure' || clause.tags.condition) {
+/** Whether the date of `statement` is one that no longer applies. */
+function hasFormerDate({ clause, date }: Statement): boolean {
+  if (!date || clause.tags.condition) {
     return false;
   }
-  const cue = clause.tokens.find(
-    ({ tags, isNegated }) => (tags.moved || tags.cancelled) && !isNegated,
-  );
   const introducer = getDateIntroducer(clause, date);
-  if (!cue) {
-    if (isDenied(clause)) {
-      return true;
-    }
-    const isMarked = clause.tokens.some(
-      ({ tags, key, start }) =>
-        tags.formerly &&
-        start < date.token.start &&
-        (key === introducer.key || key.length > 4),
-    );
-    return (
-      isMarked &&
-      (introducer.tags.negator === true ||
-        listSentenceClauses(event).some(
-          ({ tags }) => tags.moved || tags.cancelled,
-        ))
+  if (!clause.sentence.tokens.some(isChangeCue)) {
+    return Boolean(
+      (introducer.tags.formerly && introducer.tags.negator) ||
+        findDeniedEvent(clause),
     );
   }
-  const isNewDate =
+  const before = clause.tokens.filter(({ start }) => start < date.token.start);
+  const cueIndex = before.findIndex(isChangeCue);
+  const isMarked = before.some(
+    (token, index) =>
+      index > cueIndex &&
+      token.tags.formerly &&
+      (token === introducer || !WEAK_FORMER_MARKERS.has(token.key)),
+  );
+  if (isMarked || cueIndex < 0) {
+    return isMarked || clause.tokens.some(isChangeCue);
+  }
+  const cue = before[cueIndex]!;
+  return !(
     cue.tags.moved &&
-    cue.start < date.token.start &&
-    !introducer.tags.formerly &&
     (introducer === cue ||
-      ['to', 'until', 'for', 'is', 'be', 'take place', 'held'].includes(
-        introducer.key,
-      ) ||
-      cue.key.includes('now')) &&
-    !clause.tokens.some(
-      ({ key, start }) =>
-        key === 'originally' && start > cue.start && start < date.token.start,
-    );
-  return !isNewDate;
+      NEW_DATE_INTRODUCERS.has(introducer.key) ||
+      cue.key.includes('now'))
+  );
+}
+
+function moveEvent(former: EventStatement, successor: EventStatement): void {
+  successor.change = { type: 'moved', previousDate: former.date?.date ?? null };
+  successor.audience ??= former.audience;
+  if (former.name && !classifyTags(successor.clause.tags)) {
+    const { name, type, stems } = former;
+    Object.assign(successor, { name, type, stems });
+  }
+  successor.isClear = successor.name !== null;
+}
+
+/** Moves or cancels `former`. Returns the statements that are now obsolete. */
+function changeEvent(
+  former: EventStatement,
+  neighbours: Statement[],
+): Statement[] {
+  const previousDate = former.date?.date ?? null;
+  const events = neighbours.filter(other => other.kind === 'event');
+  const restatements = events.filter(
+    other =>
+      other.date?.date === previousDate &&
+      (intersects(other.stems, former.stems) ||
+        other.clause.line === other.section.heading),
+  );
+  const successor = events.find(
+    ({ date, clause }) =>
+      date?.date !== previousDate &&
+      (clause.tags.moved ||
+        (clause.sentence === former.clause.sentence &&
+          !former.clause.tags.cancelled &&
+          !findDeniedEvent(former.clause))),
+  );
+  if (!successor) {
+    former.change = { type: 'cancelled', previousDate };
+    return restatements;
+  }
+  moveEvent(former, successor);
+  return [former, ...restatements];
+}
+
+/** Gives a request the later date of "extended from 4 May to 11 May". */
+function extendDeadline(
+  request: RequestStatement,
+  neighbours: Statement[],
+): Statement[] {
+  const successor = neighbours.find(
+    ({ clause, date }) =>
+      date &&
+      clause !== request.clause &&
+      clause.sentence === request.clause.sentence,
+  );
+  request.date = successor?.date ?? request.date;
+  return successor ? [successor] : [];
 }
 
 /**
- * Marks the events that the letter moves or cancels. The former date of a moved
- * event is removed and recorded on the new one.
+ * Applies what the letter moves or cancels. The former date of a moved event is
+ * removed, and recorded on the new one.
  */
 export function applyScheduleChanges(statements: Statement[]): Statement[] {
-  const events = statements.filter(statement => statement.kind === 'event');
-  const formerEvents = new Set(events.filter(isFormerDate));
-  const removed = new Set<Statement>();
-  events.forEach((event, index) => {
-    if (!formerEvents.has(event)) {
-      if (event.clause.tags.moved && !event.clause.tags.condition) {
-        event.change ??= { type: 'moved', previousDate: null };
+  const formers = new Set(
+    statements.filter(
+      statement =>
+        hasFormerDate(statement) &&
+        !(
+          statement.kind === 'event' &&
+          statement.type === 'closure' &&
+          !statement.clause.tags.moved
+        ),
+    ),
+  );
+  const obsolete = new Set(
+    statements.flatMap((statement, index) => {
+      if (!formers.has(statement)) {
+        if (
+          statement.kind === 'event' &&
+          statement.clause.tags.moved &&
+          !statement.clause.tags.condition &&
+          !statement.schedule
+        ) {
+          statement.change ??= { type: 'moved', previousDate: null };
+        }
+        return [];
       }
-      return;
-    }
-    const previousDate = event.date!.date;
-    const neighbours = [
-      ...listAfter(events, index),
-      ...listBefore(events, index),
-    ].filter(
-      other => !formerEvents.has(other) && measureProximity(event, other) > 0,
-    );
-    const successor = neighbours.find(
-      other =>
-        other.date?.date !== previousDate &&
-        (other.clause.tags.moved ||
-          (other.clause.sentence === event.clause.sentence &&
-            !event.clause.tags.cancelled)),
-    );
-    neighbours
-      .filter(
-        other =>
-          other.date?.date === previousDate &&
-          (intersects(other.stems, event.stems) ||
-            other.clause.line === other.section.heading),
-      )
-      .forEach(other => removed.add(other));
-    if (successor) {
-      successor.change = { type: 'moved', previousDate };
-      successor.audience ??= event.audience;
-      if (
-        event.name &&
-        !successor.clause.tags.eventNoun &&
-        !successor.clause.tags.outingNoun
-      ) {
-        const { name, type, stems } = event;
-        Object.assign(successor, { name, type, stems });
-      }
-      successor.isClear = successor.name !== null;
-      removed.add(event);
-    } else {
-      event.change = { type: 'cancelled', previousDate };
-    }
-  });
-  return statements.filter(statement => !removed.has(statement));
+      const neighbours = [
+        ...listAfter(statements, index),
+        ...listBefore(statements, index),
+      ].filter(
+        other => !formers.has(other) && measureProximity(statement, other) > 0,
+      );
+      return statement.kind === 'event'
+        ? changeEvent(statement, neighbours)
+        : extendDeadline(statement, neighbours);
+    }),
+  );
+  return statements.filter(statement => !obsolete.has(statement));
 }

@@ -1,16 +1,38 @@
 import { intersects, listStems } from '../../mentions/stems';
+import { tokenize } from '../../mentions/tokenize';
 import type { Clause } from '../../mentions/types';
 import { hasDeadline } from '../mood';
 import { listBefore } from '../neighbours';
 import { isProse, renderPhrase } from '../phrases';
-import type { EventName, EventStatement, Source } from '../types';
-import { nameEvent, nameEventByPosition, nameEventInProse } from './eventNames';
+import type {
+  EventName,
+  EventStatement,
+  EventType,
+  Section,
+  Source,
+} from '../types';
+import {
+  isEventWord,
+  nameEvent,
+  nameEventByPosition,
+  nameEventInProse,
+} from './eventNames';
 import { classifySchoolDay, classifyTags, findClosureName } from './eventTypes';
 
 export type EventDescription = Pick<
   EventStatement,
   'type' | 'name' | 'topic' | 'isClear'
 >;
+
+/** "Performances" heads several events, and is part of the name of none. */
+export function isPluralEvent(topic: string): boolean {
+  return /^\S+s$/.test(topic) && tokenize(topic).some(isEventWord);
+}
+
+/** Whether a section's heading names only a year or class. */
+function isUnderAudienceHeading({ audience, headingTags }: Section): boolean {
+  return audience !== null && !headingTags.noun;
+}
 
 /** Returns the event that an earlier clause names, for "It takes place on 4 May". */
 function findEarlierName({ section, index, clause }: Source): EventName | null {
@@ -41,7 +63,7 @@ function describeSchoolDay(
       : null;
   const type =
     classifySchoolDay(clause) ??
-    (heading && !own && !clause.tags.nonEvent
+    (heading && !own && !clause.tags.nonEvent && !classifyTags(heading.tags)
       ? classifySchoolDay(heading)
       : null);
   if (!type) {
@@ -76,6 +98,32 @@ function isFirstDate({ section, index, clause }: Source): boolean {
   );
 }
 
+/** Whether the words of a clause only refer to the event that its heading names. */
+function refersToTopic(
+  source: Source,
+  own: EventName,
+  topicType: EventType | null,
+): boolean {
+  const { clause, section } = source;
+  const { topic, tags } = section.subject;
+  const topicStems = listStems(topic ?? '');
+  if (listStems(own.text).every(stem => topicStems.includes(stem))) {
+    return true;
+  }
+  if (own.form === 'generic') {
+    return Boolean(
+      topicType &&
+        clause.tags.hypernym &&
+        !isPluralEvent(topic!) &&
+        (isFirstDate(source) || (tags.outingNoun && clause.tags.outingNoun)),
+    );
+  }
+  const isVenue =
+    own.form === 'place' ||
+    (own.form === 'destination' && topicType === 'occasion');
+  return isVenue && isFirstDate(source) && !isUnderAudienceHeading(section);
+}
+
 /** Describes an event by the topic of its heading, if that is what the date is of. */
 function describeByTopic(
   source: Source,
@@ -83,25 +131,8 @@ function describeByTopic(
 ): EventDescription | null {
   const { clause, section } = source;
   const { topic, tags } = section.subject;
-  if (!topic) {
-    return null;
-  }
   const topicType = classifyTags(tags) ?? (tags.periodNoun ? 'occasion' : null);
-  const isRestated =
-    own && listStems(own.text).every(stem => listStems(topic).includes(stem));
-  const isMainDate =
-    own?.form === 'generic' &&
-    topicType &&
-    /\s/.test(topic) &&
-    !clause.tags.sameDay &&
-    (isFirstDate(source) || (tags.outingNoun && clause.tags.outingNoun));
-  const isVenueOfTopic =
-    (own?.form === 'place' ||
-      (own?.form === 'destination' && topicType === 'occasion')) &&
-    (topicType || own.form === 'place') &&
-    isFirstDate(source) &&
-    (!section.audience || section.headingTags === tags || !section.heading);
-  if (own && !isRestated && !isMainDate && !isVenueOfTopic) {
+  if (!topic || (own && !refersToTopic(source, own, topicType))) {
     return null;
   }
   const { nonPast, time, audience } = clause.tags;
@@ -109,56 +140,77 @@ function describeByTopic(
     type: topicType ?? classifyTags(clause.tags) ?? 'occasion',
     name: {
       text: topic,
-      form:
-        isRestated && own.form === 'destination' && !topicType
-          ? 'destination'
-          : 'topic',
+      form: own?.form === 'destination' && !topicType ? 'destination' : 'topic',
     },
     topic: null,
-    isClear: Boolean(
-      topicType ||
-        own ||
-        nonPast ||
-        time ||
-        audience ||
-        !isProse(clause.tokens),
-    ),
+    isClear:
+      !tags.nonEvent &&
+      Boolean(
+        topicType ||
+          own ||
+          nonPast ||
+          time ||
+          audience ||
+          !isProse(clause.tokens),
+      ),
   };
 }
 
 /** Whether `name` needs its heading to make sense: "Phonics" and "meeting". */
 function needsTopic(source: Source, { form }: EventName): boolean {
   const { tags } = source.section.subject;
-  if (form === 'entry') {
-    return (
-      classifyTags(tags) !== null &&
-      !classifyTags(source.clause.tags) &&
-      !source.clause.tags.periodNoun
-    );
+  switch (form) {
+    case 'entry':
+      return (
+        classifyTags(tags) !== null &&
+        !classifyTags(source.clause.tags) &&
+        !source.clause.tags.periodNoun
+      );
+    case 'generic':
+      return classifyTags(tags) !== null || isFirstDate(source);
+    default:
+      return (
+        form === 'phrase' &&
+        Boolean(tags.eventNoun || tags.periodNoun) &&
+        isFirstDate(source)
+      );
   }
-  return (
-    isFirstDate(source) &&
-    (form === 'generic' ||
-      (form === 'phrase' && Boolean(tags.eventNoun || tags.periodNoun)))
-  );
+}
+
+/** Returns the earlier name that a clause refers to with "it" or "the club". */
+function resolveName(
+  source: Source,
+  stated: EventName | null,
+): EventName | null {
+  const { section } = source;
+  const { tags } = section.subject;
+  const hasEventTopic =
+    (classifyTags(tags) || tags.periodNoun) && !isUnderAudienceHeading(section);
+  if (stated ? stated.form !== 'generic' : hasEventTopic) {
+    return stated;
+  }
+  const earlier = findEarlierName(source);
+  if (!stated) {
+    return section.subject.topic
+      ? earlier
+      : nameEventByPosition(source.clause) ?? earlier;
+  }
+  return earlier?.text.toLowerCase().endsWith(stated.text.toLowerCase())
+    ? earlier
+    : stated;
 }
 
 /** Works out what happens on the date of a clause, from its words and its heading. */
 export function describeEvent(source: Source): EventDescription {
   const { clause, section } = source;
   const stated = nameEvent(clause);
-  // Under a year's heading, its own earlier sentence says more than the letter's title.
-  const isUnderAudience =
-    section.audience && section.headingTags !== section.subject.tags;
-  const own = stated ?? (isUnderAudience ? findEarlierName(source) : null);
+  const name = resolveName(source, stated);
   const described =
-    describeSchoolDay(source, stated) ?? describeByTopic(source, own);
+    describeSchoolDay(source, stated) ?? describeByTopic(source, name);
   if (described) {
     return described;
   }
-  const name = own ?? nameEventByPosition(clause) ?? findEarlierName(source);
   const { topic } = section.subject;
-
   const addsTopic =
     topic &&
     name &&

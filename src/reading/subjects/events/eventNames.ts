@@ -14,6 +14,7 @@ import {
   trimPhrase,
 } from '../phrases';
 import type { EventName } from '../types';
+import { classifyTags } from './eventTypes';
 
 const COMPLEMENT_PREPOSITIONS = new Set(['to', 'of', 'about']);
 
@@ -242,8 +243,29 @@ function namePlace({ tokens, tags, line }: Clause): EventName | null {
   return null;
 }
 
+/** Returns the event that a clause says is not on: "No swimming on 4 May". */
+export function findDeniedEvent({ tokens, tags }: Clause): Token[] | undefined {
+  const namesOtherEvent =
+    classifyTags(tags) ||
+    tags.earlyFinish ||
+    tags.termEnd ||
+    tags.periodNoun ||
+    tags.closureName;
+  return tags.negator && !namesOtherEvent
+    ? tokens
+        .map(({ key }, index) =>
+          key === 'no' ? getObjectPhrase(tokens, index) : [],
+        )
+        .find(phrase => phrase.some(isEventWord))
+    : undefined;
+}
+
 /** Returns the name that a clause gives its own event. */
 export function nameEvent(clause: Clause): EventName | null {
+  const denied = findDeniedEvent(clause);
+  if (denied) {
+    return { text: renderPhrase(clause.line, denied), form: 'phrase' };
+  }
   return (
     (isEntry(clause) ? nameEntry(clause) : null) ?? nameEventInProse(clause)
   );

@@ -35,27 +35,39 @@ function isEventDate(
   );
 }
 
+/** Whether the family has nothing to do on the date, as when reports go home. */
+export function isNonEvent({ tags, tokens }: Clause): boolean {
+  return (
+    tags.nonEvent === true &&
+    !(
+      tags.time &&
+      tags.eventNoun &&
+      tokens.some(({ key }) => key === 'issued' || key === 'opens')
+    )
+  );
+}
+
 /** A weekday alone, or a repeat, is often a remark about staff or opening hours. */
 function isRemark(
   { clause, section }: Source,
   { type, name }: EventDescription,
   schedule: Schedule | null,
 ): boolean {
+  const { tags, tokens, dates } = clause;
   if (
     isSchoolDayType(type) ||
-    !(schedule || clause.dates[0]?.precision === 'weekday')
+    !(schedule || dates[0]?.precision === 'weekday')
   ) {
     return false;
   }
-  const isNamed = classifyTags(clause.tags)
+  if (tokens[0]!.tags.honorific || tokens.some(({ key }) => key === 'open')) {
+    return true;
+  }
+  const isNamed = classifyTags(tags)
     ? name !== null
-    : !isProse(clause.tokens) && classifyTags(section.subject.tags) !== null;
-  return (
-    !(
-      isNamed ||
-      (!schedule && name?.form !== 'topic' && clause.tags.periodNoun)
-    ) || clause.tokens[0]!.tags.honorific === true
-  );
+    : !isProse(tokens) && classifyTags(section.subject.tags) !== null;
+  const isNamedDay = !schedule && name?.form !== 'topic' && tags.periodNoun;
+  return !isNamed && !isNamedDay;
 }
 
 function findTime(
@@ -94,13 +106,16 @@ export function findEvents(
   }
   const description = describeEvent(source);
   const { type, name, topic } = description;
-  const isForWholeSchool = type === 'closure' || type === 'termEnd';
+  const isForWholeSchool =
+    isSchoolDayType(type) &&
+    (type !== 'earlyFinish' ||
+      clause.tokens.some(({ key }) => key.startsWith('school')));
   const audience = isForWholeSchool
     ? findAudience(clause.tokens) ?? WHOLE_SCHOOL
     : inheritAudience(source);
   const isClear =
     description.isClear &&
-    (isSchoolDayType(type) || !clause.tags.nonEvent) &&
+    (isSchoolDayType(type) || !isNonEvent(clause)) &&
     !isRemark(source, description, schedule);
   const isChoice =
     dates.length > 1 && clause.tokens.some(({ key }) => key === 'or');

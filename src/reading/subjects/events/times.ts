@@ -7,15 +7,22 @@ import type {
   DateMention,
   Token,
 } from '../../mentions/types';
+import { hasDeadline } from '../mood';
 import { listEarlierInLine, listFollowingDetails } from '../neighbours';
 import type { Source } from '../types';
 
 /** Returns the time of `date` in a list of dates, else the clause's first time. */
 export function findClauseTime(
-  { tokens, dates }: Clause,
+  clause: Clause,
   date: DateMention | null,
 ): TimeOfDay | null {
-  const times = tokens.filter(token => token.tags.time);
+  const { tokens, dates } = clause;
+  const times = tokens.filter(
+    (token, index) =>
+      token.tags.time &&
+      (hasDeadline(clause) ||
+        !['until', 'till'].includes(getToken(tokens, index - 1).key)),
+  );
   const own =
     date && dates.length > 1 && times.length >= dates.length
       ? times[dates.indexOf(date)]

@@ -1,5 +1,6 @@
 import { isContentWord } from '../../mentions/tokens';
 import { canOverlap } from '../audiences';
+import { nameEventInProse } from '../events/eventNames';
 import { hasDeadline, hasDirective } from '../mood';
 import {
   findClosest,
@@ -7,6 +8,7 @@ import {
   listBefore,
   measureProximity,
   SAME_LINE,
+  SAME_SUBJECT,
 } from '../neighbours';
 import type { RequestStatement, Statement } from '../types';
 import { takeEventDate } from './linkEvents';
@@ -22,6 +24,18 @@ export function getMinorUnits(request: RequestStatement): number {
 /** An application for a school place has nothing to do with the requests around it. */
 function isApplication({ action, trigger }: RequestStatement): boolean {
   return action === 'apply' || trigger.key.startsWith('application');
+}
+
+/** Under no topic, separate entries of a list are separate matters. */
+function isInReach(
+  request: RequestStatement,
+  other: RequestStatement,
+): boolean {
+  const proximity = measureProximity(request, other);
+  const areEntries =
+    !request.section.subject.topic &&
+    [request, other].every(({ clause }) => clause.line.type === 'listItem');
+  return proximity >= (areEntries ? SAME_LINE : SAME_SUBJECT);
 }
 
 function takeDeadline(
@@ -139,8 +153,16 @@ function linkCharge(
     }
     return { ...takeDeadline(undated, deadline), objects };
   }
-  if (event && !event.schedule) {
-    return takeEventDate(undated, event);
+  if (event) {
+    const firstDate = event.schedule?.boundClauses[0]?.dates[0];
+    const isPerSession =
+      event.schedule && (clause.tags.rate || clause.tags.weekly);
+    return {
+      ...takeEventDate(undated, event),
+      ...(isPerSession
+        ? {}
+        : { schedule: null, date: firstDate ?? event.date }),
+    };
   }
   return kit ? takeDeadline(undated, kit) : undated;
 }
@@ -151,11 +173,26 @@ function linkRequest(
   absorbed: Set<Statement>,
 ): RequestStatement | null {
   const dated = neighbours.filter(isDated);
-  if (request.amountToken) {
-    return linkCharge(request, dated, absorbed);
-  }
+  const isSameDebt = (other: RequestStatement) =>
+    other.kind === 'money' &&
+    request.kind === 'money' &&
+    !isDated(other) &&
+    measureProximity(request, other) >= SAME_LINE;
   if (request.clause.tags.urgent) {
-    return request;
+    const charge = neighbours.find(
+      other => isSameDebt(other) && other.amountToken,
+    );
+    return charge && !request.amountToken
+      ? { ...request, amountToken: charge.amountToken, objects: charge.objects }
+      : request;
+  }
+  if (request.amountToken) {
+    return neighbours.some(
+      other =>
+        isSameDebt(other) && other.clause.tags.urgent && !other.amountToken,
+    )
+      ? null
+      : linkCharge(request, dated, absorbed);
   }
   if (request.kind === 'kit') {
     const kit = findClosest(
@@ -186,9 +223,10 @@ function linkRequest(
   if (deadline) {
     return takeDeadline(request, deadline);
   }
-  const { sameDay, bringVerb } = request.clause.tags;
+  const { sameDay, beforehand, bringVerb } = request.clause.tags;
   return request.event &&
     (sameDay ||
+      (beforehand && nameEventInProse(request.clause)) ||
       bringVerb ||
       (request.kind === 'money' && !request.trigger.tags.payVerb))
     ? takeEventDate(request, request.event)
@@ -213,7 +251,7 @@ export function linkDeadlines(statements: Statement[]): Statement[] {
         .filter(other => other.kind !== 'event')
         .filter(
           other =>
-            measureProximity(statement, other) > 0 &&
+            isInReach(statement, other) &&
             isApplication(other) === isApplication(statement) &&
             canOverlap(statement.audience, other.audience),
         );

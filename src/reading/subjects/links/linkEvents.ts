@@ -1,7 +1,8 @@
 import { intersects, listStems } from '../../mentions/stems';
 import { canOverlap, isWholeSchool } from '../audiences';
 import { nameEventInProse } from '../events/eventNames';
-import { isSchoolDayType } from '../events/events';
+import { isNonEvent, isSchoolDayType } from '../events/events';
+import { hasDeadline } from '../mood';
 import {
   findClosest,
   listAfter,
@@ -10,15 +11,13 @@ import {
   SAME_LINE,
   SAME_SENTENCE,
 } from '../neighbours';
-import { isProse } from '../phrases';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 
 function isPreparedFor(statement: Statement): statement is EventStatement {
   return (
     statement.kind === 'event' &&
     statement.type !== 'closure' &&
-    statement.change?.type !== 'cancelled' &&
-    !statement.clause.tags.nonEvent
+    !isNonEvent(statement.clause)
   );
 }
 
@@ -110,9 +109,8 @@ function chooseEvent(
     request.kind !== 'form' &&
     request.kind !== 'money' &&
     request.date &&
-    !request.audience &&
-    closest?.clause.tags.audience &&
-    !isProse(closest.clause.tokens)
+    closest?.clause.line.type === 'tableRow' &&
+    (hasDeadline(request.clause) || !request.clause.tags.clothingNoun)
   ) {
     return null;
   }
@@ -223,7 +221,9 @@ export function linkEvents(statements: Statement[]): Statement[] {
       .filter(
         event =>
           canOverlap(request.audience, event.audience) &&
-          !isOverBefore(event, request),
+          !isOverBefore(event, request) &&
+          (event.change?.type !== 'cancelled' ||
+            request.clause.tokens.some(({ key }) => key === 'instead')),
       );
     const event = chooseEvent(request, events);
     if (!event) {

@@ -1,6 +1,8 @@
 import { addDaysToDate } from '../../../utils/dates';
 import { isTitleLike } from '../../mentions/lines';
 import { intersects } from '../../mentions/stems';
+import { tokenize } from '../../mentions/tokenize';
+import { collectTags } from '../../mentions/tokens';
 import { listAfter, listBefore } from '../neighbours';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 
@@ -19,12 +21,16 @@ function isCoveredByKit(
   if (event.schedule) {
     return !event.time && kit.some(request => request.schedule);
   }
+  const nameTags = collectTags(
+    kit.length > 0 ? tokenize(event.name?.text ?? '') : [],
+  );
   const isThemeDay =
     event.type === 'occasion' &&
     !event.time &&
     !event.change &&
-    !event.clause.tags.eventNoun &&
-    !event.section.subject.tags.eventNoun;
+    !nameTags.eventNoun &&
+    (nameTags.periodNoun || nameTags.clothingNoun || nameTags.styleNoun) ===
+      true;
   return (
     isThemeDay &&
     kit.some(

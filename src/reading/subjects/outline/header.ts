@@ -51,8 +51,12 @@ function findTitle(
     candidates.find(namesEvent) ??
     belowSalutation[0] ??
     candidates.find(
-      ({ tags }) =>
-        tags.noun || tags.placeNoun || tags.audience || tags.subjectLabel,
+      ({ tags, line }) =>
+        tags.noun ||
+        tags.placeNoun ||
+        tags.audience ||
+        tags.subjectLabel ||
+        (line.index === 0 && salutation?.index === 1),
     )
   );
 }

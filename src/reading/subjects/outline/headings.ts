@@ -74,7 +74,11 @@ function isGeneric(phrase: Token[]): boolean {
       tags.signOff ||
       tags.kitListLabel ||
       tags.bringVerb ||
-      (!namesEvent && (tags.newsletter || tags.diaryHeading || namesSchool)),
+      (!namesEvent &&
+        (tags.newsletter ||
+          tags.diaryHeading ||
+          namesSchool ||
+          (tags.organisation && !tags.noun))),
   );
 }
 
@@ -134,13 +138,12 @@ function findTopic(line: Line, tokens: Token[]): string | null {
   }
   // In "Excursion: Science Museum", the other segment says which excursion.
   const qualifier =
-    phrase.length === 1 &&
-    phrase[0]!.tags.outingNoun &&
+    phrase.every(({ tags }) => tags.outingNoun || tags.plainModifier) &&
     phrases.find(other => other !== phrase);
   return qualifier
     ? `${renderPhrase(line, qualifier)} ${renderPhrase(
         line,
-        phrase,
+        phrase.slice(-1),
       ).toLowerCase()}`
     : renderPhrase(line, phrase);
 }

@@ -41,6 +41,10 @@ export function findLetterAudience(
   const present = addressed
     .map(clause => findPresentAudience(clause.tokens))
     .find(Boolean);
+  const opening = clauses.find(
+    ({ tags, dates }) => tags.audience || (dates.length > 0 && !tags.past),
+  );
+  const isAddressedFirst = opening?.sentence === addressed[0]?.sentence;
   const topHeading = headings.find(
     ({ line, tags }) => line.index === 0 && !tags.schoolType,
   );
@@ -49,6 +53,6 @@ export function findLetterAudience(
     salutations.map(findSalutationAudience).find(Boolean) ??
     (title ?? masthead)?.audience ??
     topHeading?.audience ??
-    findBodyAudience(addressed, header.topicCount === 0)
+    findBodyAudience(addressed, header.topicCount === 0 && isAddressedFirst)
   );
 }

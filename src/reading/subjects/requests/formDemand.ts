@@ -2,7 +2,12 @@ import { findTagIndex, getToken } from '../../mentions/tokens';
 import type { Clause } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/lexicon';
 import { findDirective, hasDirective } from '../mood';
-import { getNounPhrase, getObjectPhrase, renderPhrase } from '../phrases';
+import {
+  findPhraseStart,
+  getNounPhrase,
+  getObjectPhrase,
+  renderPhrase,
+} from '../phrases';
 import type { Action, Demand } from '../types';
 
 const ACTION_BY_VERB: [Tag, Action][] = [
@@ -146,6 +151,15 @@ export function findWorkDemand(
     return null;
   }
   const index = findTagIndex(tokens, 'workNoun');
+  const startIndex = findPhraseStart(tokens, index);
+  if (
+    [1, 2].some(
+      distance => getToken(tokens, startIndex - distance).key === 'for',
+    ) &&
+    !tags.deadline
+  ) {
+    return null;
+  }
   return {
     kind: 'other',
     action: 'handIn',

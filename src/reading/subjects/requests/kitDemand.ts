@@ -2,8 +2,7 @@ import { intersects } from '../../mentions/stems';
 import { findTagIndex, getToken } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/lexicon';
-import { classifyTags } from '../events/eventTypes';
-import { findDirective, isConditional } from '../mood';
+import { findDirective, hasDeadline, isConditional } from '../mood';
 import { isProse, renderPhrase } from '../phrases';
 import type { Action, Demand } from '../types';
 import { findDirectObject, isClothing, listKitPhrases } from './kitPhrases';
@@ -93,7 +92,9 @@ function createKitDemand(
   const isWorn = (phrase: Token[], index: number) =>
     phrase.some(isClothing) || (action === 'wear' && index === 0);
   const worn =
-    action === 'wear' || wearVerb || arriveInVerb ? phrases.filter(isWorn) : [];
+    (action === 'wear' || wearVerb || arriveInVerb) && !hasDeadline(clause)
+      ? phrases.filter(isWorn)
+      : [];
   const wornObjects = renderObjects(clause, worn);
   const objects = [
     ...wornObjects,
@@ -108,27 +109,43 @@ function createKitDemand(
 /** Whether kit is asked for with no verb: "Wellies by Friday", "hats are welcome". */
 function impliesRequest(clause: Clause, isDeadline: boolean): boolean {
   const { tags, tokens, line } = clause;
+  const first = tokens[0]!;
   const isField =
-    tokens[0]!.tags.detailLabel &&
-    tokens[0]!.tags.noun &&
+    first.tags.detailLabel &&
+    first.tags.noun &&
     getToken(tokens, 1).key === ':';
   const isPlea =
     tags.obligation &&
     !tags.generalVerb &&
-    !tokens[0]!.tags.negator &&
+    !first.tags.negator &&
     (isDated(clause) || !tags.auxiliary || tags.possession);
-  const isDressCode =
-    tags.clothingNoun &&
-    (tags.permission ||
-      (line.type !== 'heading' &&
-        !isProse(tokens) &&
-        !tags.amount &&
-        !classifyTags(tags) &&
-        !tags.past &&
-        !tags.generalVerb &&
-        !tags.periodNoun &&
-        !tokens.some(({ key }) => key === 'by')));
-  return Boolean(isDeadline || isField || isPlea || isDressCode);
+  if (
+    isDeadline ||
+    isField ||
+    isPlea ||
+    (tags.clothingNoun && tags.permission)
+  ) {
+    return true;
+  }
+  const isFragment =
+    !isProse(tokens) &&
+    !tags.amount &&
+    !tags.past &&
+    !tags.generalVerb &&
+    !tokens.some(({ key }) => key === 'by');
+  const namesEvent =
+    tags.eventNoun ||
+    tags.outingNoun ||
+    tags.periodNoun ||
+    tags.nonEvent ||
+    tags.time ||
+    tags.detailLabel;
+  return Boolean(
+    isFragment &&
+      !namesEvent &&
+      (clause.dates.length > 0 ||
+        (tags.clothingNoun && line.type !== 'heading')),
+  );
 }
 
 /** Finds a request to bring, wear or buy something. */

@@ -5,6 +5,7 @@ import {
   isContentWord,
 } from '../../mentions/tokens';
 import type { Token } from '../../mentions/types';
+import { takeWhile } from '../neighbours';
 import { findPhraseStart, getObjectPhrase } from '../phrases';
 
 /** A noun after one of these is a container, a place or a purpose. */
@@ -41,7 +42,12 @@ function getKitPhrase(tokens: Token[], index: number): Token[] {
     isContentWord(getToken(tokens, startIndex - 2));
   return tokens.slice(
     isComplement ? findPhraseStart(tokens, startIndex - 2) : startIndex,
-    index + Math.max(1, getObjectPhrase(tokens, index - 1).length),
+    index +
+      1 +
+      takeWhile(
+        getObjectPhrase(tokens, index - 1).slice(1),
+        ({ key }) => !key.endsWith('ed'),
+      ).length,
   );
 }
 
@@ -111,7 +117,12 @@ export function findDirectObject(tokens: Token[], verbIndex: number): Token[] {
     );
     return isOtherObject(antecedent) ? [] : antecedent;
   }
-  if (!first || first.isNegated || isOtherObject(object)) {
+  if (
+    !first ||
+    first.isNegated ||
+    object.every(({ tags }) => tags.number) ||
+    isOtherObject(object)
+  ) {
     return [];
   }
   // In "a warm, dry coat", the first phrase is only an adjective.

@@ -19,6 +19,7 @@ import { isKit } from './kitPhrases';
 
 const PHRASE_PUNCTUATION = new Set([',', '(', ')', CELL_SEPARATOR]);
 const COPULAS = new Set(['is', 'are', 'cost', 'costs', 'costing']);
+const REFUND = /^(?:refund|reimburse)/;
 const GENERIC_PAYMENT = /^(?:payments?|money|monies|contributions?)$/;
 
 /** Whether the amount at `index` is one that every family pays. */
@@ -116,7 +117,10 @@ function findGoods(tokens: Token[], triggerIndex: number): Token[] {
   const purposeIndex = tokens.findIndex(
     ({ key }, index) => key === 'for' && index > triggerIndex,
   );
-  const object = purposeIndex >= 0 ? getObjectPhrase(tokens, purposeIndex) : [];
+  const object =
+    purposeIndex >= 0 && !getToken(tokens, purposeIndex - 2).tags.punctuation
+      ? getObjectPhrase(tokens, purposeIndex)
+      : [];
   const isGoods = (phrase: Token[]) =>
     phrase.length > 0 &&
     !phrase.some(
@@ -159,7 +163,7 @@ function findTrigger(clause: Clause, isDeadline: boolean): Token | undefined {
     tokens.some(
       ({ key }) => key === 'gold coin' || (key === 'make' && tags.obligation),
     );
-  if (tags.nonCharge && !tags.payVerb && tags.formNoun) {
+  if (!tags.payVerb && tokens.some(({ key }) => REFUND.test(key))) {
     return undefined;
   }
   const isOnlyCue = isDeadline && !tags.noun && !tags.completeVerb;
