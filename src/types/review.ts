@@ -73,7 +73,7 @@ export interface ReviewContext extends ComparisonData {
 export interface ScheduleUpdate {
   item: Item;
   /** `null` deletes the item. */
-  changes: Pick<ItemFields, 'dueDate' | 'endDate' | 'dueTime'> | null;
+  changes: Partial<ItemFields> | null;
 }
 
 export type ReviewWarning =

@@ -41,6 +41,14 @@ async function shareConsentPdf(preview) {
   });
 }
 
+function stallModel(preview) {
+  return preview.page.evaluate(() => {
+    const { reader } = window.coatpeg.services;
+    reader.isModelAvailable = async () => true;
+    reader.runModel = () => new Promise(() => {});
+  });
+}
+
 async function showSavedItems(preview) {
   await saveReview(preview);
   await preview.getButton('Show').click();
@@ -118,12 +126,55 @@ test.describe('with the sample family', () => {
     await expect(amountField).toHaveText('£13.50');
   });
 
-  test('a checked draft with no date blocks Save', async ({ preview }) => {
-    await shareText(preview, 'Please sign and return Sam’s reading record.');
-    await getDraft(preview, 'reading record').getByRole('checkbox').check();
+  test('Save points to a checked draft that has no date', async ({
+    preview,
+  }) => {
+    const payments = [1, 2, 3, 4, 5, 6, 7, 8].map(
+      day => `Year 4: please pay £${day} for the zoo by ${day} March.`,
+    );
+    await shareText(
+      preview,
+      [
+        ...payments,
+        'Reading',
+        'Please sign and return Sam’s reading record.',
+      ].join('\n\n'),
+    );
+    const draft = getDraft(preview, 'reading record');
+    await draft.getByRole('checkbox').check();
+    await getDraft(preview, 'zoo').first().scrollIntoViewIfNeeded();
     await getSaveButton(preview).click();
 
     await expect(preview.toast).toContainText('One ticked item needs a date');
+    await expect(draft).toBeInViewport();
+  });
+
+  test('the wait for a slow model can be skipped', async ({ preview }) => {
+    await stallModel(preview);
+    await shareText(preview, DINNER_LETTER);
+    await preview.getButton('Skip the wait').click();
+
+    await expect(getDraft(preview, 'dinner')).toBeVisible();
+  });
+
+  test('cancelling a read leaves the letter in Inbox', async ({ preview }) => {
+    await stallModel(preview);
+    await shareText(preview, DINNER_LETTER);
+    await preview.getButton('Cancel').click();
+
+    await expect(preview.getTab(/Inbox.*1 waiting for review/)).toBeVisible();
+  });
+
+  test('a closure becomes a holiday of the school', async ({ preview }) => {
+    await shareText(
+      preview,
+      'Oakfield Primary is closed for half term from 15 to 19 February.',
+    );
+    await saveReview(preview);
+    await preview.getTab('Family').click();
+    await preview.getButton(/^Oakfield Primary/).click();
+
+    await expect(preview.getText('Mon 15 Feb – Fri 19 Feb')).toBeVisible();
   });
 
   test('one control sets the child of every draft', async ({ preview }) => {

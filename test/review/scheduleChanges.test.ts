@@ -57,6 +57,20 @@ describe('a moved event', () => {
     ]);
   });
 
+  test('applies a corrected title to the event', () => {
+    const edits = buildEdits(buildMove(), { fields: { title: 'Hall Farm' } });
+    const { updates } = reviewDrafts([buildMove()], { edits, items: [TRIP] });
+    expect(updates[0].changes.title).toBe('Hall Farm');
+  });
+
+  test('keeps the notes of both letters', () => {
+    const items = [{ ...TRIP, notes: 'No sweets' }];
+    const { updates } = reviewDrafts([buildMove({ notes: 'Side gate' })], {
+      items,
+    });
+    expect(updates[0].changes.notes).toBe('No sweets\nSide gate');
+  });
+
   test('creates no second event', () => {
     expect(reviewDrafts([buildMove()], { items: ITEMS }).creations).toEqual([]);
   });

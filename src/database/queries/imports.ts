@@ -8,7 +8,8 @@ import type {
   ComparisonQuery,
   SavedSource,
 } from '../../types/review';
-import { indexById } from '../../utils/collections';
+import { groupBy, indexById } from '../../utils/collections';
+import { getEarliestDate, getLatestDate } from '../../utils/dateOrder';
 import type { Database } from '../schema';
 import { listRecordsWhere } from './itemRecords';
 import { listItemsInRange, loadProjection } from './projection';
@@ -73,8 +74,12 @@ export async function loadComparisonData(
 ): Promise<ComparisonData> {
   const projection = await loadProjection(database);
   const itemLists: Item[][] = [];
-  for (const date of dates) {
-    const range = { startDate: date, endDate: date };
+  // One range for each month bounds both the query count and the projection.
+  for (const monthDates of groupBy(dates, date => date.slice(0, 7)).values()) {
+    const range = {
+      startDate: getEarliestDate(monthDates),
+      endDate: getLatestDate(monthDates),
+    };
     itemLists.push(await listItemsInRange(database, range, projection));
   }
   if (hasScheduleChange) {

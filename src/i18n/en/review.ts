@@ -68,7 +68,6 @@ export const review = {
     chooseDate: 'Choose a date',
     addAmount: 'Add amount',
     fieldLabel: '{{label}}, {{value}}',
-    notes: 'Notes: {{notes}}',
     details: 'More details',
   },
   invalid: {

@@ -7,14 +7,11 @@ import type {
   ReviewWarning,
   ScheduleUpdate,
 } from '../../types/review';
+import { isCancellation } from './affectedItems';
 import { concernsOneSchool, listHolidayOffers } from './closures';
 import { findDuplicateChildIds } from './duplicates';
 import { listGuesses, toReviewDraft } from './edits';
-import {
-  applyScheduleUpdates,
-  isCancellation,
-  planScheduleUpdates,
-} from './scheduleChanges';
+import { applyScheduleUpdates, planScheduleUpdates } from './scheduleChanges';
 import { getDraftHistory } from './sourceKeys';
 import { listInvalidFields, listUnresolvedWarnings } from './warnings';
 
@@ -68,7 +65,9 @@ function compareDraft(
 
   const isForOthers =
     draft.childIds.length === 0 && hasWarning({ warnings }, 'otherAudience');
-  const updates = isForOthers ? [] : planScheduleUpdates(draft, context.items);
+  const updates = isForOthers
+    ? []
+    : planScheduleUpdates(draft, context.items, fields);
   const listedIds = findDuplicateChildIds(draft, context.items, context.series);
 
   // A change that names no child concerns the children who have the event.

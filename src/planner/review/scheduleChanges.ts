@@ -1,104 +1,33 @@
-import type { IsoDate } from '../../types/dates';
-import type { Item } from '../../types/items';
-import type { ReviewDraft, ScheduleUpdate } from '../../types/review';
+import { MAX_NOTES_LENGTH } from '../../constants/limits';
+import type { Item, ItemFields } from '../../types/items';
+import type {
+  DraftFields,
+  ReviewDraft,
+  ScheduleUpdate,
+} from '../../types/review';
 import { addDaysToDate, countDaysBetween } from '../../utils/dates';
-import { getLastDate, isOpen } from '../week';
-import { shiftEndDate } from './edits';
+import { isOpen } from '../week';
 import {
-  areKeywordsNested,
-  containsKeywords,
-  extractKeywords,
-  isSpecificKeyword,
-} from './keywords';
+  findDependents,
+  findTargets,
+  includesDate,
+  isCancellation,
+} from './affectedItems';
+import { shiftEndDate } from './edits';
 
-/** Beyond this, an event with the same title is probably another term's. */
-const MAX_INFERRED_MOVE_DAYS = 60;
-
-export function isCancellation(draft: Pick<ReviewDraft, 'scheduleChange'>) {
-  return draft.scheduleChange?.type === 'cancelled';
-}
-
-function includesDate(item: Item, date: IsoDate): boolean {
-  return item.dueDate <= date && date <= getLastDate(item);
-}
-
-function isNearbyOneOff(item: Item, newDate: IsoDate | null): boolean {
-  const dayCount = newDate ? countDaysBetween(item.dueDate, newDate) : 0;
-  return item.seriesId === null && Math.abs(dayCount) <= MAX_INFERRED_MOVE_DAYS;
-}
-
-/**
- * Returns the items that `draft` itself moves or cancels. If the letter does not
- * state their date, they must be one-off items that all share one.
- */
-function findTargets(draft: ReviewDraft, openItems: Item[]): Item[] {
-  const keywords = extractKeywords(draft.subject ?? draft.title);
-  const statedDate =
-    draft.scheduleChange?.previousDate ??
-    (isCancellation(draft) ? draft.dueDate : null);
-  const candidates = openItems.filter(item =>
-    statedDate
-      ? includesDate(item, statedDate)
-      : isNearbyOneOff(item, draft.dueDate),
-  );
-  const matchesTitle = (item: Item) =>
-    areKeywordsNested(extractKeywords(item.title), keywords);
-  const matchesSnippet = (item: Item) =>
-    keywords.some(isSpecificKeyword) &&
-    containsKeywords(extractKeywords(item.sourceSnippet ?? ''), keywords);
-
-  const targets =
-    [
-      candidates.filter(item => item.kind === draft.kind && matchesTitle(item)),
-      // The user may have renamed the item.
-      candidates.filter(
-        item => item.kind === draft.kind && matchesSnippet(item),
-      ),
-      // A lesson is often listed only as its kit, such as "Swimming kit".
-      candidates.filter(
-        item =>
-          draft.kind === 'event' && item.kind === 'kit' && matchesTitle(item),
-      ),
-    ].find(matches => matches.length > 0) ?? [];
-  const dateCount = new Set(targets.map(item => item.dueDate)).size;
-  return statedDate || dateCount === 1 ? targets : [];
-}
-
-/** Returns the child's kit, forms and payments that exist because of `event`. */
-function findDependents(event: Item, openItems: Item[]): Item[] {
-  const eventKeywords = extractKeywords(event.title);
-  const others = openItems.filter(
-    item => item.childId === event.childId && item !== event,
-  );
-  const isFromSameLetter = (item: Item) =>
-    item.importId !== null && item.importId === event.importId;
-  const isOnlyEventOfDate = !others.some(
-    item =>
-      item.kind === 'event' &&
-      isFromSameLetter(item) &&
-      includesDate(item, event.dueDate),
-  );
-
-  return others.filter(item => {
-    const isDuringEvent = includesDate(event, item.dueDate);
-    const isOneOff = item.seriesId === null && event.seriesId === null;
-    const namesEvent = () =>
-      containsKeywords(extractKeywords(item.title), eventKeywords) &&
-      (eventKeywords.some(isSpecificKeyword) || isFromSameLetter(item));
-    if (item.kind === 'event') {
-      return false;
-    }
-    if (!isDuringEvent) {
-      return isOneOff && item.dueDate < event.dueDate && namesEvent();
-    }
-    return (
-      namesEvent() ||
-      (item.kind === 'kit' &&
-        isOneOff &&
-        isFromSameLetter(item) &&
-        isOnlyEventOfDate)
-    );
-  });
+/** Returns the user's corrections, and the notes of both letters. */
+function getDetailChanges(
+  draft: ReviewDraft,
+  target: Item,
+  { title, kind, amount }: Partial<DraftFields>,
+): Partial<ItemFields> {
+  const notes = [...new Set([target.notes, draft.notes])].filter(Boolean);
+  return {
+    title: title ?? target.title,
+    kind: kind ?? target.kind,
+    amount: amount === undefined ? draft.amount ?? target.amount : amount,
+    notes: notes.join('\n').slice(0, MAX_NOTES_LENGTH) || null,
+  };
 }
 
 /** Items due during the event move with it. Earlier deadlines stay. */
@@ -106,6 +35,7 @@ function planMove(
   draft: ReviewDraft,
   target: Item,
   dependents: Item[],
+  editedFields: Partial<DraftFields>,
 ): ScheduleUpdate[] {
   const { dueDate } = draft;
   const dueTime = draft.dueTime ?? target.dueTime;
@@ -114,6 +44,7 @@ function planMove(
   }
   const dayCount = countDaysBetween(target.dueDate, dueDate);
   const endDate = draft.endDate ?? shiftEndDate(target, dueDate);
+  const details = getDetailChanges(draft, target, editedFields);
   const dependentUpdates = dependents
     .filter(item => dayCount !== 0 && includesDate(target, item.dueDate))
     .map(item => {
@@ -128,7 +59,7 @@ function planMove(
       };
     });
   return [
-    { item: target, changes: { dueDate, endDate, dueTime } },
+    { item: target, changes: { ...details, dueDate, endDate, dueTime } },
     ...dependentUpdates,
   ];
 }
@@ -140,6 +71,7 @@ function planMove(
 export function planScheduleUpdates(
   draft: ReviewDraft,
   items: readonly Item[],
+  editedFields: Partial<DraftFields>,
 ): ScheduleUpdate[] {
   if (!draft.scheduleChange || draft.recurrences.length > 0) {
     return [];
@@ -154,7 +86,7 @@ export function planScheduleUpdates(
       target.kind === 'event' ? findDependents(target, openItems) : [];
     return isCancellation(draft)
       ? [target, ...dependents].map(item => ({ item, changes: null }))
-      : planMove(draft, target, dependents);
+      : planMove(draft, target, dependents, editedFields);
   });
   return [...new Map(updates.map(update => [update.item.id, update])).values()];
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -13,7 +14,10 @@ interface ChildrenForAllProps {
 }
 
 /** Overrides the children of every draft. */
-export function ChildrenForAll({ selectedIds, onChange }: ChildrenForAllProps) {
+export const ChildrenForAll = memo(function ChildrenForAllContent({
+  selectedIds,
+  onChange,
+}: ChildrenForAllProps) {
   const { t } = useTranslation();
   const children = useAppState(state => state.children);
 
@@ -48,7 +52,7 @@ export function ChildrenForAll({ selectedIds, onChange }: ChildrenForAllProps) {
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SPACING.lg, marginTop: SPACING.xs },

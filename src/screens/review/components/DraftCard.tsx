@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { Checkbox } from '../../../components/common/Checkbox';
+import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { LinkedText } from '../../../components/common/LinkedText';
 import { SPACING } from '../../../constants/theme';
@@ -67,11 +68,15 @@ export const DraftCard = memo(function DraftCardContent({
         <SourceLine text={draft.sourceLine} highlights={draft.highlights} />
       )}
       {draft.notes !== null && draft.notes !== draft.sourceLine && (
-        <LinkedText
-          text={t('review.draft.notes', { notes: draft.notes })}
-          variant="detail"
-          numberOfLines={3}
-        />
+        <View style={styles.notesRow}>
+          <Icon name="reader-outline" size={18} colour="textSecondary" />
+          <LinkedText
+            text={draft.notes}
+            variant="detail"
+            numberOfLines={3}
+            style={styles.notes}
+          />
+        </View>
       )}
       <DraftWarnings entry={entry} onEdit={applyEdit} />
       {draft.scheduleChange && (
@@ -87,6 +92,8 @@ isDeepEqual);
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, paddingTop: SPACING.xs },
+  notesRow: { flexDirection: 'row', gap: 6 },
+  notes: { flex: 1 },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -47,7 +47,7 @@ function listRows(groups: ReviewState['groups'], isExpanded: boolean): Row[] {
 
 export function DraftList({ ref, state }: DraftListProps) {
   const { t } = useTranslation();
-  const { groups, setEdits } = state;
+  const { groups, updateEdits } = state;
   const editors = useFieldEditors();
   const listRef = useRef<FlatList<Row>>(null);
   const [expansionOverride, setExpansionOverride] = useState<boolean>();
@@ -56,8 +56,8 @@ export function DraftList({ ref, state }: DraftListProps) {
 
   const handleEdit = useCallback(
     (guess: Draft, edit: DraftEdit) =>
-      setEdits(edits => editDraft(edits, guess, edit)),
-    [setEdits],
+      updateEdits(edits => editDraft(edits, guess, edit)),
+    [updateEdits],
   );
 
   useImperativeHandle(ref, () => ({

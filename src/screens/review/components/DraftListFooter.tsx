@@ -25,7 +25,7 @@ export function DraftListFooter({ state }: DraftListFooterProps) {
       children.length === 1
         ? children.map(child => child.id)
         : getCommonChildIds(entries);
-    state.setEdits(edits => addManualDraft(edits, childIds));
+    state.updateEdits(edits => addManualDraft(edits, childIds));
   }
 
   if (comparison.status === 'loading') {

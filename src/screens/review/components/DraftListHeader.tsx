@@ -1,21 +1,29 @@
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
 import { SPACING } from '../../../constants/theme';
+import { useAppState } from '../../../hooks/useCore';
 import { setChildrenForAll } from '../../../planner/review/edits';
 import type { ReviewState } from '../hooks/useReview';
 import { describeNotice } from '../reviewText';
 import { ChildrenForAll } from './ChildrenForAll';
-import { useAppState } from '../../../hooks/useCore';
 
 interface DraftListHeaderProps {
   state: ReviewState;
 }
 
 export function DraftListHeader({ state }: DraftListHeaderProps) {
-  const { result, review, entries, setEdits } = state;
+  const { result, edits, entries, updateEdits } = state;
   const childCount = useAppState(({ children }) => children.length);
-  const hasChildChoice = entries.some(
-    ({ draft }) => childCount > 1 || draft.childIds.length < childCount,
+  const hasChildChoice =
+    edits.childIdsForAll !== null ||
+    entries.some(
+      ({ draft }) => childCount > 1 || draft.childIds.length < childCount,
+    );
+  const setChildren = useCallback(
+    (childIds: string[]) =>
+      updateEdits(current => setChildrenForAll(current, childIds)),
+    [updateEdits],
   );
 
   return (
@@ -25,10 +33,8 @@ export function DraftListHeader({ state }: DraftListHeaderProps) {
       ))}
       {hasChildChoice && (
         <ChildrenForAll
-          selectedIds={review.edits.childIdsForAll ?? []}
-          onChange={childIds =>
-            setEdits(edits => setChildrenForAll(edits, childIds))
-          }
+          selectedIds={edits.childIdsForAll ?? []}
+          onChange={setChildren}
         />
       )}
     </View>

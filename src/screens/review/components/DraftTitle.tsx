@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { AppText, MAX_FONT_SCALE } from '../../../components/common/AppText';
@@ -32,7 +32,7 @@ export function DraftTitle({ title, onChange }: DraftTitleProps) {
         maxLength={MAX_TITLE_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         enterKeyHint="done"
-        onChangeText={onChange}
+        onChangeText={text => startTransition(() => onChange(text))}
         onBlur={() => setIsEditing(false)}
         style={[boxStyles.box, styles.input, { color: palette.text }]}
       />

@@ -1,14 +1,10 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
-import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { SPACING } from '../../../constants/theme';
 import { useToast } from '../../../hooks/useToast';
-import { joinDetails } from '../../../i18n/format';
-import { formatShareName } from '../../../i18n/formatShare';
 import { summarizeEntries } from '../../../planner/review/savePlan';
 import type { ShareReading } from '../../../store/imports/readShare';
 import { useReview } from '../hooks/useReview';
@@ -16,9 +12,7 @@ import { useReviewCompletion } from '../hooks/useReviewCompletion';
 import { formatInvalidFields } from '../reviewText';
 import { DraftList, type DraftListHandle } from './DraftList';
 import { LetterView } from './LetterView';
-import { PrivacyLine } from './PrivacyLine';
-
-type ReviewTab = 'found' | 'letter';
+import { ReviewHeader, type ReviewTab } from './ReviewHeader';
 
 interface DraftsViewProps {
   reading: ShareReading;
@@ -28,20 +22,17 @@ export function DraftsView({ reading }: DraftsViewProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const state = useReview(reading);
-  const { isSaving, saveReview, discardReview } = useReviewCompletion(
-    reading,
-    state,
-  );
+  const { saveReview, discardReview } = useReviewCompletion(reading, state);
   const [tab, setTab] = useState<ReviewTab>('found');
   const listRef = useRef<DraftListHandle>(null);
   const { itemCount, hasChanges, invalidEntries } = summarizeEntries(
     state.entries,
   );
 
-  function selectTab(nextTab: ReviewTab) {
+  const selectTab = useCallback((nextTab: ReviewTab) => {
     Keyboard.dismiss();
     setTab(nextTab);
-  }
+  }, []);
 
   async function handleSavePress() {
     const [firstInvalid] = invalidEntries;
@@ -66,38 +57,19 @@ export function DraftsView({ reading }: DraftsViewProps) {
     <Screen
       isScrollable={false}
       header={
-        <>
-          <ScreenHeader title={t('review.title')} />
-          <View style={styles.subheader}>
-            <PrivacyLine
-              numberOfLines={1}
-              text={joinDetails([
-                formatShareName(reading.share),
-                t('review.readOnPhone'),
-              ])}
-            />
-            <SegmentedControl
-              options={[
-                {
-                  value: 'found',
-                  label: t('review.foundTab', {
-                    count: state.result.drafts.length,
-                  }),
-                },
-                { value: 'letter', label: t('review.letterTab') },
-              ]}
-              selectedValue={tab}
-              onSelect={selectTab}
-            />
-          </View>
-        </>
+        <ReviewHeader
+          share={reading.share}
+          draftCount={state.result.drafts.length}
+          selectedTab={tab}
+          onSelectTab={selectTab}
+        />
       }
       footer={
         <View style={styles.buttons}>
           <Button
             label={t('review.discard')}
             variant="neutral"
-            isDisabled={isSaving}
+            isDisabled={state.isSaving}
             onPress={discardReview}
           />
           <Button
@@ -107,7 +79,7 @@ export function DraftsView({ reading }: DraftsViewProps) {
                 : t('review.save', { count: itemCount })
             }
             isDisabled={!hasChanges}
-            isBusy={isSaving}
+            isBusy={state.isSaving}
             onPress={handleSavePress}
             style={styles.fill}
           />
@@ -124,12 +96,6 @@ export function DraftsView({ reading }: DraftsViewProps) {
 }
 
 const styles = StyleSheet.create({
-  subheader: {
-    gap: SPACING.md,
-    marginTop: -SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
-  },
   buttons: { flexDirection: 'row', gap: SPACING.md },
   fill: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -8,7 +9,6 @@ import { useRunCommand } from '../../../hooks/useRunCommand';
 import type { ShareFailure } from '../../../store/imports/readShare';
 import { describeFailure } from '../reviewText';
 import { useDiscardShare } from '../hooks/useDiscardShare';
-import type { ReactNode } from 'react';
 
 interface FailureViewProps {
   message: string;

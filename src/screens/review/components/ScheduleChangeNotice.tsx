@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { useLocale, useToday } from '../../../hooks/useCore';
 import { formatDate, formatTime } from '../../../i18n/format';
-import { isCancellation } from '../../../planner/review/scheduleChanges';
+import { isCancellation } from '../../../planner/review/affectedItems';
 import type { DraftEdit, ReviewEntry } from '../../../types/review';
 import { formatUpdatedTitles } from '../reviewText';
 

@@ -1,59 +1,39 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { useAppState, useCore } from '../../../hooks/useCore';
-import { useCoreQuery } from '../../../hooks/useCoreQuery';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useAppState } from '../../../hooks/useCore';
 import { NO_EDITS } from '../../../planner/review/edits';
-import {
-  buildEntries,
-  createComparisonQuery,
-} from '../../../planner/review/entries';
+import { buildEntries } from '../../../planner/review/entries';
 import { groupEntries } from '../../../planner/review/groups';
 import type { ShareReading } from '../../../store/imports/readShare';
 import type { IsoDate } from '../../../types/dates';
-import type { Review } from '../../../types/review';
-import { isDeepEqual } from '../../../utils/equality';
-
-/** Loads the items that `review` is compared with, again if its dates change. */
-function useComparisonData(review: Review) {
-  const { imports } = useCore();
-  const latestQuery = createComparisonQuery(review);
-  const [query, setQuery] = useState(latestQuery);
-  if (!isDeepEqual(query, latestQuery)) {
-    setQuery(latestQuery);
-  }
-  return useCoreQuery(
-    useCallback(() => imports.loadComparisonData(query), [imports, query]),
-  );
-}
+import type { Review, ReviewEdits } from '../../../types/review';
+import { useReviewContext } from './useReviewContext';
 
 export type ReviewState = ReturnType<typeof useReview>;
 
 /** Holds the user's edits, and reapplies them whenever the drafts are re-guessed. */
 export function useReview({ guessDrafts, letterHash }: ShareReading) {
-  const appState = useAppState(
-    useShallow(({ today, children, schools, holidays, series }) => ({
-      today,
-      children,
-      schools,
-      holidays,
-      series,
-    })),
-  );
-  const [edits, setEdits] = useState(NO_EDITS);
+  const children = useAppState(state => state.children);
+  const schools = useAppState(state => state.schools);
   const [sentDateOverride, setSentDateOverride] = useState<IsoDate | null>(
     null,
   );
+  const [isSaving, setIsSaving] = useState(false);
 
-  const result = guessDrafts({ ...appState, sentDateOverride });
+  // Typing renders in a transition, so `edits` can lag behind `latestEdits`.
+  const latestEdits = useRef(NO_EDITS);
+  const [edits, setEdits] = useState(NO_EDITS);
+  const updateEdits = useCallback(
+    (update: (edits: ReviewEdits) => ReviewEdits) => {
+      latestEdits.current = update(latestEdits.current);
+      setEdits(latestEdits.current);
+    },
+    [],
+  );
+
+  const result = guessDrafts({ children, schools, sentDateOverride });
   const guesses = result.drafts;
   const review: Review = { letterHash, guesses, edits };
-
-  const comparison = useComparisonData(review);
-  const data = comparison.status === 'loaded' ? comparison.value : null;
-  const context = useMemo(
-    () => data && { ...appState, ...data },
-    [appState, data],
-  );
+  const { context, comparison } = useReviewContext(review, isSaving);
   const uneditedEntries = useMemo(
     () =>
       context
@@ -64,14 +44,17 @@ export function useReview({ guessDrafts, letterHash }: ShareReading) {
   const entries = context ? buildEntries(review, context) : [];
 
   return {
-    review,
     result,
     comparison,
     entries,
     groups: groupEntries(entries, uneditedEntries),
+    edits,
+    updateEdits,
+    getLatestReview: (): Review => ({ ...review, edits: latestEdits.current }),
     isDirty: edits !== NO_EDITS || sentDateOverride !== null,
     sentDateOverride,
     setSentDateOverride,
-    setEdits,
+    isSaving,
+    setIsSaving,
   };
 }

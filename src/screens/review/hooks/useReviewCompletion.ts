@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore, useToday } from '../../../hooks/useCore';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -17,7 +16,7 @@ import type { ReviewState } from './useReview';
 /** Returns the two ways to end a review, and guards every other way out. */
 export function useReviewCompletion(
   { share }: ShareReading,
-  { review, result, entries, isDirty }: ReviewState,
+  { getLatestReview, result, entries, isDirty, setIsSaving }: ReviewState,
 ) {
   const { t } = useTranslation();
   const { imports, services } = useCore();
@@ -29,7 +28,6 @@ export function useReviewCompletion(
   const showWeek = useShowWeek();
   const discardShare = useDiscardShare(share.id);
   const disableGuard = useDiscardGuard(isDirty);
-  const [isSaving, setIsSaving] = useState(false);
 
   function announceSave({ createdCount, dueDates }: SaveSummary) {
     const [firstDate] = dueDates;
@@ -62,9 +60,12 @@ export function useReviewCompletion(
       readerMode: result.readerMode,
     };
     setIsSaving(true);
-    const saved = await runCommand(() => imports.saveImport(details, review));
-    setIsSaving(false);
-    if (saved.ok && saved.value) {
+    const saved = await runCommand(() =>
+      imports.saveImport(details, getLatestReview()),
+    );
+    if (!saved.ok) {
+      setIsSaving(false);
+    } else if (saved.value) {
       disableGuard();
       services.haptics.playSuccess();
       navigation.navigate('Tabs', { screen: 'Week' }, { pop: true });
@@ -89,5 +90,5 @@ export function useReviewCompletion(
     }
   }
 
-  return { isSaving, saveReview, discardReview };
+  return { saveReview, discardReview };
 }
