@@ -148,6 +148,13 @@ describe('editing this and future occurrences', () => {
     ]);
   });
 
+  test('with a weekday that its other series covers adds no duplicate', async () => {
+    const recurrences = [buildWeekly(2), buildWeekly(4)];
+    await updateFutureFrom(app, '2027-01-12', {}, recurrences);
+    await updateFutureFrom(app, '2027-01-12', {}, recurrences);
+    expect(await listOpenDates(app)).toEqual(['2027-01-12', '2027-01-14']);
+  });
+
   test('with an end date ends the series', async () => {
     await updateFutureFrom(app, '2027-01-12', {}, [
       buildWeekly(2, { endDate: '2027-01-20' }),
@@ -156,6 +163,18 @@ describe('editing this and future occurrences', () => {
       '2027-01-12',
       '2027-01-19',
     ]);
+  });
+
+  test('that ends the series reports its last rule once it has ended', async () => {
+    const recurrence = buildWeekly(5, { endDate: '2027-01-13' });
+    await updateOccurrenceOn(app, '2027-02-09', { notes: 'Outdoors' });
+    await updateFutureFrom(app, '2027-01-12', {}, [
+      buildWeekly(2, { endDate: '2027-01-13' }),
+    ]);
+    await updateFutureFrom(app, '2027-02-09', {}, [recurrence]);
+    await app.setTime('2027-01-20');
+    await app.setTime('2027-03-01');
+    expect(app.getState().overdueItems[0].recurrence).toEqual(recurrence);
   });
 
   test('with a monthly rule ends the weekly series', async () => {

@@ -81,6 +81,16 @@ describe('undo after another change', () => {
     });
   });
 
+  test('restores a reopened occurrence as it was completed', async () => {
+    await app.addItem({ dueDate: '2027-01-12' }, [buildWeekly(2)]);
+    await setDoneOn(app, '2027-01-19');
+    await updateFutureFrom(app, '2027-01-12', { title: 'Boots' });
+    const completedItem = await getItemOn(app, '2027-01-19');
+    const { undo } = await setDoneOn(app, '2027-01-19', false);
+    await undo();
+    expect(await getItemOn(app, '2027-01-19')).toEqual(completedItem);
+  });
+
   test('keeps a newer version of the series', async () => {
     await app.addItem({ dueDate: '2027-01-12' }, [buildWeekly(2)]);
     const { undo } = await updateFutureFrom(app, '2027-01-12', {

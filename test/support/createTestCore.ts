@@ -45,7 +45,11 @@ export async function createTestServices({
     widget: createFakeWidget(),
     shareSheet: { shareText: async () => {} },
     haptics: { playSuccess: () => {} },
-    links: { openUrl: async () => {}, openAppSettings: async () => {} },
+    links: {
+      openUrl: async () => {},
+      openAppSettings: async () => {},
+      subscribeToDeepLinks: () => () => {},
+    },
     billing,
     purchaseVerifier: createFakePurchaseVerifier(),
     views: { PdfViewer: letters.PdfViewer, DateTimePicker: () => null },

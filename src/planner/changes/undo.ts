@@ -83,18 +83,17 @@ function restoreRecord(
   if (!before) {
     return null;
   }
+  if (current && !isGenerated(current)) {
+    return after ? restoreFields(before, after, current) : current;
+  }
   if (!after) {
-    return !current || isGenerated(current) ? before : current;
+    return before;
   }
-  if (current) {
-    return restoreFields(before, after, current);
-  }
-  // Reopening an occurrence that its series no longer generates removes its row.
-  const wasReopened = before.status === 'done' && after.status === 'open';
+  // If the command left a generated row, only materialization has changed it since.
   const hasSeries = context.series.some(
     ({ id }) => id === before.occurrence?.seriesId,
   );
-  return wasReopened && hasSeries ? before : null;
+  return isGenerated(after) && hasSeries ? before : current;
 }
 
 function restoreSeries(before: Series, context: UndoContext): Series {

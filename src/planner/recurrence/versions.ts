@@ -32,16 +32,12 @@ export function getCurrentVersion(
   );
 }
 
-/** Returns a date after which no version has an occurrence. */
-export function getSeriesLastDate({ versions }: Series): IsoDate {
-  return getLatestDate(
-    versions.map((version, index) =>
-      getEarliestDate([
-        version.recurrence.endDate ?? MAX_DATE,
-        versions[index + 1]?.startDate ?? MAX_DATE,
-      ]),
-    ),
-  );
+/** Returns a date after which the series has no occurrence and no new version. */
+export function getSeriesLastDate(series: Series): IsoDate {
+  return getLatestDate([
+    getCurrentVersion(series, MAX_DATE).recurrence.endDate ?? MAX_DATE,
+    ...series.versions.slice(1).map(({ startDate }) => startDate),
+  ]);
 }
 
 /** Returns a date before which both lists of versions give the same occurrences. */

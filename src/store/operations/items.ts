@@ -1,16 +1,8 @@
 import { copyCalendarLinks } from '../../database/queries/calendarLinks';
-import { listChildren, listHolidays } from '../../database/queries/family';
-import {
-  listOccurrenceRecords,
-  listUpcomingOccurrences,
-} from '../../database/queries/itemRecords';
-import { resolveRecords } from '../../database/queries/projection';
-import { listSeriesByIds } from '../../database/queries/series';
-import {
-  createChange,
-  type PlanContext,
-  type UpdatePlan,
-} from '../../planner/changes/changeSet';
+import { listUpcomingOccurrences } from '../../database/queries/itemRecords';
+import { listActiveSeries } from '../../database/queries/series';
+import { createChange, type UpdatePlan } from '../../planner/changes/changeSet';
+import { omitCoveredRecurrences } from '../../planner/changes/coveredRecurrences';
 import {
   NO_SOURCE,
   planCopies,
@@ -20,12 +12,10 @@ import {
 import {
   planFutureDeletion,
   planSeriesEnd,
-  type SeriesTail,
 } from '../../planner/changes/deletion';
 import {
   deleteRecord,
   editRecord,
-  getOccurrenceDate,
   moveRecord,
   setRecordDone,
 } from '../../planner/changes/recordEdits';
@@ -40,64 +30,21 @@ import {
 } from '../../planner/validation';
 import type { IsoDate } from '../../types/dates';
 import type { ItemFields, Recurrence } from '../../types/items';
-import type {
-  ChangeSet,
-  ItemRecord,
-  ItemSource,
-  Series,
-} from '../../types/records';
+import type { ChangeSet, ItemRecord, ItemSource } from '../../types/records';
 import { createId } from '../../utils/ids';
 import type { ItemUpdate, SeriesScope } from '../commandTypes';
-import { NotFoundError } from '../errors';
 import { parseChanges, parseInput } from '../parseInput';
 import { applyChangeSet } from './changeSets';
+import {
+  loadPlanContext,
+  loadRecord,
+  loadRecords,
+  loadSeries,
+  loadSeriesTail,
+} from './planInputs';
 import type { Transaction } from './transaction';
 
 const recurrencesSchema = recurrenceSchema.array();
-
-async function loadPlanContext({
-  database,
-  today,
-}: Transaction): Promise<PlanContext> {
-  const children = await listChildren(database);
-  return { today, children, holidays: await listHolidays(database), createId };
-}
-
-async function loadRecords(
-  { database }: Transaction,
-  itemIds: string[],
-): Promise<ItemRecord[]> {
-  const { stored, projected } = await resolveRecords(database, itemIds);
-  return [...stored, ...projected].filter(({ status }) => status !== 'deleted');
-}
-
-async function loadSeries(
-  { database }: Transaction,
-  seriesId: string,
-): Promise<Series> {
-  const [series] = await listSeriesByIds(database, [seriesId]);
-  if (!series) {
-    throw new NotFoundError('series', seriesId);
-  }
-  return series;
-}
-
-async function loadSeriesTail(
-  transaction: Transaction,
-  record: ItemRecord,
-  seriesId: string,
-): Promise<SeriesTail> {
-  const records = await listOccurrenceRecords(
-    transaction.database,
-    [seriesId],
-    getOccurrenceDate(record),
-  );
-  return {
-    record,
-    series: await loadSeries(transaction, seriesId),
-    laterRecords: records.filter(({ id }) => id !== record.id),
-  };
-}
 
 /** Ignores ids that do not exist. */
 async function changeRecords(
@@ -140,10 +87,13 @@ async function planUpdate(
     record,
     update.changes,
   );
-  const recurrences = parseInput(
-    recurrencesSchema.optional(),
-    update.recurrences,
-  );
+  const recurrences =
+    update.recurrences &&
+    omitCoveredRecurrences(
+      parseInput(recurrencesSchema, update.recurrences),
+      { ...record, ...changes },
+      await listActiveSeries(transaction.database),
+    );
   const context = await loadPlanContext(transaction);
   if (record.occurrence && (update.scope === 'future' || recurrences)) {
     const tail = await loadSeriesTail(
@@ -165,10 +115,7 @@ export async function updateItem(
   itemId: string,
   update: ItemUpdate,
 ): Promise<UpdatePlan> {
-  const [record] = await loadRecords(transaction, [itemId]);
-  if (!record) {
-    throw new NotFoundError('item', itemId);
-  }
+  const record = await loadRecord(transaction, itemId);
   const plan = await planUpdate(transaction, record, update);
   await applyChangeSet(transaction, plan);
   await copyCalendarLinks(
@@ -221,10 +168,7 @@ export async function copyItem(
   itemId: string,
   childIds: string[],
 ): Promise<ChangeSet> {
-  const [record] = await loadRecords(transaction, [itemId]);
-  if (!record) {
-    throw new NotFoundError('item', itemId);
-  }
+  const record = await loadRecord(transaction, itemId);
   const changeSet = planCopies(record, childIds, createId);
   await applyChangeSet(transaction, changeSet);
   return changeSet;
