@@ -1,11 +1,10 @@
 import fc from 'fast-check';
+import uuid from 'react-native-uuid';
 import { addDaysToDate } from '../../../src/utils/dates';
 import { buildItemFields } from '../../support/builders';
 import { createTestCore } from '../../support/createTestCore';
 import { addHoliday } from './actions';
 import { listItemsUntil } from './snapshots';
-
-const nativeRandom = Math.random;
 
 const STEP_WEIGHTS = {
   create: 2,
@@ -170,20 +169,15 @@ export async function runStep(app, step) {
 }
 
 /** Ids break ties in the item order, so they must repeat for a run to repeat. */
-function seedGeneratedIds() {
-  let state = 1;
-  Math.random = () => {
-    state = (state * 48271) % 2147483647;
-    return state / 2147483647;
-  };
+function makeIdsSequential() {
+  let idCount = 0;
+  jest.spyOn(uuid, 'v4').mockImplementation(() => `id-${idCount++}`);
 }
 
 /** Starts with two children at two schools, each with a series, then runs `steps`. */
 export async function createAppAfterSteps(steps) {
-  // sql.js names each database file with Math.random, and names must not repeat.
-  Math.random = nativeRandom;
   const app = Object.assign(await createTestCore(), { undoFunctions: [] });
-  seedGeneratedIds();
+  makeIdsSequential();
   await app.addChild({ schoolName: 'Oakfield' });
   await app.addChild({ name: 'Mia', schoolName: 'Riverside' });
   const initialSteps = [
