@@ -6,7 +6,6 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
-    <meta name="color-scheme" content="light dark" />
     <title>Coatpeg</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./preview.css" />

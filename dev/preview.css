@@ -3,6 +3,9 @@
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
 }
 
+:root {
+  color-scheme: light dark;
+}
 html,
 body {
   height: 100%;
