@@ -10,3 +10,7 @@ interface ReleaseSettings {
 }
 
 export const RELEASE_SETTINGS: ReleaseSettings = appConfig.release;
+
+/** False while `verifyServerUrl` is the reserved `.invalid` default. */
+export const IS_VERIFY_SERVER_CONFIGURED =
+  !RELEASE_SETTINGS.verifyServerUrl.endsWith('.invalid');

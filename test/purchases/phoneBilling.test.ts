@@ -1,4 +1,7 @@
-import { createPhoneBilling } from '../../src/services/phone/billing';
+import {
+  createPhoneBilling,
+  disableSales,
+} from '../../src/services/phone/billing';
 import type { Spec } from '../../src/services/phone/specs/NativeBilling';
 import { createEmitter } from '../../src/utils/emitter';
 
@@ -94,4 +97,12 @@ test('forwards store updates until unsubscribed', () => {
   unsubscribe();
   changes.emit();
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('never opens the store sheet while sales are disabled', async () => {
+  const { billing, nativeBilling } = createTestBilling();
+  await expect(
+    disableSales(billing).purchase('app.coatpeg.weekly'),
+  ).rejects.toThrow('verifyServerUrl');
+  expect(nativeBilling.purchaseProduct).not.toHaveBeenCalled();
 });

@@ -50,6 +50,13 @@ export function createPhoneBilling(
   };
 }
 
+/** Prevents a build with no verify server from taking a payment it cannot verify. */
+export function disableSales(billing: Billing): Billing {
+  const rejectSale = () =>
+    Promise.reject(new Error('release.verifyServerUrl is not set in app.json'));
+  return { ...billing, getProducts: rejectSale, purchase: rejectSale };
+}
+
 function getNativeProductType(productId: string): NativeProductType {
   return productId === PRODUCT_IDS.weekly ? 'subscription' : 'oneTime';
 }

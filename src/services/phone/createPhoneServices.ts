@@ -11,10 +11,13 @@ import * as ImagePicker from 'react-native-image-picker';
 import Pdf from 'react-native-pdf';
 import Share from 'react-native-share';
 import type { Services } from '..';
-import { RELEASE_SETTINGS } from '../../constants/release';
+import {
+  IS_VERIFY_SERVER_CONFIGURED,
+  RELEASE_SETTINGS,
+} from '../../constants/release';
 import type { Core } from '../../store/core';
 import { createHttpPurchaseVerifier } from '../httpPurchaseVerifier';
-import { createPhoneBilling } from './billing';
+import { createPhoneBilling, disableSales } from './billing';
 import { createPhoneCalendar } from './calendar';
 import { createPhoneClock } from './clock';
 import { openPhoneDatabase } from './database';
@@ -46,6 +49,7 @@ import { createPhoneWidget } from './widget';
 export function createPhoneServices(): Services {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   const clock = createPhoneClock(NativeTimeZone);
+  const billing = createPhoneBilling(NativeBilling, platform);
   const doneQueue = createDoneQueue(FileSystem, NativeSharedStorage);
 
   return {
@@ -69,7 +73,7 @@ export function createPhoneServices(): Services {
     shareSheet: createPhoneShareSheet(Share),
     haptics: createPhoneHaptics(HapticFeedback),
     links: createPhoneLinks(Linking),
-    billing: createPhoneBilling(NativeBilling, platform),
+    billing: IS_VERIFY_SERVER_CONFIGURED ? billing : disableSales(billing),
     purchaseVerifier: createHttpPurchaseVerifier(
       RELEASE_SETTINGS.verifyServerUrl,
     ),
