@@ -1,4 +1,9 @@
-import { CONSENT_FORM, openWithItems, toPounds } from './support/items';
+import {
+  CONSENT_FORM,
+  FRIDAY_PE_KIT,
+  openWithItems,
+  toPounds,
+} from './support/items';
 import { expect, test } from './support/preview';
 import {
   completeItem,
@@ -152,4 +157,14 @@ test('sending an empty week says that there is nothing to send', async ({
   await preview.openWithFamily();
   await preview.getButton('Send the week').click();
   await expect(preview.toast).toContainText('nothing to send');
+});
+
+test('an expanded group of 500 items renders only a window of rows', async ({
+  preview,
+}) => {
+  await openWithItems(preview, [FRIDAY_PE_KIT]);
+  await preview.setClock('2036-08-07T08:00');
+  await preview.getButton(/^PE kit.*500 missed/).click();
+  await expect(getOverdueRows(preview).nth(8)).toBeAttached();
+  expect(await getOverdueRows(preview).count()).toBeLessThan(60);
 });

@@ -39,7 +39,13 @@ export function OptionTile({
         isCalendarCell ? styles.calendarCell : styles.flexibleCell,
       ]}
     >
-      <View style={[styles.tile, isSelected && styles.selectedTile]}>
+      <View
+        style={[
+          styles.tile,
+          !isCalendarCell && styles.flexibleTile,
+          isSelected && styles.selectedTile,
+        ]}
+      >
         {icon}
         <AppText
           variant="label"
@@ -64,7 +70,8 @@ const createStyles = (palette: Palette) =>
     group: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
     target: { minHeight: 48, padding: TILE_MARGIN },
     calendarCell: { width: '14.28%', minWidth: 0 },
-    flexibleCell: { flexGrow: 1, minWidth: 56 },
+    flexibleCell: { flexGrow: 1 },
+    flexibleTile: { minWidth: 52 },
     tile: {
       flexGrow: 1,
       alignItems: 'center',

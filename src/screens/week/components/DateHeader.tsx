@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -13,10 +12,7 @@ interface DateHeaderProps {
   isEmpty: boolean;
 }
 
-export const DateHeader = memo(function DateHeaderContent({
-  date,
-  isEmpty,
-}: DateHeaderProps) {
+export function DateHeader({ date, isEmpty }: DateHeaderProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const isToday = date === useToday();
@@ -45,7 +41,7 @@ export const DateHeader = memo(function DateHeaderContent({
       )}
     </View>
   );
-});
+}
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -19,7 +20,11 @@ interface DateButtonProps {
   onPress(date: IsoDate): void;
 }
 
-function DateButton({ date, openCount, onPress }: DateButtonProps) {
+const DateButton = memo(function DateButtonContent({
+  date,
+  openCount,
+  onPress,
+}: DateButtonProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const isToday = date === useToday();
@@ -58,7 +63,7 @@ function DateButton({ date, openCount, onPress }: DateButtonProps) {
       </View>
     </Touchable>
   );
-}
+});
 
 interface DateStripProps {
   sections: readonly DateSection[];

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -17,9 +16,7 @@ interface OverdueHeaderProps {
   actions: ItemActions;
 }
 
-export const OverdueHeader = memo(function OverdueHeaderContent({
-  actions,
-}: OverdueHeaderProps) {
+export function OverdueHeader({ actions }: OverdueHeaderProps) {
   const { t } = useTranslation();
   const today = useToday();
   const locale = useLocale();
@@ -74,7 +71,7 @@ export const OverdueHeader = memo(function OverdueHeaderContent({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

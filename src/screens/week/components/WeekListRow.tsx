@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { type Palette, RADIUS, SPACING } from '../../../constants/theme';
 import { useThemedStyles } from '../../../hooks/useTheme';
 import type { CardRow, WeekRow } from '../../../planner/weekRows';
+import { isDeepEqual } from '../../../utils/equality';
 import { ItemRow } from '../../item/components/ItemRow';
 import type { ItemActions } from '../../item/hooks/useItemActions';
 import { DateHeader } from './DateHeader';
@@ -55,8 +57,7 @@ function CardRowContent({ row, actions, onToggleExpanded }: RowProps<CardRow>) {
   }
 }
 
-/** A heading, or one row's slice of its section's card. */
-export function WeekListRow({ row, ...props }: RowProps<WeekRow>) {
+function WeekListRowContent({ row, ...props }: RowProps<WeekRow>) {
   const styles = useThemedStyles(createStyles);
   if (row.type === 'overdueHeader') {
     return <OverdueHeader actions={props.actions} />;
@@ -80,6 +81,12 @@ export function WeekListRow({ row, ...props }: RowProps<WeekRow>) {
     </View>
   );
 }
+
+/**
+ * A heading, or one row's slice of its section's card. Every `row` is rebuilt
+ * after a commit, so props are compared by value.
+ */
+export const WeekListRow = memo(WeekListRowContent, isDeepEqual);
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({

@@ -10,6 +10,7 @@ const RETRY_DELAY_MS = 80;
 /** Scrolls the list to a date, and to the top when the week changes. */
 export function useWeekScroll(rows: readonly WeekRow[]) {
   const listRef = useRef<FlatList<WeekRow>>(null);
+  const latestRows = useRef(rows);
   const retryTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const weekStart = useAppState(state => state.weekStart);
   const cancelRetry = useCallback(() => clearTimeout(retryTimer.current), []);
@@ -18,16 +19,24 @@ export function useWeekScroll(rows: readonly WeekRow[]) {
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [weekStart]);
-  // A pending retry holds an index that is only valid for these rows.
-  useEffect(() => cancelRetry, [cancelRetry, rows]);
+  useEffect(() => {
+    latestRows.current = rows;
+    // A pending retry holds an index that is only valid for these rows.
+    return cancelRetry;
+  }, [cancelRetry, rows]);
 
-  function scrollToDate(date: IsoDate) {
-    cancelRetry();
-    const index = rows.findIndex(
-      row => row.type === 'dateHeader' && row.date === date,
-    );
-    listRef.current?.scrollToIndex({ index });
-  }
+  const scrollToDate = useCallback(
+    (date: IsoDate) => {
+      cancelRetry();
+      const index = latestRows.current.findIndex(
+        row => row.type === 'dateHeader' && row.date === date,
+      );
+      if (index >= 0) {
+        listRef.current?.scrollToIndex({ index });
+      }
+    },
+    [cancelRetry],
+  );
 
   /** Row heights vary, so the list must render its way to an unmeasured row. */
   function retryScroll({ index }: { index: number }) {
