@@ -1,7 +1,7 @@
 import { intersects, listStems } from '../mentions/stems';
 import { canOverlap } from '../subjects/audiences';
 import { isSchoolDayType } from '../subjects/events/events';
-import { getMinorUnits } from '../subjects/links/linkDeadlines';
+import { getMinorUnits } from '../subjects/links/linkCharges';
 import { hasDeadline } from '../subjects/mood';
 import {
   listBefore,

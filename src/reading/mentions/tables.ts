@@ -96,6 +96,13 @@ function createCellLabeller(headerCell: string): (cell: string) => string {
     if (tags.levelPrefix && BARE_LEVELS.test(cell)) {
       return `${headerCell.split(/[ (]/)[0]} ${cell}`;
     }
+    if (
+      tags.instalmentNoun &&
+      getToken(tokenizeKey(cell), 0).tags.ordinalName &&
+      !cell.includes(' ')
+    ) {
+      return `${cell} ${headerCell.toLowerCase()}`;
+    }
     if (BARE_DECIMAL.test(cell)) {
       return (/[£€$]/.exec(headerCell)?.[0] ?? '') + cell;
     }

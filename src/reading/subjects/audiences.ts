@@ -1,10 +1,11 @@
 import { mergeAudiences } from '../mentions/family';
 import { ALL_LEVELS } from '../mentions/parsers/parseLevels';
 import { intersects } from '../mentions/stems';
-import { getToken } from '../mentions/tokens';
+import { getToken, hasTag } from '../mentions/tokens';
 import type { Audience, Clause, Token } from '../mentions/types';
 import { hasDeadline } from './mood';
 import { listEarlierInLine } from './neighbours';
+import { isProse } from './phrases';
 import type { Source } from './types';
 
 const EXCEPTION_MARKERS = new Set(['except', 'excluding']);
@@ -136,7 +137,10 @@ function announcesOwnEvent(clause: Clause): boolean {
 export function inheritAudience(source: Source): Audience | null {
   const { clause, section } = source;
   const own = clause.tags.audience ? findAudience(clause.tokens) : null;
-  if (own || clause.tags.everyone) {
+  const isForEveryone =
+    clause.tags.everyone &&
+    (hasTag(clause.tokens.slice(0, 2), 'everyone') || !isProse(clause.tokens));
+  if (own || isForEveryone) {
     return own ?? section.audience;
   }
   // A new event ends the reach of an audience, unless it opens the paragraph.

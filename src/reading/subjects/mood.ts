@@ -24,6 +24,14 @@ const CLOSING_WORDS = new Set(['close', 'closes', 'closing', 'due to']);
 
 const MAX_CONDITION_TOKEN_COUNT = 6;
 const PARTICIPLE = /^\w{2,}(?:ed|[^r]ing|aring)\b|^(?:paid|sent|brought)/;
+const ANNOUNCERS = new Set([
+  'pleased',
+  'delighted',
+  'happy',
+  'excited',
+  'able',
+  'writing',
+]);
 const PERFECT_MARKERS = new Set(['been', 'has', 'have', 'was', 'were', 'who']);
 const SCHOOL_PRONOUNS = new Set(['we', 'i']);
 
@@ -53,7 +61,7 @@ function isSubmission({ tags, key }: Token): boolean {
       tags.registerVerb ||
       tags.payVerb ||
       tags.replyVerb ||
-      key === 'sales',
+      ['sales', 'link', 'portal', 'system'].includes(key),
   );
 }
 
@@ -105,6 +113,7 @@ function isUsedAsNoun(verb: Token, previous: Token, next: Token): boolean {
 function isReport(verb: Token, { key }: Token, subject: Token): boolean {
   const { donateVerb, wearVerb } = verb.tags;
   return (
+    (key === 'to' && ANNOUNCERS.has(subject.key)) ||
     PERFECT_MARKERS.has(key) ||
     SCHOOL_PRONOUNS.has(key) ||
     (SCHOOL_PRONOUNS.has(subject.key) && !donateVerb) ||

@@ -1,8 +1,9 @@
+import { FRIDAY } from '../mentions/dates/resolveDate';
 import { findTagIndex, getToken, isContentWord } from '../mentions/tokens';
 import type { Clause, Line, Token } from '../mentions/types';
 import { inheritAudience } from './audiences';
-import { isEventWord } from './events/eventNames';
 import { findEvents } from './events/events';
+import { isEventWord } from './events/eventWords';
 import { findClauseTime } from './events/times';
 import { hasDeadline } from './mood';
 import { listBefore } from './neighbours';
@@ -157,7 +158,8 @@ function readClause(source: Source, kitList: Line[]): Statement[] {
     schedule &&
     demands.length === 0 &&
     clause.tags.sportLessonNoun &&
-    events[0]?.isClear
+    events[0]?.isClear &&
+    schedule.weekdays.every(weekday => weekday <= FRIDAY)
   ) {
     demands = [
       {

@@ -31,6 +31,7 @@ export const NAMED_LEVELS: [phrases: string, first: number, last: number][] = [
   ['ks3, key stage 3, key stage three', 7, 9],
   ['ks4, key stage 4, key stage four', 10, 11],
   ['ks5, key stage 5, sixth form, 6th form, sixth formers, post 16', 12, 13],
+  ['transition year, ty', 10, 10],
   ['stage 4', 7, 8],
   ['stage 5', 9, 10],
   ['freshmen', 9, 9],

@@ -78,7 +78,7 @@ export const CALENDAR = {
     not go ahead, not be going ahead, not going ahead, no longer take place,
     no longer going ahead, not be running, not running, not take place,
     not be taking place, cant go ahead, cannot go ahead, unable to go ahead,
-    wont go ahead, no longer be`,
+    wont go ahead, no longer be, not be held, not happening, not be happening`,
   /** Introduces the date that an event had before it moved. */
   formerly: `originally, previously, was to, were to, was due, was going to,
     instead of, rather than, not, was, from, planned for, scheduled for,

@@ -28,7 +28,8 @@ export const EVENT_CUES = {
     early closing, half day, minimum day, finish early, finishes early,
     close early, closes early, closing early, dismissed, dismissal,
     school closes, school will close, school finishes, school will finish,
-    school ends, early dismissal day, early release day`,
+    school ends, early dismissal day, early release day, go home at,
+    going home at, let out at`,
   termEnd: `term ends, term finishes, end of term, last day of term, break up,
     breaks up, last day of school, last day`,
   termStart: `term starts, term begins, start of term, first day of term, reopen,
@@ -36,7 +37,8 @@ export const EVENT_CUES = {
     school starts, children return, pupils return, students return, returns`,
   travelVerb: `visit, visiting, visits, going to, go to, travel to,
     travelling to, traveling to, off to, heading to, walk to, walking to,
-    spend the day at, spending the day at, head to`,
+    spend the day at, spending the day at, head to, headed to, goes to,
+    will spend`,
   /** Precedes the name of an event. */
   invitation: `invited, invite, join us, come along, hosting, host, holding,
     celebrating, celebrate, taking part, take part in, participating, attending`,
@@ -58,7 +60,7 @@ export const EVENT_CUES = {
   /** A time that is not the start of its event. */
   lateTime: `back, return, returning, returns, collect, collected, collection,
     pick up, picked up, home time, until, till, finish, finishes, finishing,
-    end, ends, lunch, office, ring, call, phone, dismissal, dismissed`,
+    end, ends, lunch, office, ring, phone, dismissal, dismissed`,
   /** Makes "by 8am on Friday" a start time and not a deadline. */
   arrival: `arrive, arrives, arriving, arrival, be at, seated, collected, picked up`,
   /** A place within the school. */

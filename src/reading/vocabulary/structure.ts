@@ -6,7 +6,7 @@ export const STRUCTURE = {
     best wishes, warm regards, many thanks, yours truly, nga mihi, le meas`,
   newsletter: `newsletter, bulletin, news, news sheet, gazette, chronicle,
     digest, round up, roundup, issue, edition, panui, week at a glance, update,
-    updates, vol, volume, happenings, week ahead, weekly`,
+    updates, vol, volume, happenings, week ahead, weekly, scoop`,
   /** A heading over a list of unrelated dates. */
   diaryHeading: `dates, diary, calendar, key dates, coming up, looking ahead,
     upcoming, forthcoming, whats on, reminders, notices, save the date, term dates,
@@ -29,7 +29,8 @@ export const STRUCTURE = {
     money, spending money, uniform, reply slip, instructions, general, other,
     help, class, classes, grades, term, am, pm, after school, before school,
     lunchtime, optional, tbc, tba, tbd, away, student, pupil, name, teacher,
-    mandatory`,
+    mandatory, level, grade, lower school, upper school, summer term,
+    spring term, autumn term`,
   /** In a heading with no event noun, names the sender and not the subject. */
   organisation: `friends of, pta, pto, ptfa, pac, trust, governing body, district`,
   /** Says nothing about which outing it modifies. */

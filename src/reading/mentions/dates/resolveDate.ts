@@ -46,7 +46,7 @@ export interface DateScope {
 
 type Resolution = ResolvedDate & Pick<DateMention, 'precision'>;
 
-const FRIDAY = 5;
+export const FRIDAY = 5;
 const AUGUST = 8;
 /** A list entry this long before the previous entry belongs to the next year. */
 const LIST_ROLLOVER_DAY_COUNT = 270;

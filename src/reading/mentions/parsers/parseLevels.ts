@@ -14,6 +14,7 @@ const MAX_LEVEL = 14;
 /** Scottish S1 follows P7, and Irish 1st Year follows 6th Class. */
 const SCOTTISH_SECONDARY_OFFSET = 7;
 const IRISH_SECONDARY_OFFSET = 6;
+const UPWARDS = new Set(['up', 'upwards', 'above']);
 /** Words before "reception" that make it the front desk. */
 const DESK_MARKERS = new Set([
   'at',
@@ -111,57 +112,86 @@ function isModalMay(tokens: Token[], index: number): boolean {
   );
 }
 
-/** Parses "Years 3, 4 and 5", "P2-4", "K-2" or "1st & 2nd grade" as levels. */
-export function parseLevels(
+/** Extends the level at `index` over the lists and ranges that follow it. */
+function parseLevelList(
   tokens: Token[],
   index: number,
+  isOrdinal: boolean,
 ): Match<number[]> | null {
   const head = getToken(tokens, index);
-  const first = parseLevel(tokens, index, null);
-  if (!first) {
-    return null;
-  }
-  const needsSuffix = !head.tags.levelPrefix && !head.tags.namedLevel;
-  const levels = first.value;
-  let { endIndex } = first;
-  for (let count = 0; count < MAX_LEVEL; count++) {
-    const connector = getToken(tokens, endIndex);
+  const list = parseLevel(tokens, index, null);
+  for (let count = 0; list && count < MAX_LEVEL; count++) {
+    const connector = getToken(tokens, list.endIndex);
     // A composite class such as "P1/4" holds every level between its ends.
     const isRange = isRangeConnector(connector) || connector.key === '/';
-    const nextIndex = skipKey(tokens, endIndex + 1, 'and');
+    const nextIndex = skipKey(tokens, list.endIndex + 1, 'and');
+    const isDate =
+      head.tags.levelPrefix && isOrdinalSuffix(tokens, nextIndex + 1);
     const next =
       (isRange || isListConnector(connector)) &&
-      !(head.tags.levelPrefix && isOrdinalSuffix(tokens, nextIndex + 1)) &&
-      parseLevel(tokens, nextIndex, needsSuffix ? null : head.key);
+      !isDate &&
+      parseLevel(tokens, nextIndex, isOrdinal ? null : head.key);
     if (!next) {
       break;
     }
-    if (isRange) {
-      levels.push(...listRange(Math.max(...levels) + 1, next.value[0]! - 1));
-    }
-    levels.push(...next.value);
-    endIndex = next.endIndex;
+    const between = isRange
+      ? listRange(Math.max(...list.value) + 1, next.value[0]! - 1)
+      : [];
+    list.value.push(...between, ...next.value);
+    list.endIndex = next.endIndex;
   }
-  const suffixIndex = needsSuffix ? skipKey(tokens, endIndex, '-') : endIndex;
-  const suffix = getToken(tokens, suffixIndex);
-  const isYearSuffix = suffix.key.startsWith('year');
-  if (
-    !suffix.tags.levelSuffix ||
-    !needsSuffix ||
-    (isYearSuffix && getToken(tokens, suffixIndex + 1).tags.number)
-  ) {
-    return needsSuffix ? null : { value: levels, endIndex };
+  return list;
+}
+
+/** Reads what follows ordinals: "grade", "class", "year", or in "for 5th and 6th" nothing. */
+function parseOrdinalSuffix(
+  tokens: Token[],
+  index: number,
+  list: Match<number[]>,
+): Match<number[]> | null {
+  const previous = getToken(tokens, index - 1);
+  const suffixIndex = skipKey(tokens, list.endIndex, '-');
+  const { tags, key } = getToken(tokens, suffixIndex);
+  if (!tags.levelSuffix) {
+    const isSubjectOfVerb =
+      (tags.travelVerb || tags.nonPast || tags.start || tags.auxiliary) &&
+      suffixIndex === list.endIndex;
+    return list.value.length > 1 &&
+      isSubjectOfVerb &&
+      (previous.tags.punctuation || previous.key === 'for')
+      ? list
+      : null;
   }
+  // "Their first year" is a period of time.
   if (
-    getToken(tokens, index - 1).tags.determiner &&
-    suffix.key === 'year' &&
+    key === 'year' &&
+    previous.tags.determiner &&
     !getToken(tokens, suffixIndex + 1).tags.people
   ) {
     return null;
   }
-  const offset = isYearSuffix ? IRISH_SECONDARY_OFFSET : 0;
+  const offset = key.startsWith('year') ? IRISH_SECONDARY_OFFSET : 0;
   return {
-    value: levels.map(level => level + offset),
+    value: list.value.map(level => level + offset),
     endIndex: suffixIndex + 1,
   };
+}
+
+/** Parses "Years 3, 4 and 5", "P2-4", "K-2" or "2nd grade and up" as levels. */
+export function parseLevels(
+  tokens: Token[],
+  index: number,
+): Match<number[]> | null {
+  const { levelPrefix, namedLevel } = getToken(tokens, index).tags;
+  const isOrdinal = !levelPrefix && !namedLevel;
+  const list = parseLevelList(tokens, index, isOrdinal);
+  const levels =
+    list && isOrdinal ? parseOrdinalSuffix(tokens, index, list) : list;
+  const upwardsIndex = levels ? skipKey(tokens, levels.endIndex, 'and') : -1;
+  return levels && UPWARDS.has(getToken(tokens, upwardsIndex).key)
+    ? {
+        value: listRange(levels.value[0]!, MAX_LEVEL),
+        endIndex: upwardsIndex + 1,
+      }
+    : levels;
 }

@@ -11,13 +11,9 @@ import type {
   Section,
   Source,
 } from '../types';
-import {
-  isEventWord,
-  nameEvent,
-  nameEventByPosition,
-  nameEventInProse,
-} from './eventNames';
+import { nameEvent, nameEventByPosition, nameEventInProse } from './eventNames';
 import { classifySchoolDay, classifyTags, findClosureName } from './eventTypes';
+import { isEventWord } from './eventWords';
 
 export type EventDescription = Pick<
   EventStatement,

@@ -1,9 +1,4 @@
-import {
-  findTagIndex,
-  getToken,
-  isContentWord,
-  isSeparator,
-} from '../../mentions/tokens';
+import { findTagIndex, getToken, isContentWord } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import {
   getNounPhrase,
@@ -14,112 +9,11 @@ import {
   trimPhrase,
 } from '../phrases';
 import type { EventName } from '../types';
+import { isDiaryEntry, nameEntry } from './entryNames';
 import { classifyTags } from './eventTypes';
+import { isEventWord, isNameWord } from './eventWords';
 
 const COMPLEMENT_PREPOSITIONS = new Set(['to', 'of', 'about']);
-
-export function isEventWord({ tags }: Token): boolean {
-  return Boolean(
-    tags.eventNoun ||
-      tags.outingNoun ||
-      tags.routineNoun ||
-      tags.sportLessonNoun,
-  );
-}
-
-function isCalendarWord({ tags }: Token): boolean {
-  return Boolean(
-    tags.periodNoun ||
-      tags.closureName ||
-      tags.earlyFinish ||
-      tags.termEnd ||
-      tags.termStart,
-  );
-}
-
-function isNameWord(token: Token): boolean {
-  const { detailLabel, number, closed } = token.tags;
-  return (
-    isContentWord(token) &&
-    !detailLabel &&
-    !number &&
-    !closed &&
-    token.key !== 'school'
-  );
-}
-
-/** Whether a clause is a diary entry and not a sentence or a "Date:" field. */
-function isEntry({ tokens, line, dates, tags }: Clause): boolean {
-  const dateIndex = dates[0]
-    ? tokens.indexOf(dates[0].token)
-    : findTagIndex(tokens, 'repeat');
-  const previous = getToken(tokens, dateIndex - 1);
-  const startsLine = tokens[0] === line.tokens[0];
-  if (
-    line.tokens[0]!.tags.detailLabel &&
-    isSeparator(getToken(line.tokens, 1))
-  ) {
-    return false;
-  }
-  const isSetApart =
-    isSeparator(previous) &&
-    (isSeparator(getToken(tokens, dateIndex + 1)) ||
-      (startsLine && dateIndex === 0));
-  const isSentence =
-    isProse(tokens) ||
-    (!startsLine &&
-      line.type === 'paragraph' &&
-      tokens[0]!.tags.functionWord) ||
-    tags.permission ||
-    (previous.tags.preposition &&
-      (tags.generalVerb ||
-        tags.start ||
-        tags.people ||
-        tags.determiner ||
-        !startsLine));
-  return isSetApart || !isSentence;
-}
-
-/** Names a diary entry: "Fri 21 May · Spring concert, 11am". */
-function nameEntry({ tokens, line }: Clause): EventName | null {
-  const segments = splitSegments(tokens).filter(
-    segment =>
-      !isProse(segment) &&
-      !segment[0]!.tags.negator &&
-      !['in', 'at'].includes(segment[0]!.key) &&
-      trimPhrase(segment).some(isNameWord),
-  );
-  const segment =
-    segments.find(candidate =>
-      candidate.some(
-        token =>
-          (isEventWord(token) && !token.tags.venueNoun) ||
-          isCalendarWord(token),
-      ),
-    ) ?? segments[0];
-  if (!segment) {
-    return null;
-  }
-  const phrase = trimPhrase(segment);
-  const head = phrase[phrase.length - 1]!.tags;
-  const isPlace =
-    head.placeNoun &&
-    phrase.every(
-      token =>
-        isContentWord(token) && (token.tags.placeNoun || !isEventWord(token)),
-    );
-  if (phrase[0]!.tags.routineNoun && getToken(phrase, 1).tags.number) {
-    return null;
-  }
-  const isDestination =
-    segment[0]!.key === 'to' || (isPlace && !head.venueNoun);
-  return isPlace && !isDestination && !head.routineNoun
-    ? null
-    : {
-        text: renderPhrase(line, phrase),
-        form: isDestination ? 'destination' : 'entry',
-      };
-}
 
 /** Returns `phrase` with its complement: "trip to the zoo". */
 function addComplement(tokens: Token[], phrase: Token[]): Token[] {
@@ -250,7 +144,8 @@ export function findDeniedEvent({ tokens, tags }: Clause): Token[] | undefined {
     tags.earlyFinish ||
     tags.termEnd ||
     tags.periodNoun ||
-    tags.closureName;
+    tags.closureName ||
+    tags.time;
   return tags.negator && !namesOtherEvent
     ? tokens
         .map(({ key }, index) =>
@@ -267,8 +162,20 @@ export function nameEvent(clause: Clause): EventName | null {
     return { text: renderPhrase(clause.line, denied), form: 'phrase' };
   }
   return (
-    (isEntry(clause) ? nameEntry(clause) : null) ?? nameEventInProse(clause)
+    (isDiaryEntry(clause) ? nameEntry(clause) : null) ??
+    nameEventInProse(clause)
   );
+}
+
+/** Returns a capitalised object of two words or more: "will hold its Big Draw". */
+function findProperObject(tokens: Token[]): Token[] | undefined {
+  return tokens
+    .map(({ tags }, index) =>
+      tags.generalVerb || tags.possession ? getObjectPhrase(tokens, index) : [],
+    )
+    .find(
+      phrase => phrase.length > 1 && phrase.every(token => token.isCapitalized),
+    );
 }
 
 /**
@@ -304,7 +211,9 @@ export function nameEventByPosition({
       : isPerson
       ? []
       : trimPhrase(subject);
-  return phrase.some(isNameWord) && !isProse(phrase)
-    ? { text: renderPhrase(line, phrase), form: 'phrase' }
-    : null;
+  const name =
+    phrase.some(isNameWord) && !isProse(phrase)
+      ? phrase
+      : findProperObject(tokens);
+  return name ? { text: renderPhrase(line, name), form: 'phrase' } : null;
 }

@@ -1,6 +1,6 @@
-import { getToken } from '../../mentions/tokens';
+import { findTagIndex, getToken, isContentWord } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
-import type { Tags } from '../../vocabulary/lexicon';
+import type { Tag, Tags } from '../../vocabulary/lexicon';
 import { findPhraseStart } from '../phrases';
 import type { EventType } from '../types';
 
@@ -68,7 +68,16 @@ export function classifySchoolDay(clause: Clause): EventType | null {
     !tags.bookingNoun &&
     !tags.formNoun &&
     tokens.some(({ key }) => FINISHING_VERBS.has(key));
-  if (tags.termEnd && !tags.eventNoun && !tags.outingNoun) {
+  const modifiesNoun = (tag: Tag) => {
+    const next = getToken(tokens, findTagIndex(tokens, tag) + 1);
+    return isContentWord(next) && !next.tags.number;
+  };
+  if (
+    tags.termEnd &&
+    !tags.eventNoun &&
+    !tags.outingNoun &&
+    !modifiesNoun('termEnd')
+  ) {
     return 'termEnd';
   }
   if (tags.earlyFinish || finishesAtTime) {
@@ -80,7 +89,12 @@ export function classifySchoolDay(clause: Clause): EventType | null {
   if (tags.closed && !tags.bookingNoun && !tags.facilityNoun) {
     return 'closure';
   }
-  if (tags.termStart && !classifyTags(tags)) {
+  const isOtherReturn =
+    !tags.people &&
+    !tags.everyone &&
+    !tags.schoolType &&
+    tokens.some(({ key }) => key === 'returns');
+  if (tags.termStart && !classifyTags(tags) && !isOtherReturn) {
     return 'termStart';
   }
   return findClosureName(clause) ? 'closure' : null;

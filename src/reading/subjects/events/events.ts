@@ -109,6 +109,7 @@ export function findEvents(
   const isForWholeSchool =
     isSchoolDayType(type) &&
     (type !== 'earlyFinish' ||
+      clause.tags.everyone ||
       clause.tokens.some(({ key }) => key.startsWith('school')));
   const audience = isForWholeSchool
     ? findAudience(clause.tokens) ?? WHOLE_SCHOOL

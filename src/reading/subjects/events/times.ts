@@ -45,12 +45,12 @@ export function findEventTime(
   if (clause.tags.time) {
     return findClauseTime(clause, date);
   }
-  const isDiaryEntry =
+  const isListed =
     section.headingTags.diaryHeading ||
     (clause.line.type === 'tableRow' && clause.tags.noun);
   const details = [
     ...listFollowingDetails(source).filter(
-      other => !isDiaryEntry || other.line === clause.line,
+      other => !isListed || other.line === clause.line,
     ),
     ...listEarlierInLine(source)
       .slice(0, 1)

@@ -1,3 +1,4 @@
+import { isTitleLike } from '../../mentions/lines';
 import { getToken } from '../../mentions/tokens';
 import type { Line } from '../../mentions/types';
 import { classifyTags } from '../events/eventTypes';
@@ -24,9 +25,18 @@ const MAX_SUBTOPIC_COUNT = 5;
 
 const MIN_BODY_TOKEN_COUNT = 12;
 const MAX_HEADER_LINE_COUNT = 30;
+const MAX_MASTHEAD_INDEX = 4;
 
 function isSalutation({ tokens }: Line): boolean {
   return getToken(tokens, 0).tags.salutation === true;
+}
+
+function isIssueLine(line: Line): boolean {
+  return (
+    isTitleLike(line) &&
+    !isProse(line.tokens) &&
+    line.tokens.some(({ key }) => key === 'newsletter' || key === 'bulletin')
+  );
 }
 
 function isBody({ type, tokens }: Line): boolean {
@@ -97,6 +107,7 @@ export function readHeader(lines: Line[], allHeadings: Heading[]): Header {
         (title.audience || !title.line.text.includes(','))));
   const isNewsletter =
     masthead !== undefined ||
+    top.slice(0, MAX_MASTHEAD_INDEX).some(isIssueLine) ||
     (topicCount >= NEWSLETTER_TOPIC_COUNT && !hasClearTitle);
   return {
     headings,

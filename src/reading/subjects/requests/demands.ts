@@ -7,7 +7,15 @@ import { describeForm, findFormDemand, findWorkDemand } from './formDemand';
 import { findKitDemand } from './kitDemand';
 import { findMoneyDemand } from './moneyDemand';
 
-const ANAPHORS = new Set(['it', 'them', 'these', 'this', 'they', 'do so']);
+const ANAPHORS = new Set([
+  'it',
+  'them',
+  'these',
+  'this',
+  'they',
+  'yours',
+  'do so',
+]);
 
 /** Whether "donations" with no amount are goods, as at a harvest festival. */
 function isDonationOfGoods({ tags, tokens }: Clause, money: Demand): boolean {

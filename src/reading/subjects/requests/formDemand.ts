@@ -103,10 +103,10 @@ export function findFormDemand(
   }
   const signIndex = findDirective(clause, 'completeVerb');
   if (
-    tags.deliverVerb &&
+    (tags.deliverVerb || isDeadline) &&
     !tags.workNoun &&
     !tags.kitNoun &&
-    /^(?:sign|complete|fill)\b/.test(getToken(tokens, signIndex).key)
+    /^(?:sign|signed|complete|fill)\b/.test(getToken(tokens, signIndex).key)
   ) {
     return {
       kind: 'form',
@@ -118,6 +118,7 @@ export function findFormDemand(
   for (const [tag, action] of ACTION_BY_NOUN) {
     if (
       tags[tag] &&
+      !(tags.kitNoun && tags.deliverVerb) &&
       !getToken(tokens, findTagIndex(tokens, tag) - 1).tags.pronoun &&
       (isDeadline ||
         (tags.obligation &&

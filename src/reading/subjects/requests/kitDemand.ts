@@ -177,8 +177,13 @@ export function findKitDemand(
     const following = phrases.filter(
       phrase => phrase[0]!.start > firstVerb.start,
     );
-    const known =
-      following.length > 0 || object.length > 0 ? following : phrases;
+    const isPassive =
+      verb.key.startsWith('be ') && phrases.length > following.length;
+    const known = isPassive
+      ? phrases.filter(phrase => !following.includes(phrase))
+      : following.length > 0 || object.length > 0
+      ? following
+      : phrases;
     const isKnown =
       object.length === 0 || known.some(phrase => intersects(phrase, object));
     const objects = isKnown ? known : [object, ...known];

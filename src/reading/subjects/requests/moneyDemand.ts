@@ -6,7 +6,7 @@ import {
 } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/lexicon';
-import { isEventWord } from '../events/eventNames';
+import { isEventWord } from '../events/eventWords';
 import { findDirective, hasDirective } from '../mood';
 import {
   findPhraseStart,
@@ -20,7 +20,7 @@ import { isKit } from './kitPhrases';
 const PHRASE_PUNCTUATION = new Set([',', '(', ')', CELL_SEPARATOR]);
 const COPULAS = new Set(['is', 'are', 'cost', 'costs', 'costing']);
 const REFUND = /^(?:refund|reimburse)/;
-const GENERIC_PAYMENT = /^(?:payments?|money|monies|contributions?)$/;
+const GENERIC_PAYMENT = /^(?:payments?|money|monies|charges?|contributions?)$/;
 
 /** Whether the amount at `index` is one that every family pays. */
 function isCharge(tokens: Token[], index: number): boolean {
@@ -130,6 +130,7 @@ function findGoods(tokens: Token[], triggerIndex: number): Token[] {
         tags.moneyNoun ||
         tags.levelPrefix ||
         tags.numberName ||
+        tags.ordinalName ||
         tags.periodNoun,
     ) &&
     !phrase.every(({ tags }) => tags.detailLabel || tags.outingNoun);
@@ -166,7 +167,8 @@ function findTrigger(clause: Clause, isDeadline: boolean): Token | undefined {
   if (!tags.payVerb && tokens.some(({ key }) => REFUND.test(key))) {
     return undefined;
   }
-  const isOnlyCue = isDeadline && !tags.noun && !tags.completeVerb;
+  const isOnlyCue =
+    isDeadline && !tags.noun && !tags.completeVerb && !tags.pronoun;
   return tokens.find(
     token =>
       isAsked &&

@@ -1,5 +1,6 @@
 import type { Clause, Token } from '../../mentions/types';
-import { isEventWord, nameEventInProse } from '../events/eventNames';
+import { nameEventInProse } from '../events/eventNames';
+import { isEventWord } from '../events/eventWords';
 import { listEarlierInLine } from '../neighbours';
 import { getNounPhrase, getObjectPhrase, renderPhrase } from '../phrases';
 import type { Source } from '../types';
@@ -17,7 +18,10 @@ function findStatedPurpose({ tokens, line }: Clause): string | null {
       key === 'for' || key === 'towards' ? getObjectPhrase(tokens, index) : [],
     )
     .find(object =>
-      object.some(token => isEventWord(token) || isThemeNoun(token)),
+      object.some(
+        token =>
+          (isEventWord(token) && token.key !== 'session') || isThemeNoun(token),
+      ),
     );
   return phrase ? renderPhrase(line, phrase) : null;
 }
@@ -30,8 +34,9 @@ export function findTheme(source: Source): string | null {
   }
   for (const clause of [source.clause, ...listEarlierInLine(source)]) {
     const nounIndex = clause.tokens.findIndex(isThemeNoun);
+    const name = nameEventInProse(clause)?.text;
     const theme =
-      nameEventInProse(clause)?.text ??
+      (name?.endsWith('session') ? null : name) ??
       (nounIndex >= 0
         ? renderPhrase(clause.line, getNounPhrase(clause.tokens, nounIndex))
         : null);
