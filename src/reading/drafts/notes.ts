@@ -11,7 +11,6 @@ import { getObjectPhrase, renderPhrase } from '../subjects/phrases';
 import type { Statement } from '../subjects/types';
 import { capitalize } from './wording';
 
-const PLACE_LABELS = new Set(['where', 'venue', 'location']);
 /** A run of letters and digits, with at least one digit, after a code's label. */
 const CODE =
   /^(?: number| is)?[\s:#]{1,3}((?=[a-z/-]{0,20}\d)[a-z\d/-]{3,30})/i;
@@ -25,7 +24,7 @@ export function getSentenceText({ line, sentence }: Clause): string {
 
 function findPlace({ tokens, line, sentence }: Clause): string | undefined {
   if (
-    PLACE_LABELS.has(tokens[0]!.key) &&
+    tokens[0]!.tags.placeLabel &&
     getToken(tokens, 1).tags.punctuation &&
     tokens[2]
   ) {
@@ -108,7 +107,7 @@ function listNotes(statement: Statement): string[] {
     const details = listFollowingDetails(statement).filter(
       other =>
         other.sentence === statement.clause.sentence ||
-        PLACE_LABELS.has(other.tokens[0]!.key),
+        other.tokens[0]!.tags.placeLabel,
     );
     return labelFirst('place', [statement.clause, ...details].map(findPlace));
   }

@@ -50,7 +50,8 @@ export function getDateIntroducer(
   return getToken(tokens, index);
 }
 
-function isSubmission({ tags, key }: Token): boolean {
+/** Whether `token` names something that opens and closes, such as a booking. */
+export function isSubmission({ tags, key }: Token): boolean {
   return Boolean(
     tags.formNoun ||
       tags.bookingNoun ||

@@ -21,6 +21,14 @@ export function listAfter<Element>(
   return elements.slice(index + 1, index + 1 + MAX_NEIGHBOUR_COUNT);
 }
 
+/** Returns the elements before `index` and then those after it, each nearest first. */
+export function listAround<Element>(
+  elements: Element[],
+  index: number,
+): Element[] {
+  return listBefore(elements, index).concat(listAfter(elements, index));
+}
+
 /** Returns the earlier clauses of the same paragraph, nearest first. */
 export function listEarlierInLine({
   clause,

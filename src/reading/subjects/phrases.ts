@@ -85,7 +85,8 @@ function continuesPhrase(tokens: Token[], index: number): boolean {
     (adverb || generalVerb || praise || people) &&
     index > 0 &&
     getToken(tokens, index + 1).isCapitalized;
-  const isSuffix = token.key === 'st' && isAttached(tokens, index);
+  const isSuffix =
+    (token.key === 'st' || token.key === '&') && isAttached(tokens, index);
   return Boolean(
     isInName ||
       isSuffix ||

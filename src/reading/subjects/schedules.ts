@@ -149,7 +149,9 @@ export function isScheduleBound(clause: Clause): boolean {
 
 /** Returns the repeat of a clause, with the start and end that its section states. */
 export function findSchedule(source: Source): Schedule | null {
-  const repeat = findRepeat(source);
+  const isOneClosure =
+    source.clause.tags.closed && source.clause.dates.length > 0;
+  const repeat = isOneClosure ? null : findRepeat(source);
   if (!repeat) {
     return null;
   }

@@ -51,7 +51,8 @@ export const CALENDAR = {
   /** Makes a date in its clause a deadline. */
   deadline: `due, due date, deadline, closing date, no later than,
     not later than, at the latest, cut off, last day to, last day for,
-    last date, final date, payable, overdue, was due, were due`,
+    last date, final date, payable, overdue, was due, were due, hand in day,
+    hand in date, off sale, open until`,
   start: `start, starts, starting, begin, begins, beginning, commence, commences,
     commencing, first lesson, first session, with effect from`,
   finish: `end, ends, ending, finish, finishes, finishing, last lesson,
@@ -65,8 +66,10 @@ export const CALENDAR = {
   sameDeadline: `same date, same day, by then, by this date, by that date`,
   /** Makes the date of an event the deadline of a request. */
   beforehand: `before, prior to, in advance of, ahead of, in time for`,
-  urgent: `asap, as soon as possible, as soon as you can, immediately, urgently,
-    straight away, right away, earliest convenience`,
+  urgent: `asap, as soon as possible, as soon as you can, immediately,
+    urgently, straight away, right away, earliest convenience,
+    when you get a chance, when you get a moment, whenever you get a moment,
+    when you can`,
   /** Advice that always applies. */
   standing: `every day, each day, daily, everyday, at all times, always,
     all weathers, as usual, policy`,

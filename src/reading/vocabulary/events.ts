@@ -1,6 +1,6 @@
 const VENUES = `hall, gym, gymnasium, library, classroom, playground, field, yard,
   cafeteria, canteen, auditorium, studio, church, chapel, staffroom, staff room,
-  oval, grounds`;
+  oval, grounds, pitch, courts`;
 
 /** Phrases that say what happens on a date. */
 export const EVENT_CUES = {
@@ -31,10 +31,14 @@ export const EVENT_CUES = {
     school ends, early dismissal day, early release day, go home at,
     going home at, let out at`,
   termEnd: `term ends, term finishes, end of term, last day of term, break up,
-    breaks up, last day of school, last day`,
-  termStart: `term starts, term begins, start of term, first day of term, reopen,
-    reopens, re open, re opens, resume, resumes, back to school, return to school,
-    school starts, children return, pupils return, students return, returns`,
+    breaks up, last day of school, last day, term 1 ends, term 2 ends,
+    term 3 ends, term 4 ends`,
+  termStart: `term starts, term begins, start of term, first day of term,
+    reopen, reopens, re open, re opens, resume, resumes, back to school,
+    return to school, school starts, children return, pupils return,
+    students return, returns, reopening, see you back, term 1 begins,
+    term 2 begins, term 3 begins, term 4 begins, term 1 starts, term 2 starts,
+    term 3 starts, term 4 starts`,
   travelVerb: `visit, visiting, visits, going to, go to, travel to,
     travelling to, traveling to, off to, heading to, walk to, walking to,
     spend the day at, spending the day at, head to, headed to, goes to,
@@ -56,7 +60,7 @@ export const EVENT_CUES = {
     open daily, open on, are open, lost and found, lost property, backup date,
     back up date, backup day, back up day, rain date, reserve date,
     reserve day, wet weather date, postponement date, alternative date,
-    prices go up`,
+    prices go up, expires, expire, postponement day, save day`,
   /** A time that is not the start of its event. */
   lateTime: `back, return, returning, returns, collect, collected, collection,
     pick up, picked up, home time, until, till, finish, finishes, finishing,

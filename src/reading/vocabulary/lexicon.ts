@@ -109,6 +109,9 @@ function addTables(tables: Record<string, string>, sharedTags: Tags): void {
 addTables(NOUN_TABLES, { noun: true });
 addTables(FUNCTION_WORD_TABLES, { functionWord: true });
 addTables(CUE_TABLES, {});
+addPhrases(AUDIENCES.commonClassName.replace(/s\b/g, ''), {
+  commonClassName: true,
+});
 addPhrases(AUDIENCES.everyone, { functionWord: true, people: true });
 for (const [tag, names] of Object.entries(ORDERED_TABLES)) {
   names.forEach((phrases, index) =>

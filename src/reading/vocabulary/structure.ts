@@ -30,7 +30,10 @@ export const STRUCTURE = {
     help, class, classes, grades, term, am, pm, after school, before school,
     lunchtime, optional, tbc, tba, tbd, away, student, pupil, name, teacher,
     mandatory, level, grade, lower school, upper school, summer term,
-    spring term, autumn term`,
+    spring term, autumn term, destination, transportation, date of trip,
+    trip date, date of visit, requested donation, donation, lunch arrangements,
+    departure time, return time, reason, comment, trip dates, event date,
+    start date`,
   /** In a heading with no event noun, names the sender and not the subject. */
   organisation: `friends of, pta, pto, ptfa, pac, trust, governing body, district`,
   /** Says nothing about which outing it modifies. */
@@ -49,6 +52,7 @@ export const STRUCTURE = {
   /** Labels the letter's subject. */
   subjectLabel: `subject, re, fwd, fw, title, item, payment item, new payment item,
     event, activity`,
+  placeLabel: `where, venue, location, destination`,
   /** Labels the letter's own date. */
   sentLabel: `date, sent, issued, posted, published, dated, date issued,
     printed`,
@@ -84,5 +88,6 @@ export const STRUCTURE = {
     dont worry, not yet, not already, havent already, top tips, in time,
     arrive in time, in due course, hand in hand, up to date, out of date,
     take part in, not to be missed, no matter, if you can, if possible,
-    if you wish, last call, last call for`,
+    if you wish, last call, last call for, day before, night before,
+    week before`,
 };

@@ -1,9 +1,10 @@
 import { intersects, listStems } from '../../mentions/stems';
 import { tokenize } from '../../mentions/tokenize';
+import { getToken, isSeparator } from '../../mentions/tokens';
 import type { Clause } from '../../mentions/types';
 import { hasDeadline } from '../mood';
-import { listBefore } from '../neighbours';
-import { isProse, renderPhrase } from '../phrases';
+import { listAround, listBefore } from '../neighbours';
+import { isProse, renderPhrase, splitSegments } from '../phrases';
 import type {
   EventName,
   EventStatement,
@@ -20,6 +21,9 @@ export type EventDescription = Pick<
   'type' | 'name' | 'topic' | 'isClear'
 >;
 
+const UNNAMED_OUTING =
+  /^(?:(?:field|school|class) )?(?:trip|visit|excursion|tour)(?! to)\b/i;
+
 /** "Performances" heads several events, and is part of the name of none. */
 export function isPluralEvent(topic: string): boolean {
   return /^\S+s$/.test(topic) && tokenize(topic).some(isEventWord);
@@ -33,7 +37,11 @@ function isUnderAudienceHeading({ audience, headingTags }: Section): boolean {
 /** Returns the event that an earlier clause names, for "It takes place on 4 May". */
 function findEarlierName({ section, index, clause }: Source): EventName | null {
   for (const earlier of listBefore(section.clauses, index)) {
-    const isNear = earlier.line === clause.line || earlier.dates.length === 0;
+    const isNear =
+      earlier.line === clause.line ||
+      (earlier.dates.length === 0 &&
+        (!isProse(clause.tokens) ||
+          clause.line.index - earlier.line.index === 1));
     const name =
       isNear && earlier.line !== section.heading
         ? nameEventInProse(earlier)
@@ -173,6 +181,20 @@ function needsTopic(source: Source, { form }: EventName): boolean {
   }
 }
 
+/** Names an outing by a field beside its date: "Destination: City Museum". */
+function findDestinationField({ section, index }: Source): EventName | null {
+  const field = listAround(section.clauses, index).find(
+    ({ tokens, tags }) =>
+      tokens[0]!.tags.placeLabel &&
+      isSeparator(getToken(tokens, 1)) &&
+      !tags.venueNoun,
+  );
+  const place = field && splitSegments(field.tokens)[1];
+  return place
+    ? { text: renderPhrase(field.line, place), form: 'destination' }
+    : null;
+}
+
 /** Returns the earlier name that a clause refers to with "it" or "the club". */
 function resolveName(
   source: Source,
@@ -182,6 +204,13 @@ function resolveName(
   const { tags } = section.subject;
   const hasEventTopic =
     (classifyTags(tags) || tags.periodNoun) && !isUnderAudienceHeading(section);
+  const isUnnamedOuting =
+    !stated &&
+    (!section.subject.topic || UNNAMED_OUTING.test(section.subject.topic));
+  const destination = isUnnamedOuting ? findDestinationField(source) : null;
+  if (destination) {
+    return destination;
+  }
   if (stated ? stated.form !== 'generic' : hasEventTopic) {
     return stated;
   }

@@ -1,3 +1,4 @@
+import { isTitleLike } from '../../mentions/lines';
 import {
   findTagIndex,
   getToken,
@@ -8,6 +9,8 @@ import type { Clause, Token } from '../../mentions/types';
 import { isProse, renderPhrase, splitSegments, trimPhrase } from '../phrases';
 import type { EventName } from '../types';
 import { isEventWord, isNameWord } from './eventWords';
+
+const MAX_ENTRY_NAME_TOKEN_COUNT = 8;
 
 function isCalendarWord({ tags }: Token): boolean {
   return Boolean(
@@ -36,8 +39,15 @@ export function isDiaryEntry({ tokens, line, dates, tags }: Clause): boolean {
     isSeparator(previous) &&
     (isSeparator(getToken(tokens, dateIndex + 1)) ||
       (startsLine && dateIndex === 0));
+  const isRunOn =
+    line.type === 'paragraph' &&
+    !isTitleLike(line) &&
+    splitSegments(tokens).some(
+      segment => segment.length > MAX_ENTRY_NAME_TOKEN_COUNT,
+    );
   const isSentence =
     isProse(tokens) ||
+    isRunOn ||
     (!startsLine &&
       line.type === 'paragraph' &&
       tokens[0]!.tags.functionWord) ||

@@ -1,4 +1,9 @@
-import { findTagIndex, getToken, isContentWord } from '../../mentions/tokens';
+import {
+  findTagIndex,
+  getToken,
+  hasTag,
+  isContentWord,
+} from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import {
   getNounPhrase,
@@ -10,7 +15,7 @@ import {
 } from '../phrases';
 import type { EventName } from '../types';
 import { isDiaryEntry, nameEntry } from './entryNames';
-import { classifyTags } from './eventTypes';
+import { classifySchoolDay, classifyTags } from './eventTypes';
 import { isEventWord, isNameWord } from './eventWords';
 
 const COMPLEMENT_PREPOSITIONS = new Set(['to', 'of', 'about']);
@@ -50,7 +55,12 @@ function nameEventAt(
   if (isTravelVerb(tokens, index)) {
     const place = getObjectPhrase(tokens, index);
     const isEvent = isEventWord(getToken(place, place.length - 1));
-    return place.some(isNameWord)
+    // It is visitors, such as nurses, who visit a school.
+    const isToSchool =
+      hasTag(place, 'schoolType') &&
+      !hasTag(tokens.slice(0, index), 'audience') &&
+      !hasTag(tokens.slice(0, index), 'people');
+    return place.some(isNameWord) && !isToSchool
       ? {
           text: renderPhrase(line, place),
           form: isEvent ? 'phrase' : 'destination',
@@ -138,15 +148,14 @@ function namePlace({ tokens, tags, line }: Clause): EventName | null {
 }
 
 /** Returns the event that a clause says is not on: "No swimming on 4 May". */
-export function findDeniedEvent({ tokens, tags }: Clause): Token[] | undefined {
+export function findDeniedEvent(clause: Clause): Token[] | undefined {
+  const { tokens, tags } = clause;
+  if (!tags.negator) {
+    return undefined;
+  }
   const namesOtherEvent =
-    classifyTags(tags) ||
-    tags.earlyFinish ||
-    tags.termEnd ||
-    tags.periodNoun ||
-    tags.closureName ||
-    tags.time;
-  return tags.negator && !namesOtherEvent
+    classifyTags(tags) || tags.periodNoun || classifySchoolDay(clause);
+  return !namesOtherEvent
     ? tokens
         .map(({ key }, index) =>
           key === 'no' ? getObjectPhrase(tokens, index) : [],

@@ -83,7 +83,11 @@ export function classifySchoolDay(clause: Clause): EventType | null {
   if (tags.earlyFinish || finishesAtTime) {
     return 'earlyFinish';
   }
-  if (tags.nonEvent && !tags.closed) {
+  if (
+    tags.nonEvent &&
+    !tags.closed &&
+    !tokens.some(({ key }) => key === 'staff only')
+  ) {
     return null;
   }
   if (tags.closed && !tags.bookingNoun && !tags.facilityNoun) {

@@ -2,7 +2,7 @@ import type { TimeOfDay } from '../../../types/dates';
 import { listStems } from '../../mentions/stems';
 import type { Clause, DateMention } from '../../mentions/types';
 import { findAudience, inheritAudience, WHOLE_SCHOOL } from '../audiences';
-import { getDateIntroducer } from '../mood';
+import { getDateIntroducer, isSubmission } from '../mood';
 import { listFollowingDetails } from '../neighbours';
 import { isProse } from '../phrases';
 import type { EventStatement, EventType, Schedule, Source } from '../types';
@@ -31,20 +31,19 @@ function isEventDate(
   return (
     precision !== 'reference' &&
     !(endDate && precision === 'weekday') &&
+    !(isToday && tags.past) &&
     !(isToday && !tags.time && !tags.closed && !tags.cancelled)
   );
 }
 
 /** Whether the family has nothing to do on the date, as when reports go home. */
 export function isNonEvent({ tags, tokens }: Clause): boolean {
-  return (
-    tags.nonEvent === true &&
-    !(
-      tags.time &&
-      tags.eventNoun &&
-      tokens.some(({ key }) => key === 'issued' || key === 'opens')
-    )
-  );
+  const startsAtTime =
+    tags.nonEvent &&
+    tags.time &&
+    !tokens.some(isSubmission) &&
+    tokens.some(({ key }) => key === 'issued' || key === 'opens');
+  return tags.nonEvent === true && !startsAtTime;
 }
 
 /** A weekday alone, or a repeat, is often a remark about staff or opening hours. */
@@ -60,7 +59,21 @@ function isRemark(
   ) {
     return false;
   }
-  if (tokens[0]!.tags.honorific || tokens.some(({ key }) => key === 'open')) {
+  const isTenseless =
+    !schedule &&
+    isProse(clause.sentence.tokens) &&
+    !tags.nonPast &&
+    !tags.possession &&
+    !tags.obligation &&
+    !tags.permission &&
+    !tags.start &&
+    !tags.time &&
+    !tags.bringVerb;
+  if (
+    isTenseless ||
+    tokens[0]!.tags.honorific ||
+    tokens.some(({ key }) => key === 'open')
+  ) {
     return true;
   }
   const isNamed = classifyTags(tags)

@@ -1,6 +1,7 @@
 import { intersects, listStems } from '../../mentions/stems';
 import { nameEventInProse } from '../events/eventNames';
 import { findClosest, measureProximity, SAME_LINE } from '../neighbours';
+import { isProse } from '../phrases';
 import type { EventStatement, RequestStatement } from '../types';
 
 /** Returns the events that a request refers to by name: "on the day of the party". */
@@ -52,7 +53,12 @@ function isSameMatter(
   const { clause, date, schedule, theme } = request;
   const isEntry =
     clause.line.type !== 'paragraph' || clause.tokens[0]!.tags.date;
-  if (schedule || (date && (theme || isEntry))) {
+  const isAbove = clause.line.index <= event.clause.line.index;
+  if (
+    schedule ||
+    (date && (theme || isEntry)) ||
+    (isAbove && isProse(event.clause.tokens) && !clause.tags.sameDay)
+  ) {
     return false;
   }
   const isAdjacent = clause.line.index - event.clause.line.index === 1;
@@ -108,11 +114,16 @@ export function chooseEvent(
       ? chooseDistantEvent(request, prose, prose)
       : null;
   }
+  const isPreceding = (event: EventStatement) => event.index <= request.index;
+  const mayFollow =
+    request.section.subject.topic !== null || request.clause.tags.sameDay;
   const inLine = related.filter(
-    event => measureProximity(request, event) >= SAME_LINE,
+    event =>
+      measureProximity(request, event) >= SAME_LINE &&
+      (mayFollow ||
+        isPreceding(event) ||
+        event.clause.sentence === request.clause.sentence),
   );
-  const isPreceding = ({ clause }: EventStatement) =>
-    clause.sentence.start <= request.clause.sentence.start;
   return (
     inLine.find(event => event.clause.sentence === request.clause.sentence) ??
     inLine.find(

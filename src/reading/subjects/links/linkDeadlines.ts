@@ -79,12 +79,16 @@ function linkRequest(
   if (isRepeated) {
     return null;
   }
+  const deadlines = dated.filter(
+    other =>
+      other.clause === request.clause ||
+      (other.kind !== 'kit' && !other.schedule),
+  );
+  // A form goes with the first of several payments.
   const deadline = findClosest(
     request,
-    dated.filter(
-      other =>
-        other.clause === request.clause ||
-        (other.kind !== 'kit' && !other.schedule),
+    deadlines.sort((first, second) =>
+      (first.date?.date ?? '') < (second.date?.date ?? '') ? -1 : 1,
     ),
   );
   if (deadline) {

@@ -2,8 +2,7 @@ import { intersects } from '../../mentions/stems';
 import { canOverlap } from '../audiences';
 import { isNonEvent } from '../events/events';
 import {
-  listAfter,
-  listBefore,
+  listAround,
   measureProximity,
   SAME_LINE,
   SAME_SENTENCE,
@@ -98,10 +97,7 @@ export function linkEvents(statements: Statement[]): Statement[] {
     if (request.kind === 'event') {
       return request;
     }
-    const events = [
-      ...listBefore(statements, index),
-      ...listAfter(statements, index),
-    ]
+    const events = listAround(statements, index)
       .filter(isPreparedFor)
       .filter(
         event =>

@@ -3,7 +3,7 @@ import { isTitleLike } from '../../mentions/lines';
 import { intersects } from '../../mentions/stems';
 import { tokenize } from '../../mentions/tokenize';
 import { collectTags } from '../../mentions/tokens';
-import { listAfter, listBefore } from '../neighbours';
+import { listAround } from '../neighbours';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 
 /** Whether the kit for `event` says all that a parent needs: "Wear PJs for Pajama Day". */
@@ -83,10 +83,7 @@ function isRepeatedDeadline(
 /** Removes the statements that others already put on the list. */
 export function removeRedundancies(statements: Statement[]): Statement[] {
   return statements.filter((statement, index) => {
-    const neighbours = [
-      ...listBefore(statements, index),
-      ...listAfter(statements, index),
-    ];
+    const neighbours = listAround(statements, index);
     return statement.kind === 'event'
       ? !isCoveredByKit(statement, neighbours) &&
           !isUmbrella(statement, neighbours)

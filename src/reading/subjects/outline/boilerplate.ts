@@ -1,4 +1,4 @@
-import { getToken } from '../../mentions/tokens';
+import { getToken, hasTag } from '../../mentions/tokens';
 import type { Clause, Line } from '../../mentions/types';
 
 const BLANK = /_{3}|\.{5}|…{2}|[☐□❑]|\by(?:es)? ?\/ ?no?\b/i;
@@ -8,7 +8,7 @@ const QUOTE_HEADER = /^on .{0,200}wrote:$/i;
 /** Whether `line` is a reply slip's blank, tick box or first-person wording. */
 function isSlipLine({ text, tokens }: Line): boolean {
   return (
-    BLANK.test(text) ||
+    (BLANK.test(text) && !hasTag(tokens, 'time')) ||
     CUT_LINE.test(text) ||
     getToken(tokens, 0).tags.slipWording === true
   );

@@ -66,7 +66,7 @@ function findTitle(
         tags.placeNoun ||
         tags.audience ||
         tags.subjectLabel ||
-        (line.index === 0 && salutation?.index === 1),
+        line.index + 1 === salutation?.index,
     )
   );
 }

@@ -25,6 +25,7 @@ export interface Heading {
 
 const MAX_LABEL_TOKEN_COUNT = 8;
 const MAX_HEADING_TOKEN_COUNT = 30;
+const MAX_PLAIN_TITLE_INDEX = 10;
 const LABEL_TERMINATORS = new Set([':', '-', '.', '!']);
 
 function cannotBeInLabel({ tags }: Token): boolean {
@@ -101,7 +102,9 @@ function isPlainHeading(lines: Line[], index: number): boolean {
   return (
     introducesNext &&
     (followsProse ||
-      tokens.some(token => isEventWord(token) || token.tags.newsletter))
+      (index < MAX_PLAIN_TITLE_INDEX &&
+        !hasTag(tokens, 'venueNoun') &&
+        tokens.some(token => isEventWord(token) || token.tags.newsletter)))
   );
 }
 

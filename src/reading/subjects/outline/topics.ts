@@ -73,7 +73,8 @@ function getSubjectPhrase(segment: Token[]): Token[] {
         subject[0]!.tags.preposition ||
         subject[0]!.tags.generalVerb ||
         subject[0]!.tags.idiom ||
-        (tags.preposition && tags.determiner)));
+        (tags.preposition &&
+          subject.some(({ key }) => key === 'our' || key === 'your'))));
   const eventIndex = segment.findIndex(isEventWord);
   const isAboutEvent =
     eventIndex >= 0 && (isChatter || eventIndex >= subject.length);
@@ -100,6 +101,13 @@ function isAcronymBracket(tokens: Token[], index: number): boolean {
 
 /** Returns the words of a heading that name its subject. */
 export function findTopic(line: Line, tokens: Token[]): string | null {
+  if (
+    tokens[0]!.tags.deliverVerb ||
+    (tokens[0]!.tags.completeVerb && !tokens[0]!.tags.noun) ||
+    tokens[0]!.tags.payVerb
+  ) {
+    return null;
+  }
   const phrases = splitSegments(
     tokens.filter((_, index) => !isAcronymBracket(tokens, index)),
   )

@@ -107,10 +107,15 @@ export function findDemands(source: Source, isDeadline: boolean): Demand[] {
     ({ key }, index) =>
       ANAPHORS.has(key) && !getToken(tokens, index + 1).tags.date,
   );
-  if (
-    !isDeadline &&
-    !(hasAnaphor && hasDirective(clause, 'deliverVerb', 'bringVerb'))
-  ) {
+  const refersBack =
+    hasAnaphor &&
+    (clause.tags.need || hasDirective(clause, 'deliverVerb', 'bringVerb'));
+  const isNews =
+    clause.tags.past &&
+    !clause.tags.nonPast &&
+    !clause.tags.obligation &&
+    !clause.tags.deadline;
+  if (isNews || !(isDeadline || refersBack)) {
     return [];
   }
   const trigger = tokens[0]!;

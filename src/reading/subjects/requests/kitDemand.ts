@@ -5,7 +5,12 @@ import type { Tag } from '../../vocabulary/lexicon';
 import { findDirective, hasDeadline, isConditional } from '../mood';
 import { isProse, renderPhrase } from '../phrases';
 import type { Action, Demand } from '../types';
-import { findDirectObject, isClothing, listKitPhrases } from './kitPhrases';
+import {
+  findDirectObject,
+  isClothing,
+  isKit,
+  listKitPhrases,
+} from './kitPhrases';
 
 interface KitVerb {
   tag: Tag;
@@ -15,6 +20,7 @@ interface KitVerb {
 }
 
 const MAX_ALTERNATIVES_LENGTH = 28;
+const MIN_LIST_LENGTH = 4;
 
 function isDated({ dates, tags }: Clause): boolean {
   return Boolean(
@@ -113,16 +119,23 @@ function impliesRequest(clause: Clause, isDeadline: boolean): boolean {
   const isField =
     first.tags.detailLabel &&
     first.tags.noun &&
-    getToken(tokens, 1).key === ':';
+    getToken(tokens, 1).key === ':' &&
+    tokens.slice(1).some(isKit);
   const isPlea =
     tags.obligation &&
     !tags.generalVerb &&
     !first.tags.negator &&
     (isDated(clause) || !tags.auxiliary || tags.possession);
+  const isList =
+    tokens.some(({ key }) => key === ':') &&
+    tokens.filter(isKit).length >= MIN_LIST_LENGTH &&
+    !tags.past &&
+    !tags.amount;
   if (
     isDeadline ||
     isField ||
     isPlea ||
+    isList ||
     (tags.clothingNoun && tags.permission)
   ) {
     return true;
@@ -139,12 +152,13 @@ function impliesRequest(clause: Clause, isDeadline: boolean): boolean {
     tags.periodNoun ||
     tags.nonEvent ||
     tags.time ||
-    tags.detailLabel;
+    (tags.detailLabel && tokens.filter(isKit).length === 1);
   return Boolean(
     isFragment &&
       !namesEvent &&
       (clause.dates.length > 0 ||
-        (tags.clothingNoun && line.type !== 'heading')),
+        (line.type !== 'heading' &&
+          (tags.clothingNoun || tokens.filter(isKit).length > 2))),
   );
 }
 

@@ -20,15 +20,22 @@ import { isKit } from './kitPhrases';
 const PHRASE_PUNCTUATION = new Set([',', '(', ')', CELL_SEPARATOR]);
 const COPULAS = new Set(['is', 'are', 'cost', 'costs', 'costing']);
 const REFUND = /^(?:refund|reimburse)/;
+/** The number of tokens after an amount that can say it is not a charge. */
+const CUE_WINDOW = 4;
 const GENERIC_PAYMENT = /^(?:payments?|money|monies|charges?|contributions?)$/;
 
 /** Whether the amount at `index` is one that every family pays. */
 function isCharge(tokens: Token[], index: number): boolean {
   const { isNegated, mention } = tokens[index]!;
-  const following = tokens.slice(index + 1, index + 4);
+  const following = tokens.slice(index + 1, index + 1 + CUE_WINDOW);
   const endIndex = following.findIndex(
     token =>
-      token.tags.punctuation || token.tags.conjunction || token.key === 'to',
+      token.tags.punctuation ||
+      token.tags.conjunction ||
+      token.key === 'to' ||
+      token.key === 'towards' ||
+      token.key === 'for' ||
+      token.tags.obligation,
   );
   const after = collectTags(
     endIndex < 0 ? following : following.slice(0, endIndex),
@@ -76,7 +83,15 @@ function chooseAmount({ tokens }: Clause): Token | undefined {
     );
   return (
     charges.find(token => hasNeighbour(token, [-2, -1, 1], 'instalmentNoun')) ??
-    charges.find(token => !hasNeighbour(token, [1], 'rate')) ??
+    charges.find(
+      token =>
+        hasNeighbour(token, [2], 'payVerb') || hasNeighbour(token, [2], 'date'),
+    ) ??
+    charges.find(
+      token =>
+        !hasNeighbour(token, [1], 'rate') &&
+        !['at', '@'].includes(getToken(tokens, tokens.indexOf(token) - 1).key),
+    ) ??
     charges[0]
   );
 }
