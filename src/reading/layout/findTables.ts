@@ -21,7 +21,7 @@ import { buildRows, type TableRow } from './tableRows';
 
 /** In ems. */
 const MAX_ROW_GAP = 3.5;
-const COLUMN_TOLERANCE = 0.8;
+const COLUMN_TOLERANCE = 1.4;
 const ROW_TOLERANCE = 0.35;
 
 /** One cell of a table row is a short key, such as a date. Prose has none. */
@@ -148,11 +148,11 @@ function findAlignedRanges(rows: TableRow[]): TableRow[][] {
       ranges.push([]);
     }
   }
-  const hasMergedCells = fullRows
-    .flat(2)
-    .some(line => line.text.includes('\t'));
-  const minKeyCount = (ranges.length === 1 ? 2 : 3) - (hasMergedCells ? 1 : 0);
+  const minKeyCount = ranges.length === 1 ? 2 : 3;
   return ranges.filter(range => {
+    if (range.length === 1) {
+      return ranges.length === 1 && isCenteredRow(range[0]!);
+    }
     const keyCount = range.filter(row => row.some(isKeyCell)).length;
     return (
       keyCount >= minKeyCount && keyCount > MIN_KEYED_ROW_SHARE * range.length
@@ -160,10 +160,24 @@ function findAlignedRanges(rows: TableRow[]): TableRow[][] {
   });
 }
 
+/** A row with no others beside it is known by one line centred beside a wrapped cell. */
+function isCenteredRow(row: TableRow): boolean {
+  const [left, right] = row.map(getBounds) as [Box, Box];
+  return (
+    row.filter(cell => cell.length === 1).length === 1 &&
+    row.some(isKeyCell) &&
+    row.flat().every(line => line.text.length > 2) &&
+    Math.abs(getCenterY(left) - getCenterY(right)) <
+      (ROW_TOLERANCE * getHeight(row[0]![0]!)) / 2
+  );
+}
+
 function areCellsLevel(row: TableRow): boolean {
   const [left, right] = row.map(getBounds) as [Box, Box];
   const firstLines = row.map(cell => cell[0]!);
-  const tolerance = ROW_TOLERANCE * getHeight(firstLines[0]!);
+  // Recognized boxes are less exact, and single lines cannot be prose.
+  const slack = row.every(cell => cell.length === 1) ? 2 : 1;
+  const tolerance = slack * ROW_TOLERANCE * getHeight(firstLines[0]!);
   return (
     !firstLines.every(line => startsWithBullet(line.text)) &&
     (Math.abs(left.top - right.top) <= tolerance ||

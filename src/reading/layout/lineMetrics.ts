@@ -1,4 +1,5 @@
 import type { TextRun } from '../../services/reader';
+import { containsSentenceEnd, startsWithDate } from '../structure/textShape';
 import { getHeight, getTypicalValue, getWidth, type Segment } from './geometry';
 
 const MIN_LINE_LENGTH = 8;
@@ -43,9 +44,11 @@ export function createStretchMeasure(
   const getRelativeWidth = (line: Segment) =>
     getWidth(line) / (estimateWidth(line.text) * bodySize);
   const bodyLines = lines.filter(line => isBodyLine(line, bodySize));
+  const proseLines = bodyLines.filter(({ text }) => containsSentenceEnd(text));
   const typefaceWidth = Math.min(
     MAX_TYPEFACE_WIDTH,
     getTypicalValue(bodyLines, getRelativeWidth) || 1,
+    getTypicalValue(proseLines, getRelativeWidth) || Infinity,
   );
   return line => getRelativeWidth(line) / typefaceWidth;
 }
@@ -97,6 +100,7 @@ export function removeSuperscriptHeights(
     const stretch = getStretch(run);
     const isBodyText =
       !isLine(run) ||
+      startsWithDate(run.text) ||
       stretch > growth ||
       Math.abs(stretch - 1) < 2 * SIZE_TOLERANCE;
     return { ...run, top: run.bottom - bodySize * (isBodyText ? 1 : stretch) };

@@ -16,8 +16,11 @@ const LEADING_DATE = new RegExp(
 );
 const ORDINAL = '\\d{1,2}(?:st|nd|rd|th)\\b';
 const SPLIT_DATE = new RegExp(
-  `(?:\\b(?:on|by|the|from|until|to)|\\b${WEEKDAY_PATTERN},?) \\d{1,2}(?:st|nd|rd|th)?\\n${MONTH_PATTERN}[^\\n]|` +
+  [
+    `\\b(?:on|by|the|from|until|to|${WEEKDAY_PATTERN},?) \\d{1,2}(?:st|nd|rd|th)?\\n${MONTH_PATTERN}`,
     `[a-z,] ${MONTH_PATTERN}\\.?\\n${ORDINAL}[.,]`,
+    `\\b${WEEKDAY_PATTERN},\\n(?:\\d|${MONTH_PATTERN})`,
+  ].join('|'),
   'i',
 );
 const CONNECTIVES = new Set(

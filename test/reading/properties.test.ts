@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+import { UnreadableFileError } from '../../src/reading/errors';
+import { extractDrafts } from '../../src/reading/extractDrafts';
+import { parseHtml } from '../../src/reading/formats/html';
+import { parsePlainText } from '../../src/reading/formats/plainText';
+import { deskewPage } from '../../src/reading/layout/deskew';
+import { layOutPages } from '../../src/reading/layout/layOutPages';
+import { getFragmentText } from '../../src/reading/structure/fragments';
+import { loadContents, readSample } from './support/letters';
+import { createMutations } from './support/mutations';
+import { createPage, placeLines } from './support/pages';
+
+const SEED = 20270107;
+const CONTEXT = {
+  today: '2027-01-07',
+  locale: 'en-GB',
+  children: [],
+  sentDateOverride: null,
+};
+const skipCheckpoint = async () => {};
+
+test.each([
+  'class-letter.docx',
+  'parents-evening.eml',
+  'clubs.html',
+  'farm-trip-moved.txt',
+])(
+  'each of 250 mutations of %s is read or rejected with a cause',
+  async name => {
+    const outcomes = new Set();
+    for (const content of createMutations(readSample(name), 250)) {
+      outcomes.add(
+        await loadContents(content).then(
+          letter => extractDrafts(letter, CONTEXT).readerMode,
+          error =>
+            error instanceof UnreadableFileError ? 'unreadable' : error,
+        ),
+      );
+    }
+    expect(outcomes).toEqual(new Set(['rules', 'unreadable']));
+  },
+);
+
+test('the text and HTML parsers accept any mix of markup', async () => {
+  const tokens = fc.constantFrom(
+    ...'<table> </table> <tr> <td> </td> <li> <br> <a> </p> <b> &amp; ** | > --- # ]( From: Monday 3 £'.split(
+      ' ',
+    ),
+    '\n',
+    '\t',
+    ' ',
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(tokens, { maxLength: 60, size: 'max' }),
+      async parts => {
+        const text = `Start. ${parts.join('')}`;
+        for (const fragments of [
+          await parseHtml(text, skipCheckpoint),
+          (await parsePlainText(text, skipCheckpoint)).fragments,
+        ]) {
+          expect(getFragmentText(fragments[0])).toContain('Start.');
+        }
+      },
+    ),
+    { seed: SEED, numRuns: 500 },
+  );
+});
+
+test('layout neither loses nor repeats a run, wherever the runs lie', async () => {
+  const placement = fc.record({
+    column: fc.nat(4),
+    row: fc.nat(14),
+    offset: fc.nat(20),
+    size: fc.constantFrom(8, 10, 10, 10, 12),
+    prefix: fc.constantFrom('', 'Mon 4 May ', 'and so on to ', 'Cost: ', '• '),
+    suffix: fc.constantFrom('', '.', ' the'),
+  });
+  const placements = fc.uniqueArray(placement, {
+    selector: ({ column, row }) => `${column},${row}`,
+    maxLength: 50,
+    size: 'max',
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      placements,
+      fc.boolean(),
+      async (entries, isRecognized) => {
+        const page = createPage(
+          entries.flatMap(
+            ({ column, row, offset, size, prefix, suffix }, index) =>
+              placeLines(
+                130 * column + offset,
+                120 + 14 * row,
+                [`${prefix}W${index}x${suffix}`],
+                size,
+              ),
+          ),
+        );
+        const fragments = await layOutPages(
+          [isRecognized ? deskewPage(page) : page],
+          skipCheckpoint,
+        );
+        const markers =
+          fragments.map(getFragmentText).join(' ').match(/W\d+x/g) ?? [];
+        expect([...markers].sort()).toEqual(
+          entries.map((_, index) => `W${index}x`).sort(),
+        );
+      },
+    ),
+    { seed: SEED, numRuns: 500 },
+  );
+});
