@@ -96,6 +96,12 @@ test.each([
     () => '<p>Some words.</p>'.repeat(50_000),
     'tooMuchText',
   ],
+  ['too many empty elements', () => '<p></p>'.repeat(500_001), 'tooMuchText'],
+  [
+    'an email of too many lines',
+    () => `MIME-Version: 1.0${'\n'.repeat(1_000_001)}`,
+    'tooMuchText',
+  ],
   ['a zip bomb', createZipBomb, 'tooMuchText'],
 ])('%s is rejected with its cause', async (_, createContent, reason) => {
   await expect(loadContents(createContent())).rejects.toMatchObject({

@@ -3,7 +3,7 @@ import {
   type Fragment,
   type TextFragment,
 } from '../structure/fragments';
-import { normalizeText } from '../structure/normalizeText';
+import { collapseWhitespace, normalizeText } from '../structure/normalizeText';
 import { flattenTable, type Cell } from '../structure/tables';
 import { continuesText, endsSentence, hasWords } from '../structure/textShape';
 import { getLinkSuffix } from './links';
@@ -35,7 +35,7 @@ export class FragmentBuilder {
   appendText(text: string, isEmphasized: boolean): void {
     this.characterCount += text.trim().length;
     checkTextLength(this.characterCount);
-    this.text += text;
+    this.text += collapseWhitespace(text);
     this.hasUnemphasizedText ||= !isEmphasized && hasWords(text);
     if (this.link) {
       this.link.label += text;

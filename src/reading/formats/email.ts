@@ -1,5 +1,6 @@
 import PostalMime, { type Attachment, type Email } from 'postal-mime';
 import type { Checkpoint } from '../checkpoint';
+import { UnreadableFileError } from '../errors';
 import {
   createSubjectHeading,
   parseHeaderDate,
@@ -21,10 +22,15 @@ export interface EmbeddedFile {
 /** Smaller inline images are logos and signature icons. */
 const MIN_INLINE_IMAGE_BYTES = 30 * 1024;
 
+/** A message of 50 MB in base64 has about 700,000 lines. */
+const MAX_LINES = 1_000_000;
+const LINE_FEED = 0x0a;
+
 export async function parseEmail(
   bytes: Uint8Array,
   checkpoint: Checkpoint,
 ): Promise<{ content: ParsedContent; attachments: EmbeddedFile[] }> {
+  checkLineCount(bytes);
   const email = await PostalMime.parse(bytes, { forceRfc822Attachments: true });
   const subject = normalizeText(email.subject ?? '');
   const dateHeader = email.headers.find(header => header.key === 'date');
@@ -43,6 +49,18 @@ export async function parseEmail(
         file => !file.isInline || file.bytes.length >= MIN_INLINE_IMAGE_BYTES,
       ),
   };
+}
+
+/** The parser's time depends on the line count, so this refuses before it starts. */
+function checkLineCount(bytes: Uint8Array): void {
+  let offset = -1;
+  for (let lineCount = 0; lineCount <= MAX_LINES; lineCount += 1) {
+    offset = bytes.indexOf(LINE_FEED, offset + 1);
+    if (offset < 0) {
+      return;
+    }
+  }
+  throw new UnreadableFileError('tooMuchText');
 }
 
 /** Prefers the HTML part, which keeps headings and tables. */

@@ -15,7 +15,10 @@ export interface MarkupHandler {
 const CHARACTERS_PER_SLICE = 32 * 1024;
 
 /** htmlparser2 takes time proportional to the depth for every tag. */
-const MAX_DEPTH = 1000;
+const MAX_DEPTH = 500;
+
+/** Bounds the work on markup that holds little or no text. */
+const MAX_ELEMENTS = 500_000;
 
 /** Streams `markup` to `handler`. Every opened element is closed. */
 export async function parseMarkup(
@@ -26,11 +29,16 @@ export async function parseMarkup(
 ): Promise<void> {
   const stack: { name: string; attributes: Attributes; isSkipped: boolean }[] =
     [];
+  let elementCount = 0;
   const parser = new Parser(
     {
       onopentag(name, attributes) {
         if (stack.length >= MAX_DEPTH) {
           throw new UnreadableFileError('corrupt');
+        }
+        elementCount += 1;
+        if (elementCount > MAX_ELEMENTS) {
+          throw new UnreadableFileError('tooMuchText');
         }
         const isSkipped =
           stack.at(-1)?.isSkipped || handler.shouldSkip(name, attributes);

@@ -44,7 +44,9 @@ export async function parsePlainText(
   const { title, date, body } = splitFrontMatter(
     text.replace(/\r{1,2}\n|[\r\f\v\x85\u2028\u2029]/g, '\n'),
   );
-  const lines = removeMarkup(body).split('\n');
+  const lines = removeMarkup(body)
+    .replace(/\n{3,}/g, '\n\n')
+    .split('\n');
   await forEachSlice(
     lines.length,
     LINES_PER_SLICE,

@@ -1,5 +1,6 @@
 import type { TextPage } from '../../services/reader';
 import { forEachSlice, type Checkpoint } from '../checkpoint';
+import { UnreadableFileError } from '../errors';
 import type { Fragment } from '../structure/fragments';
 import {
   continuesText,
@@ -16,11 +17,17 @@ import { buildSegments } from './segments';
 
 const MIN_INTERRUPTED_WORDS = 5;
 
+/** A dense page given a character at a time has about 8,000 runs. */
+const MAX_RUNS_PER_PAGE = 20_000;
+
 /** Converts positioned text into fragments in reading order. */
 export async function layOutPages(
   pages: TextPage[],
   checkpoint: Checkpoint,
 ): Promise<Fragment[]> {
+  if (pages.some(page => page.runs.length > MAX_RUNS_PER_PAGE)) {
+    throw new UnreadableFileError('tooMuchText');
+  }
   const segmentPages: SegmentPage[] = [];
   await forEachSlice(pages.length, 1, checkpoint, index => {
     const { width, height, runs } = pages[index]!;

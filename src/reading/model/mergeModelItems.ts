@@ -56,7 +56,10 @@ function findMatchIndex(drafts: Draft[], modelDraft: Draft): number {
       hasSameKind(draft) &&
       hasSameDate(draft) &&
       (hasSameTopic(draft) || hasSameSource(draft)),
-    draft => isUnclear(draft) && hasSameDate(draft) && hasSameSource(draft),
+    draft =>
+      isUnclear(draft) &&
+      hasSameDate(draft) &&
+      sharesStem(modelDraft.title, `${draft.title} ${draft.sourceLine}`),
     draft => hasSameKind(draft) && hasSameDate(draft) && draft.kind === 'kit',
     draft =>
       hasSameKind(draft) &&

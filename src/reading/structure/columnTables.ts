@@ -46,7 +46,7 @@ export function hasIndependentColumns([
   titles = [],
   ...rows
 ]: string[][]): boolean {
-  if (rows.length === 0 || titles.length < 2) {
+  if (rows.length === 0 || titles.length < 2 || titles.includes('')) {
     return false;
   }
   const datedRows = rows.filter(row => row.some(cell => DATE.test(cell)));

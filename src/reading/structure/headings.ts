@@ -98,7 +98,7 @@ function hasTitleShape(text: string): boolean {
     !startsInLowerCase(text) &&
     !startsWithDate(text) &&
     !STAFF_NAME.test(text) &&
-    !/:$|[£$€@]|https?:|\d{5}|[a-z]{3}[.!?] |\b(?:please|will|must|I)\b/i.test(
+    !/^\[|:$|[£$€@]|https?:|\d{5}|[a-z]{3}[.!?] |\b(?:please|will|must|I)\b/i.test(
       text,
     )
   );

@@ -13,14 +13,19 @@ const PRIVATE_USE = /[\ue000-\uf8ff]/g;
 /** Lower case only, so that "3 St Mary's Road" is left alone. */
 const DETACHED_ORDINAL = /(\d) (st|nd|rd|th)\b/g;
 
+/** Reduces each run of white space to a tab if it has one, else to a space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s{2,}|[^\S ]/g, space =>
+    space.includes('\t') ? '\t' : ' ',
+  );
+}
+
 /** Returns `text` on one line with single spaces. Inner tabs are kept. */
 export function normalizeText(text: string): string {
-  return text
-    .replace(INVISIBLE, '')
+  return collapseWhitespace(text.replace(INVISIBLE, ''))
     .replace(COMPATIBILITY_FORMS, character => character.normalize('NFKC'))
     .replace(PRIVATE_USE, '•')
     .replace(/[\u2010\u2011\u2212]/g, '-')
-    .replace(/\s{2,}|[^\S ]/g, space => (space.includes('\t') ? '\t' : ' '))
     .replace(/[.…]{6,}|…{2,}/g, '.....')
     .replace(/_{6,}/g, '_____')
     .replace(DETACHED_ORDINAL, '$1$2')

@@ -21,6 +21,7 @@ export type Cell = Fragment[];
 
 /** Above this, a cell of several paragraphs is a box of a page layout. */
 const MAX_DATA_CELL_LENGTH = 300;
+const MAX_DATA_CELL_LINES = 30;
 
 const SPLIT_DATE = new RegExp(
   `^(?:${WEEKDAY_PATTERN}|(?:${WEEKDAY_PATTERN},? )?\\d{1,2}(?:st|nd|rd|th)?|${MONTH_PATTERN})$`,
@@ -32,12 +33,10 @@ const SPLIT_DATE = new RegExp(
  * boxes or columns of text on the page yields their content instead.
  */
 export function flattenTable(rows: Cell[][]): Fragment[] {
-  // A table round the whole letter would otherwise be joined once for each level.
-  if (rows.every(isLayoutRow)) {
-    return rows.flat(2);
-  }
-  const texts = rows.map(row => row.map(joinCell));
-  if (isDiaryInColumns(texts)) {
+  const texts = rows.map(row =>
+    row.map(cell => (isTextBox(cell) ? '' : joinCell(cell))),
+  );
+  if (rows.every(isLayoutRow) || isDiaryInColumns(texts)) {
     return rows.flat(2);
   }
   if (hasIndependentColumns(texts)) {
@@ -92,6 +91,7 @@ function isLayoutRow([firstCell = [], ...otherCells]: Cell[]): boolean {
 
 function isTextBox(cell: Cell): boolean {
   return (
+    cell.length > MAX_DATA_CELL_LINES ||
     cell.some(fragment => fragment.type === 'tableRow') ||
     (cell.length > 1 && countCharacters(cell) > MAX_DATA_CELL_LENGTH)
   );
