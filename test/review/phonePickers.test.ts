@@ -60,6 +60,14 @@ test('cancelling the camera gives no files', async () => {
   expect(await takePhoto({ didCancel: true })).toEqual([]);
 });
 
+test('the camera opens full screen', async () => {
+  const launchCamera = jest.fn(async () => ({ didCancel: true }));
+  await createPhonePickers({}, { launchCamera }).takePhoto();
+  expect(launchCamera).toHaveBeenCalledWith(
+    expect.objectContaining({ presentationStyle: 'fullScreen' }),
+  );
+});
+
 test('a camera errorCode rejects although launchCamera resolves', async () => {
   await expect(takePhoto({ errorCode: 'permission' })).rejects.toThrow(
     'permission',

@@ -101,7 +101,12 @@ export function createPhonePickers(
         .then(toPhotoFiles),
     takePhoto: () =>
       imagePicker
-        .launchCamera({ mediaType: 'photo', saveToPhotos: false })
+        .launchCamera({
+          mediaType: 'photo',
+          saveToPhotos: false,
+          // The default is a sheet, but iOS supports the camera only full screen.
+          presentationStyle: 'fullScreen',
+        })
         .then(toPhotoFiles),
   };
 }
