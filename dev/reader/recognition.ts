@@ -12,7 +12,7 @@ const AUTOMATIC_MODE = '3' as PSM.AUTO;
 const MAX_POSTER_WORDS = 60;
 
 /** Images are decoded at full size, at 4 bytes a pixel, before downscaling. */
-const MAX_IMAGE_PIXELS = 52_000_000;
+const MAX_IMAGE_PIXELS = 40_000_000;
 
 /** From 0 to 100. Below this, a line is usually a picture or a ruled line. */
 const MIN_LINE_CONFIDENCE = 30;
