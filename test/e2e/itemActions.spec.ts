@@ -1,4 +1,5 @@
 import { CONSENT_FORM, openWithItems, toPounds } from './support/items';
+import { saveReview, shareFile } from './support/letters';
 import { expect, test } from './support/preview';
 import {
   chooseItemAction,
@@ -53,6 +54,18 @@ test('cancelling a deletion keeps the item', async ({ preview }) => {
   await chooseItemAction(preview, 'Consent form', 'Delete');
   await pressSheetButton(preview, 'Cancel');
   await expect(getItemRow(preview, 'Consent form')).toBeVisible();
+});
+
+test('the detail of an imported item shows its letter and snippet', async ({
+  preview,
+}) => {
+  const content = 'Sam must return the consent form by Friday 8 January.';
+  await preview.openWithFamily();
+  await shareFile(preview, { name: 'Zoo visit.txt', content });
+  await saveReview(preview);
+  await getDayRows(preview, '2027-01-08').getByRole('button').click();
+  await expect(preview.getText('Zoo visit.txt')).toBeVisible();
+  await expect(preview.getText(content)).toBeVisible();
 });
 
 test.describe('item detail', () => {
