@@ -142,7 +142,7 @@ test.describe('with the sample family', () => {
     );
     const draft = getDraft(preview, 'reading record');
     await draft.getByRole('checkbox').check();
-    await getDraft(preview, 'pay').first().scrollIntoViewIfNeeded();
+    await getDraftField(preview.app, 'Title').first().scrollIntoViewIfNeeded();
     await getSaveButton(preview).click();
 
     await expect(preview.toast).toContainText('One ticked item needs a date');

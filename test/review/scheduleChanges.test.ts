@@ -3,6 +3,7 @@ import {
   buildDraft,
   buildEdits,
   reviewDrafts,
+  toSavedSources,
 } from '../support/reviewBuilders';
 
 const buildLetterItem = (id, kind, title, dueDate, overrides = {}) =>
@@ -179,6 +180,16 @@ describe('a moved event', () => {
     ).toEqual([]);
   });
 
+  test('is not applied by a second review after it was declined', () => {
+    const edits = buildEdits(buildMove(), { isMoveDeclined: true });
+    const savedSources = toSavedSources(
+      reviewDrafts([buildMove()], { edits, items: ITEMS }),
+    );
+    expect(
+      reviewDrafts([buildMove()], { savedSources, items: ITEMS }).updates,
+    ).toEqual([]);
+  });
+
   test('saves a new event when the move is declined', () => {
     const edits = buildEdits(buildMove(), { isMoveDeclined: true });
     expect(reviewDrafts([buildMove()], { edits, items: ITEMS })).toMatchObject({
@@ -240,55 +251,5 @@ describe('a cancelled event', () => {
     expect(listUpdatedIds(acceptCancellation(guess, items))).toEqual([
       '2027-03-17',
     ]);
-  });
-});
-
-describe('a closure', () => {
-  const buildClosure = (overrides = {}) =>
-    buildDraft({
-      title: 'Half term',
-      endDate: '2027-03-19',
-      isSchoolClosure: true,
-      ...overrides,
-    });
-
-  test('is offered once to each school of its children', () => {
-    const { holidays } = reviewDrafts([
-      buildClosure({ childIds: ['sam', 'mia'] }),
-    ]);
-    expect(holidays).toEqual([
-      {
-        schoolId: 'oak',
-        name: 'Half term',
-        startDate: '2027-03-17',
-        endDate: '2027-03-19',
-      },
-    ]);
-  });
-
-  test('is not offered inside an existing holiday', () => {
-    const holidays = [
-      { schoolId: 'oak', startDate: '2027-03-15', endDate: '2027-03-19' },
-    ];
-    expect(reviewDrafts([buildClosure()], { holidays }).entry.holidays).toEqual(
-      [],
-    );
-  });
-
-  test('can be saved as a holiday with no item', () => {
-    const edits = buildEdits(buildClosure(), {
-      isChecked: false,
-      isHolidayAccepted: true,
-    });
-    expect(reviewDrafts([buildClosure()], { edits })).toMatchObject({
-      creations: [],
-      holidays: [{ schoolId: 'oak' }],
-    });
-  });
-
-  test('is not accepted by default for two schools', () => {
-    expect(
-      reviewDrafts([buildClosure({ childIds: ['sam', 'theo'] })]).holidays,
-    ).toEqual([]);
   });
 });

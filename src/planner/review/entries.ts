@@ -65,9 +65,15 @@ function compareDraft(
 
   const isForOthers =
     draft.childIds.length === 0 && hasWarning({ warnings }, 'otherAudience');
+  // A change that was saved as a new item is not applied by a second review.
+  const changeableItems = draft.scheduleChange
+    ? context.items.filter(
+        item => !history.savedChildIds.includes(item.childId),
+      )
+    : [];
   const updates = isForOthers
     ? []
-    : planScheduleUpdates(draft, context.items, fields);
+    : planScheduleUpdates(draft, changeableItems, fields);
   const listedIds = findDuplicateChildIds(draft, context.items, context.series);
 
   // A change that names no child concerns the children who have the event.

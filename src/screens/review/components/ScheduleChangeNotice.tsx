@@ -50,7 +50,9 @@ export function ScheduleChangeNotice({
         date,
       })}
       action={{
-        label: t(`review.changes.${isMoveDeclined ? 'accept' : 'decline'}Move`),
+        label: t(
+          `review.changes.${isMoveDeclined ? 'acceptMove' : 'declineMove'}`,
+        ),
         onPress: () => onEdit({ isMoveDeclined: !isMoveDeclined }),
       }}
     />
