@@ -33,6 +33,15 @@ test('updating a child changes only the given fields', async () => {
   expect(app.getState().children[0]).toEqual({ ...sam, yearGroup: 'Year 4' });
 });
 
+test('a change of school adds no version to a series that has ended', async () => {
+  await app.addItem({ dueDate: '2027-01-12' }, [
+    buildWeekly(2, { endDate: '2027-01-19' }),
+  ]);
+  await app.setTime('2027-02-01');
+  await family.updateChild(sam.id, { schoolName: 'Riverside' });
+  expect((await dumpTables(app.database)).seriesVersions).toHaveLength(1);
+});
+
 describe('a school', () => {
   test.each(['st mary’s', " ST. MARY'S ", 'St  Marys'])(
     'is matched when typed as "%s"',

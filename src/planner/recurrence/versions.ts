@@ -103,7 +103,9 @@ export function applyCurrentSchools(
   const versions = series.versions.flatMap((version, index) => {
     const schoolId = getSchoolId(children, version.template.childId);
     const replacedOn = series.versions[index + 1]?.startDate ?? MAX_DATE;
-    if (schoolId === version.schoolId || replacedOn <= today) {
+    const hasEnded =
+      replacedOn <= today || (version.recurrence.endDate ?? MAX_DATE) < today;
+    if (schoolId === version.schoolId || hasEnded) {
       return version;
     }
     return version.startDate < today
