@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../types/dates';
-import type { Draft } from '../../types/drafts';
+import type { Draft, TextRange } from '../../types/drafts';
 import type { LetterMentions } from '../mentions/types';
 import type { LetterSubjects, Statement } from '../subjects/types';
 import { listCandidates } from './candidates';
@@ -12,24 +12,21 @@ import { listRequestTitles } from './requestTitles';
 import { getSubjectName } from './subjectNames';
 import { fitTitle } from './wording';
 
-function createSource(
-  statement: Statement,
-): Pick<Draft, 'sourceLine' | 'highlights'> {
+/** Returns the ranges of a statement's sentence that gave its date, amount and audience. */
+function listHighlights(statement: Statement): TextRange[] {
   const { clause, date } = statement;
   const amountToken = statement.kind === 'event' ? null : statement.amountToken;
   const offset = clause.sentence.start;
-  return {
-    sourceLine: getSentenceText(clause),
-    highlights: clause.tokens
-      .filter(
-        token =>
-          token === date?.token ||
+  return clause.sentence.tokens
+    .filter(
+      token =>
+        token.mention &&
+        (token === date?.token ||
           token === amountToken ||
-          token.tags.audience ||
-          token.tags.repeat,
-      )
-      .map(({ start, end }) => ({ start: start - offset, end: end - offset })),
-  };
+          ((token.tags.audience || token.tags.repeat) &&
+            clause.tokens.includes(token))),
+    )
+    .map(({ start, end }) => ({ start: start - offset, end: end - offset }));
 }
 
 /** Turns statements into drafts: one for each kind, date and subject. */
@@ -45,6 +42,11 @@ export function createDrafts(
   return groupDuplicates(candidates).map(group => {
     const candidate = mergeGroup(group);
     const { id, statement, childIds, dueDate, recurrence } = candidate;
+    const { confidence, warnings } = assessCandidate(
+      candidate,
+      today,
+      mentions.children.length > 0,
+    );
     const isEvent = statement.kind === 'event';
     const subject = getSubjectName(statement);
     return {
@@ -63,8 +65,10 @@ export function createDrafts(
       amount: isEvent ? null : statement.amountToken?.mention?.amount ?? null,
       recurrence,
       notes: createNotes(group.map(member => member.statement)),
-      ...assessCandidate(candidate, today, mentions.children.length > 0),
-      ...createSource(statement),
+      confidence,
+      sourceLine: getSentenceText(statement.clause),
+      highlights: listHighlights(statement),
+      warnings,
       isSchoolClosure: isEvent && statement.type === 'closure',
       scheduleChange: isEvent ? statement.change : null,
     };

@@ -129,6 +129,9 @@ function rankCandidate({ statement, recurrence }: Candidate): number {
 
 /** Merges a group into its best member, completed from the others. */
 export function mergeGroup(group: Candidate[]): Candidate {
+  if (group.length === 1) {
+    return group[0]!;
+  }
   const best = group.reduce((leader, member) =>
     rankCandidate(member) > rankCandidate(leader) ? member : leader,
   );

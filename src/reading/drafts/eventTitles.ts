@@ -1,10 +1,10 @@
-import { i18n } from '../../i18n';
 import { tokenize } from '../mentions/tokenize';
 import { hasTag } from '../mentions/tokens';
 import type { Clause } from '../mentions/types';
 import { renderPhrase, splitSegments, trimPhrase } from '../subjects/phrases';
 import type { EventStatement } from '../subjects/types';
 import { getEventName } from './subjectNames';
+import { fillTemplate } from './templates';
 import { MAX_DRAFT_TITLE_LENGTH } from './wording';
 
 /** A last day that ends before this time is an early finish. */
@@ -23,7 +23,7 @@ function createClosureTitle(
   name: string | null,
 ): string {
   if (!name) {
-    return i18n.t(
+    return fillTemplate(
       clause.tokens.some(({ key }) => key === 'closed')
         ? 'drafts.event.closed'
         : 'drafts.event.noSchool',
@@ -31,7 +31,7 @@ function createClosureTitle(
   }
   return hasTag(tokenize(name), 'closed')
     ? name
-    : i18n.t('drafts.event.namedClosure', { name });
+    : fillTemplate('drafts.event.namedClosure', { name });
 }
 
 export function createEventTitle(event: EventStatement): string {
@@ -41,17 +41,17 @@ export function createEventTitle(event: EventStatement): string {
     case 'closure':
       return createClosureTitle(event, name);
     case 'termStart':
-      return name ?? i18n.t('drafts.event.termStart');
+      return name ?? fillTemplate('drafts.event.termStart');
     case 'earlyFinish':
     case 'termEnd': {
       const title =
         name && !/^school \w+$/i.test(name)
           ? name
-          : i18n.t(`drafts.event.${type}`);
+          : fillTemplate(`drafts.event.${type}`);
       const isEarly =
         time !== null && time < USUAL_FINISH_TIME && !/early/i.test(title);
       return isEarly
-        ? i18n.t('drafts.event.namedEarlyFinish', { name: title })
+        ? fillTemplate('drafts.event.namedEarlyFinish', { name: title })
         : title;
     }
     default: {

@@ -31,21 +31,20 @@ export function listLetterValues(
   const mentions = findMentions(document, context);
   const outline = buildOutline(mentions.clauses);
   const matchChildren = createChildMatcher(mentions, outline.audience);
-  return outline.sections.flatMap(section =>
-    section.clauses.map((clause, index) => {
-      const offset = clause.sentence.start;
-      const locate = <Value>(value: Value, { start, end }: TextRange) => ({
-        value,
-        range: { start: start - offset, end: end - offset },
-      });
-      return {
-        sentence: getSentenceText(clause),
-        dates: clause.dates.map(({ date, token }) => locate(date, token)),
-        amounts: clause.tokens.flatMap(token =>
-          token.mention?.amount ? locate(token.mention.amount, token) : [],
-        ),
-        childIds: matchChildren(inheritAudience({ clause, section, index })),
-      };
-    }),
-  );
+  return outline.sources.map(source => {
+    const { clause } = source;
+    const offset = clause.sentence.start;
+    const locate = <Value>(value: Value, { start, end }: TextRange) => ({
+      value,
+      range: { start: start - offset, end: end - offset },
+    });
+    return {
+      sentence: getSentenceText(clause),
+      dates: clause.dates.map(({ date, token }) => locate(date, token)),
+      amounts: clause.tokens.flatMap(token =>
+        token.mention?.amount ? locate(token.mention.amount, token) : [],
+      ),
+      childIds: matchChildren(inheritAudience(source)),
+    };
+  });
 }

@@ -1,5 +1,4 @@
 import { MAX_NOTES_LENGTH } from '../../constants/limits';
-import { i18n } from '../../i18n';
 import { findTagIndex, getToken, hasTag } from '../mentions/tokens';
 import type { Clause } from '../mentions/types';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../subjects/neighbours';
 import { getObjectPhrase, renderPhrase } from '../subjects/phrases';
 import type { Statement } from '../subjects/types';
+import { fillTemplate } from './templates';
 import { capitalize } from './wording';
 
 /** A run of letters and digits, with at least one digit, after a code's label. */
@@ -101,7 +101,7 @@ function listNotes(statement: Statement): string[] {
     values: (string | undefined)[],
   ) => {
     const value = values.find(Boolean);
-    return value ? [i18n.t(`drafts.notes.${label}`, { value })] : [];
+    return value ? [fillTemplate(`drafts.notes.${label}`, { value })] : [];
   };
   if (statement.kind === 'event') {
     const details = listFollowingDetails(statement).filter(

@@ -1,10 +1,10 @@
-import { i18n } from '../../i18n';
 import { tokenize } from '../mentions/tokenize';
 import { collectTags } from '../mentions/tokens';
 import { isClothing, isKit } from '../subjects/requests/kitPhrases';
 import type { Action, RequestStatement } from '../subjects/types';
 import { quoteClause } from './eventTitles';
 import { listSubjectForms } from './subjectNames';
+import { fillTemplate } from './templates';
 import { sharesStem, uncapitalize } from './wording';
 
 /** Builds a title only when the more informative ones before it are too long. */
@@ -17,19 +17,22 @@ const COMPOUNDABLE_SUBJECT =
   /^(?!.* (?:to|of|the|and|at|in) )\S+(?: \S+){0,2}$/;
 
 function describe(template: Template, object: string): string {
-  return i18n.t(`drafts.action.${template}`, { object });
+  return fillTemplate(`drafts.action.${template}`, { object });
 }
 
 function addSubject(title: string, subject: string): string {
   return sharesStem(title, subject)
     ? title
-    : i18n.t('drafts.forSubject', { title, subject });
+    : fillTemplate('drafts.forSubject', { title, subject });
 }
 
 function joinObjects(objects: string[]): string {
   const last = objects[objects.length - 1]!;
   return objects.length > 1
-    ? i18n.t('drafts.list', { head: objects.slice(0, -1).join(', '), last })
+    ? fillTemplate('drafts.list', {
+        head: objects.slice(0, -1).join(', '),
+        last,
+      })
     : last;
 }
 
@@ -52,7 +55,7 @@ function describeObjects(
     );
   }
   return worn[0] && objectCount > 1
-    ? i18n.t('drafts.wearAndBring', {
+    ? fillTemplate('drafts.wearAndBring', {
         worn: worn[0],
         carried: joinObjects(carried.slice(0, objectCount - 1)),
       })
@@ -103,7 +106,7 @@ function listPaymentTitles(object: string, subjects: string[]): TitleBuilder[] {
   ) {
     return listCompoundTitles(
       ticketNoun ? 'payFor' : 'pay',
-      isBalance ? i18n.t('drafts.balance') : object,
+      isBalance ? fillTemplate('drafts.balance') : object,
       subjects,
     );
   }
@@ -129,7 +132,7 @@ export function listRequestTitles(
   const { action, kind, clause } = request;
   const object = request.objects[0] && uncapitalize(request.objects[0]);
   const subjects = subjectName ? listSubjectForms(subjectName) : [];
-  const describeAlone = () => i18n.t(`drafts.withoutObject.${action}`);
+  const describeAlone = () => fillTemplate(`drafts.withoutObject.${action}`);
   if (action === 'meetDeadline') {
     return [() => describe(action, uncapitalize(quoteClause(clause)))];
   }

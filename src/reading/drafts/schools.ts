@@ -1,14 +1,22 @@
-import { tokenize } from '../mentions/tokenize';
 import type { ChildKeys } from '../mentions/types';
+import { LEXICON } from '../vocabulary/lexicon';
 
 /** The letterhead and the sender are within this many characters of the start. */
-const HEADER_LENGTH = 600;
+const HEADER_LENGTH = 700;
 
 function toSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[^a-z]+/g, '');
+  const unaccented = /[À-ž]/.test(text)
+    ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
+    : text;
+  return unaccented.toLowerCase();
+}
+
+/** Returns the index of `words` in `searchText`, however they are punctuated, or -1. */
+function findWords(words: string[], searchText: string): number {
+  const pattern = words
+    .map(word => word.replace(/s$/, '.?s?'))
+    .join('\\W{0,3}');
+  return pattern ? searchText.search(new RegExp(pattern)) : -1;
 }
 
 /**
@@ -16,18 +24,20 @@ function toSearchText(text: string): string {
  * The header outweighs the body, a full name a partial one, and earlier later.
  */
 function scoreSchool(schoolName: string, searchText: string): number {
-  const distinctiveWords = tokenize(schoolName).filter(
-    ({ tags }) => !tags.schoolType && !tags.namedLevel,
+  const words =
+    toSearchText(schoolName)
+      .replace(/['’.]/g, '')
+      .match(/[a-z\d]+/g) ?? [];
+  const distinctiveWords = words.filter(
+    word => !LEXICON.get(word)?.tags?.schoolType,
   );
-  const partialName = toSearchText(
-    distinctiveWords.map(word => word.key).join(''),
-  );
-  const fullName = toSearchText(schoolName).replace(/s$/, '');
-  const fullIndex = fullName ? searchText.indexOf(fullName) : -1;
-  const partialIndex = partialName ? searchText.indexOf(partialName) : -1;
-  const scoreIndex = (index: number, weight: number) =>
-    index < 0 ? 0 : weight + (index < HEADER_LENGTH ? 2 : 0) + 1 / (index + 2);
-  return Math.max(scoreIndex(fullIndex, 2), scoreIndex(partialIndex, 1));
+  const scoreWords = (phrase: string[], weight: number) => {
+    const index = findWords(phrase, searchText);
+    return index < 0
+      ? 0
+      : weight + (index < HEADER_LENGTH ? 2 : 0) + 1 / (index + 2);
+  };
+  return Math.max(scoreWords(words, 2), scoreWords(distinctiveWords, 1));
 }
 
 /** Groups the children whose schools the letter names, likeliest sender first. */
@@ -35,11 +45,14 @@ export function rankSchools(
   children: ChildKeys[],
   fullText: string,
 ): ChildKeys[][] {
-  const schoolNames = new Set(
-    children.flatMap(child => child.schoolName ?? []),
-  );
-  const searchText = schoolNames.size > 0 ? toSearchText(fullText) : '';
-  return [...schoolNames]
+  const schoolNames = [
+    ...new Set(children.map(child => child.schoolName ?? '')),
+  ];
+  if (schoolNames.length === 1) {
+    return [children];
+  }
+  const searchText = toSearchText(fullText);
+  return schoolNames
     .map(name => ({ name, score: scoreSchool(name, searchText) }))
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score)

@@ -1,7 +1,7 @@
-import { i18n } from '../../i18n';
 import { isPluralEvent } from '../subjects/events/describeEvent';
 import { measureProximity, SAME_LINE } from '../subjects/neighbours';
 import type { EventStatement, Statement } from '../subjects/types';
+import { fillTemplate } from './templates';
 import { uncapitalize } from './wording';
 
 const MAX_QUALIFIER_WORD_COUNT = 3;
@@ -20,7 +20,7 @@ export function getEventName({ name, topic }: EventStatement): string | null {
     return `${qualifier} ${uncapitalize(name.text)}`;
   }
   return name?.form === 'destination' || name?.form === 'place'
-    ? i18n.t('drafts.event.visit', { name: name.text })
+    ? fillTemplate('drafts.event.visit', { name: name.text })
     : name?.text ?? null;
 }
 

@@ -1,5 +1,5 @@
 import { CELL_SEPARATOR, collectTags, getToken, isHyphen } from './tokens';
-import type { Clause, DateMention, Line, Token } from './types';
+import type { Clause, DateMention, Line, Sentence, Token } from './types';
 
 /** Ranks the token at `index` as the start of the clause of a second date. */
 function rankSplit(tokens: Token[], index: number): number {
@@ -38,76 +38,73 @@ function isDateList(between: Token[]): boolean {
   );
 }
 
+/** Returns where the clause of the date at `index` starts, after the date at `previousIndex`. */
 function findSplitIndex(
   tokens: Token[],
-  startIndex: number,
-  endIndex: number,
+  previousIndex: number,
+  index: number,
 ): number {
-  let bestIndex = startIndex;
-  let bestRank = 0;
-  for (let index = startIndex; index < endIndex; index++) {
-    const rank = rankSplit(tokens, index);
-    if (rank > bestRank) {
-      bestIndex = index;
-      bestRank = rank;
+  // In "Mon - art, Tue - PE", each date starts its own entry.
+  const startsEntry = (cursor: number) =>
+    getToken(tokens, cursor - 1).tags.punctuation &&
+    [':', '-'].includes(getToken(tokens, cursor + 1).key);
+  if (startsEntry(previousIndex) && startsEntry(index)) {
+    return index;
+  }
+  let bestIndex = previousIndex + 1;
+  for (let cursor = bestIndex; cursor < index; cursor++) {
+    if (rankSplit(tokens, cursor) > rankSplit(tokens, bestIndex)) {
+      bestIndex = cursor;
     }
   }
   return bestIndex;
 }
 
+/** Returns the index of the first token of each clause. */
+function listClauseStarts(tokens: Token[], dates: DateMention[]): number[] {
+  const startIndexes = [0];
+  let dateIndex = -1;
+  let dateCount = 0;
+  tokens.forEach((token, index) => {
+    if (token.tags.clauseBreak && index > 0) {
+      startIndexes.push(index);
+      dateIndex = -1;
+    } else if (token === dates[dateCount]?.token) {
+      if (dateIndex >= 0 && !isDateList(tokens.slice(dateIndex + 1, index))) {
+        startIndexes.push(findSplitIndex(tokens, dateIndex, index));
+      }
+      dateIndex = index;
+      dateCount++;
+    }
+  });
+  return startIndexes;
+}
+
 /** Splits a sentence at each clause break, and between dates that are not a list. */
 export function splitClauses(
   line: Line,
-  tokens: Token[],
+  sentence: Sentence,
   dates: DateMention[],
 ): Clause[] {
-  const sentence = {
-    start: tokens[0]!.start,
-    end: tokens[tokens.length - 1]!.end,
-    tokens,
-  };
-  const clauses: Clause[] = [];
-  let startIndex = 0;
-  let dateIndex = -1;
-  let dateCount = 0;
-  let clauseDates: DateMention[] = [];
-  const endClause = (endIndex: number) => {
-    if (endIndex > startIndex) {
-      const clauseTokens = tokens.slice(startIndex, endIndex);
-      clauses.push({
+  if (
+    dates.length <= 1 &&
+    !sentence.tags.clauseBreak &&
+    !sentence.tags.negation
+  ) {
+    return [
+      { line, sentence, tokens: sentence.tokens, tags: sentence.tags, dates },
+    ];
+  }
+  return listClauseStarts(sentence.tokens, dates).map(
+    (startIndex, index, startIndexes) => {
+      const tokens = sentence.tokens.slice(startIndex, startIndexes[index + 1]);
+      return {
         line,
         sentence,
-        tokens: clauseTokens,
-        tags: collectTags(clauseTokens),
-        dates: clauseDates,
-      });
-    }
-    startIndex = endIndex;
-    clauseDates = [];
-  };
-  for (let index = 0; index < tokens.length; index++) {
-    const token = tokens[index]!;
-    if (token.tags.clauseBreak) {
-      endClause(index);
-    } else if (token.mention && token === dates[dateCount]?.token) {
-      if (
-        clauseDates.length > 0 &&
-        !isDateList(tokens.slice(dateIndex + 1, index))
-      ) {
-        // In "Mon - art, Tue - PE", each date starts its own entry.
-        const isAgenda = [dateIndex, index].every(
-          cursor =>
-            getToken(tokens, cursor - 1).tags.punctuation &&
-            [':', '-'].includes(getToken(tokens, cursor + 1).key),
-        );
-        endClause(
-          isAgenda ? index : findSplitIndex(tokens, dateIndex + 1, index),
-        );
-      }
-      clauseDates.push(dates[dateCount++]!);
-      dateIndex = index;
-    }
-  }
-  endClause(tokens.length);
-  return clauses;
+        tokens,
+        tags: collectTags(tokens),
+        dates: dates.filter(date => tokens.includes(date.token)),
+      };
+    },
+  );
 }

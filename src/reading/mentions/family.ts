@@ -1,6 +1,7 @@
 import type { ChildProfile } from '../../types/drafts';
 import { parseLevels } from './parsers/parseLevels';
-import { splitWords, tokenize } from './tokenize';
+import { splitWords } from './splitWords';
+import { tokenize } from './tokenize';
 import type { Audience, ChildKeys } from './types';
 
 const CLASS_NAME_FILLER =

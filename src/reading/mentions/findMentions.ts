@@ -27,7 +27,7 @@ function markLines(lines: Line[], options: ParserOptions): Line[] {
     ) {
       options.isUnderMonthHeading = false;
     }
-    return { ...line, tokens };
+    return { index: line.index, type: line.type, text: line.text, tokens };
   });
 }
 
@@ -53,5 +53,5 @@ export function findMentions(
   const baseDate = sentDate ?? context.today;
   const lines = joinDateHeadings(dated.lines);
   const clauses = readClauses(lines, createDateScope(baseDate, dateOrder));
-  return { lines, clauses, children, fullText, sentDate, baseDate, dateOrder };
+  return { clauses, children, fullText, sentDate, baseDate, dateOrder };
 }

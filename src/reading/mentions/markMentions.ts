@@ -1,10 +1,10 @@
-import type { Tags } from '../vocabulary/lexicon';
-import { isCurrencyPrefix, parseAmount } from './parsers/parseAmount';
+import { getTokenTags, type TokenTags } from '../vocabulary/tags';
+import { parseAmount } from './parsers/parseAmount';
 import { parseAudience, type AudienceNames } from './parsers/parseAudience';
 import { parseDate } from './parsers/parseDate';
 import { parseRepeat } from './parsers/parseRepeat';
 import { parseTime } from './parsers/parseTime';
-import { getToken, isAttached, isOrdinalSuffix } from './tokens';
+import { getToken, isAttached } from './tokens';
 import type { Line, Match, MentionValue, Token } from './types';
 
 export interface ParserOptions {
@@ -15,15 +15,15 @@ export interface ParserOptions {
 }
 
 interface MentionMatch extends Match<MentionValue> {
-  tags: Tags;
+  tags: TokenTags;
 }
 
-const TAGS_BY_MENTION_TYPE: Record<keyof MentionValue, Tags> = {
-  date: { mention: true, date: true },
-  time: { mention: true, time: true },
-  amount: { mention: true, amount: true },
-  audience: { mention: true, audience: true },
-  repeat: { mention: true, repeat: true },
+const TAGS_BY_MENTION_TYPE: Record<keyof MentionValue, TokenTags> = {
+  date: getTokenTags('mention', 'date'),
+  time: getTokenTags('mention', 'time'),
+  amount: getTokenTags('mention', 'amount'),
+  audience: getTokenTags('mention', 'audience'),
+  repeat: getTokenTags('mention', 'repeat'),
 };
 
 function toMention<Type extends keyof MentionValue>(
@@ -39,71 +39,83 @@ function toMention<Type extends keyof MentionValue>(
   );
 }
 
-/** Tries only the parsers whose mention can start with the token at `index`. */
-function parseMention(
+/** Whether the number at `index` only counts something: "Issue 17". */
+function isCounterValue(tokens: Token[], index: number): boolean {
+  return (
+    getToken(tokens, index - 1).tags.counter === true &&
+    !isAttached(tokens, index + 1) &&
+    !getToken(tokens, index + 1).tags.month
+  );
+}
+
+function parseFromNumber(
   line: Line,
   index: number,
   options: ParserOptions,
 ): MentionMatch | null {
   const { tokens } = line;
-  const token = tokens[index]!;
-  const { tags } = token;
-  if (tags.number) {
-    if (
-      getToken(tokens, index - 1).tags.counter &&
-      !isOrdinalSuffix(tokens, index + 1) &&
-      !getToken(tokens, index + 1).tags.month &&
-      !isAttached(tokens, index + 1)
-    ) {
-      return null;
-    }
-    const allowsBareDay = options.isUnderMonthHeading && index === 0;
-    return (
-      toMention('audience', parseAudience(line, index, options.names)) ??
-      toMention('date', parseDate(tokens, index, allowsBareDay)) ??
-      toMention('amount', parseAmount(tokens, index, options.dollarCurrency)) ??
-      toMention('time', parseTime(tokens, index))
-    );
-  }
-  const match = tags.startsDate
-    ? (tags.weekday && toMention('repeat', parseRepeat(line, index))) ??
-      toMention('date', parseDate(tokens, index, false)) ??
-      toMention('time', parseTime(tokens, index))
-    : null;
-  if (match) {
-    return match;
-  }
-  if (tags.startsAudience || options.names.audienceByKey.has(token.key)) {
-    return toMention('audience', parseAudience(line, index, options.names));
-  }
-  return isCurrencyPrefix(token)
-    ? toMention('amount', parseAmount(tokens, index, options.dollarCurrency))
-    : null;
+  const allowsBareDay = options.isUnderMonthHeading && index === 0;
+  return isCounterValue(tokens, index)
+    ? null
+    : toMention('audience', parseAudience(line, index, options.names)) ??
+        toMention('date', parseDate(tokens, index, allowsBareDay)) ??
+        toMention(
+          'amount',
+          parseAmount(tokens, index, options.dollarCurrency),
+        ) ??
+        toMention('time', parseTime(tokens, index));
+}
+
+function parseFromCalendarWord(line: Line, index: number): MentionMatch | null {
+  const { tokens } = line;
+  return (
+    (tokens[index]!.tags.weekday &&
+      toMention('repeat', parseRepeat(line, index))) ??
+    toMention('date', parseDate(tokens, index, false)) ??
+    toMention('time', parseTime(tokens, index))
+  );
 }
 
 /** Returns the tokens of `line` with each mention collapsed into one token. */
 export function markMentions(line: Line, options: ParserOptions): Token[] {
   const { tokens } = line;
+  const { names, dollarCurrency } = options;
   const marked: Token[] = [];
-  let index = 0;
-  while (index < tokens.length) {
+  for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;
-    const match = parseMention(line, index, options);
-    marked.push(
-      match
-        ? {
-            start: token.start,
-            end: tokens[match.endIndex - 1]!.end,
-            key: '',
-            tags: match.tags,
-            value: 0,
-            isCapitalized: false,
-            isNegated: false,
-            mention: match.value,
-          }
-        : token,
-    );
-    index = match ? match.endIndex : index + 1;
+    const { tags } = token;
+    let match: MentionMatch | null = null;
+    // Only the parsers whose mention can start with this token are tried.
+    if (tags.number) {
+      match = parseFromNumber(line, index, options);
+    } else if (tags.currencyPrefix) {
+      match = toMention('amount', parseAmount(tokens, index, dollarCurrency));
+    } else if (tags.startsDate) {
+      match = parseFromCalendarWord(line, index);
+    }
+    if (
+      !match &&
+      (tags.startsAudience ||
+        ((token.isCapitalized || !tags.functionWord) &&
+          names.audienceByKey.has(token.key)))
+    ) {
+      match = toMention('audience', parseAudience(line, index, names));
+    }
+    if (match) {
+      index = match.endIndex - 1;
+      marked.push({
+        start: token.start,
+        end: tokens[index]!.end,
+        key: '',
+        tags: match.tags,
+        value: 0,
+        isCapitalized: false,
+        isNegated: false,
+        mention: match.value,
+      });
+    } else {
+      marked.push(token);
+    }
   }
   return marked;
 }

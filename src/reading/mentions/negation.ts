@@ -55,11 +55,6 @@ function negateSubject(
  * precede a waiver ("lunch is provided"), up to the nearest phrase boundary.
  */
 export function markNegation(sentence: Token[]): void {
-  if (
-    !sentence.some(({ tags }) => tags.negator || tags.waiver || tags.provision)
-  ) {
-    return;
-  }
   let scopeStart = 0;
   let isNegating = false;
   sentence.forEach((token, index) => {

@@ -1,5 +1,6 @@
 import type { IsoDate } from '../../types/dates';
 import { addDaysToDate, getWeekStart } from '../../utils/dates';
+import { getTokenTags } from '../vocabulary/tags';
 import { splitClauses } from './clauses';
 import {
   getNextWeekStart,
@@ -82,7 +83,8 @@ function resolveSentenceDates(
     if (!resolved) {
       return;
     }
-    const mention = { token, ...resolved };
+    const { date, endDate, precision, warning } = resolved;
+    const mention = { token, date, endDate, precision, warning };
     const previous = dates[dates.length - 1];
     if (
       mention.precision === 'reference' &&
@@ -90,10 +92,8 @@ function resolveSentenceDates(
       isContentWord(getToken(sentence, index - 1))
     ) {
       // The weekday of "10 Feb: Ash Wednesday" is part of a name.
-      Object.assign(token, {
-        mention: null,
-        tags: { noun: true, periodNoun: true },
-      });
+      token.mention = null;
+      token.tags = getTokenTags('noun', 'periodNoun');
       return;
     }
     // "Tomorrow, 5 May" states one date twice.
@@ -115,7 +115,7 @@ function resolveSentenceDates(
   });
   // In "Wednesday, w/c 25 January", the week only locates the weekday.
   return dates.some(isBareWeekday)
-    ? dates.filter(date => date.precision !== 'week')
+    ? dates.filter(mention => mention.precision !== 'week')
     : dates;
 }
 
@@ -136,11 +136,17 @@ export function readClauses(lines: Line[], scope: DateScope): Clause[] {
       scope.schoolYear = findSchoolYear(line) ?? scope.schoolYear;
     }
     for (const sentence of splitSentences(line)) {
-      markNegation(sentence);
-      const namedWeekStart = findNamedWeek(sentence, scope);
+      const { tokens, tags } = sentence;
+      if (tags.negation) {
+        markNegation(tokens);
+      }
+      const namedWeekStart =
+        tags.date || tags.thisWeek || tags.nextWeek
+          ? findNamedWeek(tokens, scope)
+          : null;
       scope.weekStart = namedWeekStart ?? scope.weekStart;
-      const dates = resolveSentenceDates(sentence, scope);
-      const [first] = dates;
+      const dates = tags.date ? resolveSentenceDates(tokens, scope) : [];
+      const first = dates[0];
       if (namedWeekStart) {
         agendaWeekStart = namedWeekStart;
         if (

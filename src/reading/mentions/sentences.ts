@@ -1,5 +1,5 @@
-import { BOUNDARY, getToken, isAttached } from './tokens';
-import type { Line, Token } from './types';
+import { BOUNDARY, collectTags, getToken, isAttached } from './tokens';
+import type { Line, Sentence } from './types';
 
 /** Bounds the work that rules do for each sentence of unpunctuated text. */
 const MAX_SENTENCE_TOKEN_COUNT = 150;
@@ -46,17 +46,24 @@ function endsSentence(line: Line, index: number): boolean {
     : !isEnclosed;
 }
 
-export function splitSentences(line: Line): Token[][] {
-  const { tokens } = line;
-  const sentences: Token[][] = [];
+export function splitSentences(line: Line): Sentence[] {
+  const sentences: Sentence[] = [];
+  const lastIndex = line.tokens.length - 1;
   let startIndex = 0;
-  for (let index = 0; index < tokens.length; index++) {
+  for (let index = 0; index <= lastIndex; index++) {
+    const token = line.tokens[index]!;
     if (
-      index === tokens.length - 1 ||
+      index === lastIndex ||
       index - startIndex >= MAX_SENTENCE_TOKEN_COUNT ||
-      (tokens[index]!.tags.punctuation && endsSentence(line, index))
+      (token.tags.punctuation && endsSentence(line, index))
     ) {
-      sentences.push(tokens.slice(startIndex, index + 1));
+      const tokens = line.tokens.slice(startIndex, index + 1);
+      sentences.push({
+        start: tokens[0]!.start,
+        end: token.end,
+        tokens,
+        tags: collectTags(tokens),
+      });
       startIndex = index + 1;
     }
   }

@@ -1,29 +1,27 @@
-import { tokenize } from './tokenize';
-import { isContentWord } from './tokens';
-import type { Token } from './types';
+import { LEXICON } from '../vocabulary/lexicon';
 
 const STEM_LENGTH = 5;
-const UNINFORMATIVE_WORDS = new Set(
-  'day days week school class the and of to in'.split(' '),
-);
+const UNINFORMATIVE_WORDS = new Set(['day', 'days', 'week', 'school', 'class']);
 
-/** Returns the stems of the content words of `tokens`. */
-export function listTokenStems(tokens: Token[]): string[] {
-  const stems: string[] = [];
-  for (const token of tokens) {
-    for (const word of isContentWord(token) ? token.key.split(' ') : []) {
-      if (word.length > 1 && !UNINFORMATIVE_WORDS.has(word)) {
-        stems.push(
-          word.replace(/(?:ies|s|y|m?ing)$/, '').slice(0, STEM_LENGTH),
-        );
-      }
-    }
-  }
-  return stems;
-}
-
+/** Returns the stems of the content words of `text`. */
 export function listStems(text: string): string[] {
-  return listTokenStems(tokenize(text));
+  return (text.toLowerCase().match(/[\da-zß-ž]{2,}/g) ?? [])
+    .filter(word => {
+      const tags = LEXICON.get(word)?.tags;
+      return (
+        !tags ||
+        !(
+          UNINFORMATIVE_WORDS.has(word) ||
+          (tags.functionWord && !tags.noun && !tags.people)
+        )
+      );
+    })
+    .map(word =>
+      (word.length > STEM_LENGTH + 3
+        ? word
+        : word.replace(/(?:ies|s|y|m?ing)$/, '')
+      ).slice(0, STEM_LENGTH),
+    );
 }
 
 export function intersects<Value>(first: Value[], second: Value[]): boolean {

@@ -1,4 +1,10 @@
-import type { Tag, Tags } from '../vocabulary/lexicon';
+import {
+  createEmptyTags,
+  getTokenTags,
+  NO_TAGS,
+  type Tag,
+  type Tags,
+} from '../vocabulary/tags';
 import type { Token } from './types';
 
 /** Separates the cells of a table row in a line's text. */
@@ -21,7 +27,7 @@ export const BOUNDARY: Token = {
   start: -1,
   end: -1,
   key: '',
-  tags: { punctuation: true },
+  tags: getTokenTags('punctuation'),
   value: 0,
   isCapitalized: false,
   isNegated: false,
@@ -85,7 +91,12 @@ export function isContentWord({ tags }: Token): boolean {
 
 /** Returns the index of the first token with `tag` that is not negated, or -1. */
 export function findTagIndex(tokens: Token[], tag: Tag): number {
-  return tokens.findIndex(token => token.tags[tag] && !token.isNegated);
+  for (let index = 0; index < tokens.length; index++) {
+    if (tokens[index]!.tags[tag] && !tokens[index]!.isNegated) {
+      return index;
+    }
+  }
+  return -1;
 }
 
 export function hasTag(tokens: Token[], tag: Tag): boolean {
@@ -94,12 +105,12 @@ export function hasTag(tokens: Token[], tag: Tag): boolean {
 
 /** Returns the union of the tags of the tokens that are not negated. */
 export function collectTags(tokens: Token[]): Tags {
-  const tags: Tags = Object.create(null);
-  for (const token of tokens) {
-    if (!token.isNegated) {
-      for (const tag in token.tags) {
-        tags[tag as Tag] = true;
-      }
+  const tags = createEmptyTags();
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index]!;
+    const { list } = token.isNegated ? NO_TAGS : token.tags;
+    for (let cursor = 0; cursor < list.length; cursor++) {
+      tags[list[cursor]!] = true;
     }
   }
   return tags;

@@ -1,7 +1,7 @@
 import type { IsoDate, TimeOfDay, Weekday } from '../../types/dates';
 import type { DraftWarning, TextRange } from '../../types/drafts';
 import type { Money, RecurrenceRule } from '../../types/items';
-import type { Tags } from '../vocabulary/lexicon';
+import type { Tags, TokenTags } from '../vocabulary/tags';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -70,7 +70,7 @@ export interface MentionValue {
 export interface Token extends TextRange {
   /** Lower case, without accents or apostrophes. Empty for a mention. */
   key: string;
-  tags: Tags;
+  tags: TokenTags;
   /** The value of a number, or the position of a month or weekday. */
   value: number;
   /** Written with an initial capital and then lower case. */
@@ -102,11 +102,17 @@ export interface DateMention {
   warning: DraftWarning | null;
 }
 
+export interface Sentence extends TextRange {
+  tokens: Token[];
+  /** The union of the tags of its tokens, negated or not. */
+  tags: Tags;
+}
+
 /** A part of a sentence that has at most one date or list of dates. */
 export interface Clause {
   line: Line;
   /** The whole sentence, shared by its clauses. */
-  sentence: TextRange & { tokens: Token[] };
+  sentence: Sentence;
   tokens: Token[];
   /** The union of the tags of the tokens that are not negated. */
   tags: Tags;
@@ -115,7 +121,6 @@ export interface Clause {
 
 /** The output of the mention stage. */
 export interface LetterMentions {
-  lines: Line[];
   clauses: Clause[];
   children: ChildKeys[];
   /** The sender and every line, separated by line feeds. */

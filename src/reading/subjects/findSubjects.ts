@@ -14,16 +14,18 @@ import type { LetterSubjects, Outline, Statement } from './types';
 
 /** Removes what was already over when the letter was written. A debt stays, undated. */
 function removeNews(statements: Statement[], baseDate: IsoDate): Statement[] {
-  return statements.flatMap((statement): Statement | Statement[] => {
-    const { date, schedule, kind, clause } = statement;
-    const isOver = date && !schedule && (date.endDate ?? date.date) < baseDate;
-    if (!isOver || (kind !== 'event' && hasDeadline(clause))) {
-      return statement;
-    }
-    return kind === 'money' && clause.tags.nonPast && !clause.tags.past
-      ? { ...statement, date: null }
-      : [];
-  });
+  const isOver = ({ date, schedule, kind, clause }: Statement) =>
+    date &&
+    !schedule &&
+    (date.endDate ?? date.date) < baseDate &&
+    (kind === 'event' || !hasDeadline(clause));
+  const isDebt = ({ kind, clause }: Statement) =>
+    kind === 'money' && clause.tags.nonPast && !clause.tags.past;
+  return statements
+    .filter(statement => !isOver(statement) || isDebt(statement))
+    .map(statement =>
+      isOver(statement) ? { ...statement, date: null } : statement,
+    );
 }
 
 /** Removes the events whose date only starts or ends a repeat. */
@@ -67,11 +69,10 @@ function adoptSections(
 /** Finds the letter's events and requests, and completes each from its subject. */
 export function findSubjects({
   clauses,
-  lines,
   baseDate,
 }: LetterMentions): LetterSubjects {
   const outline = buildOutline(removeBoilerplate(clauses));
-  const stated = applyScheduleChanges(findStatements(outline, lines));
+  const stated = applyScheduleChanges(findStatements(outline));
   const current = mergeReturnDates(
     removeScheduleBounds(removeNews(stated, baseDate)),
   );

@@ -1,6 +1,6 @@
 import { getToken, isContentWord } from '../mentions/tokens';
 import type { Clause, DateMention, Token } from '../mentions/types';
-import type { Tag } from '../vocabulary/lexicon';
+import type { Tag } from '../vocabulary/tags';
 
 const DATE_FILLERS = new Set([
   'on',

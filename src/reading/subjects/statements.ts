@@ -1,6 +1,6 @@
 import { FRIDAY } from '../mentions/dates/resolveDate';
 import { findTagIndex, getToken, isContentWord } from '../mentions/tokens';
-import type { Clause, Line, Token } from '../mentions/types';
+import type { Clause, DateMention, Line, Token } from '../mentions/types';
 import { inheritAudience } from './audiences';
 import { findEvents } from './events/events';
 import { isEventWord } from './events/eventWords';
@@ -13,6 +13,7 @@ import { findTheme } from './requests/themes';
 import { findSchedule } from './schedules';
 import type {
   Demand,
+  EventStatement,
   Outline,
   RequestStatement,
   Schedule,
@@ -93,48 +94,98 @@ function resolveSameDay(source: Source): Source {
 function createRequest(
   source: Source,
   demand: Demand,
-  hasOwnDate: boolean,
+  date: DateMention | null,
   schedule: Schedule | null,
 ): RequestStatement {
-  const { clause } = source;
-  const date = hasOwnDate ? clause.dates[0] ?? null : null;
+  const { clause, section, index } = source;
+  const {
+    kind,
+    action,
+    objects,
+    trigger,
+    amountToken,
+    wornObjects,
+    isImplied,
+  } = demand;
+  const needsTheme =
+    (kind === 'form' || kind === 'money') &&
+    (!section.subject.topic || action === 'order');
   return {
-    ...source,
-    ...demand,
-    id: `${clause.line.index}.${clause.tokens[0]!.start}.${demand.kind}`,
+    kind,
+    clause,
+    section,
+    index,
+    id: `${clause.line.index}.${
+      (date?.token ?? clause.tokens[0]!).start
+    }.${kind}`,
     date,
     time:
       date && clause.tags.time && hasDeadline(clause)
         ? findClauseTime(clause, date)
         : null,
-    schedule:
-      demand.kind === 'form' && !clause.tags.deliverVerb ? null : schedule,
+    schedule: kind === 'form' && !clause.tags.deliverVerb ? null : schedule,
     audience: inheritAudience(source),
     isClear: true,
+    action,
+    objects,
+    trigger,
+    amountToken,
+    wornObjects,
+    isImplied,
     event: null,
-    theme:
-      (source.section.subject.topic && demand.action !== 'order') ||
-      demand.kind === 'kit' ||
-      demand.kind === 'other'
-        ? null
-        : findTheme(source),
+    theme: needsTheme ? findTheme(source) : null,
     isDateInherited: false,
     listEntries: [],
   };
 }
 
+/** Returns a request for each date of a clause, unless the dates are an event's. */
+function createRequests(
+  source: Source,
+  demand: Demand,
+  schedule: Schedule | null,
+  hasEvent: boolean,
+): RequestStatement[] {
+  const { dates } = source.clause;
+  if (hasEvent) {
+    return [
+      createRequest(
+        source,
+        demand,
+        null,
+        demand.kind === 'money' ? null : schedule,
+      ),
+    ];
+  }
+  return (schedule || dates.length === 0 ? [dates[0] ?? null] : dates).map(
+    date => createRequest(source, demand, date, schedule),
+  );
+}
+
+/** Whether a clause only says when PE is, which implies a request for PE kit. */
+function impliesSportsKit(
+  { tags }: Clause,
+  [event]: EventStatement[],
+): boolean {
+  return Boolean(
+    tags.sportLessonNoun &&
+      event?.isClear &&
+      event.schedule?.weekdays.every(weekday => weekday <= FRIDAY),
+  );
+}
+
 function readClause(source: Source, kitList: Line[]): Statement[] {
   const { clause, section } = source;
-  const isDated = clause.dates.length > 0 || clause.tags.repeat;
+  const { tags, tokens, line } = clause;
+  const isDated = clause.dates.length > 0 || tags.repeat;
   const isBareHeading =
-    clause.line === section.heading &&
-    clause.line.type === 'heading' &&
+    line === section.heading &&
+    line.type === 'heading' &&
     !isDated &&
-    !clause.tags.amount &&
-    !clause.tags.obligation;
+    !tags.amount &&
+    !tags.obligation;
   // "Be at school by 8am on Friday" sets a start time, not a deadline.
-  const isDeadline =
-    hasDeadline(clause) && !(clause.tags.time && clause.tags.arrival);
+  const isDeadline = hasDeadline(clause) && !(tags.time && tags.arrival);
   let demands = isBareHeading ? [] : findDemands(source, isDeadline);
   if (kitList.length > 0) {
     const objects =
@@ -144,7 +195,7 @@ function readClause(source: Source, kitList: Line[]): Statement[] {
         kind: 'kit',
         action: 'pack',
         objects,
-        trigger: clause.tokens[clause.tokens.length - 1]!,
+        trigger: tokens[tokens.length - 1]!,
       },
     ];
   }
@@ -154,62 +205,47 @@ function readClause(source: Source, kitList: Line[]): Statement[] {
     !isDeadline &&
     (demands.length === 0 || announcesEvent(clause, demands));
   const events = hasEvent ? findEvents(source, schedule) : [];
-  if (
-    schedule &&
-    demands.length === 0 &&
-    clause.tags.sportLessonNoun &&
-    events[0]?.isClear &&
-    schedule.weekdays.every(weekday => weekday <= FRIDAY)
-  ) {
+  if (schedule && demands.length === 0 && impliesSportsKit(clause, events)) {
     demands = [
       {
         kind: 'kit',
         action: 'bring',
         objects: [],
-        trigger: clause.tokens[0]!,
+        trigger: tokens[0]!,
         isImplied: true,
       },
     ];
   }
-  const requests = demands.flatMap(demand => {
-    const request = createRequest(
+  const statements: Statement[] = events.slice();
+  for (const demand of demands) {
+    for (const request of createRequests(
       source,
       demand,
-      events.length === 0,
-      events.length > 0 && demand.kind === 'money' ? null : schedule,
-    );
-    request.listEntries = kitList.map(entry => entry.text);
-    const otherDates = request.date && !schedule ? clause.dates.slice(1) : [];
-    return [
-      request,
-      ...otherDates.map(date => ({
-        ...request,
-        date,
-        id: `${request.id}.${date.token.start}`,
-      })),
-    ];
-  });
-  return [...events, ...requests];
+      schedule,
+      events.length > 0,
+    )) {
+      request.listEntries = kitList.map(entry => entry.text);
+      statements.push(request);
+    }
+  }
+  return statements;
 }
 
 /** Returns the events and requests that each clause states, in reading order. */
-export function findStatements(outline: Outline, lines: Line[]): Statement[] {
-  const indexByLine = new Map(lines.map((line, index) => [line, index]));
-  const sources = outline.sections
-    .flatMap(section =>
-      section.clauses.map((clause, index) => ({ clause, section, index })),
-    )
-    .sort(
-      (first, second) => first.clause.line.index - second.clause.line.index,
-    );
-  const listedLines = new Set<Line>();
-  return sources.flatMap(source => {
-    const { line } = source.clause;
-    if (listedLines.has(line)) {
-      return [];
+export function findStatements({ sources }: Outline): Statement[] {
+  const statements: Statement[] = [];
+  let listEndIndex = -1;
+  sources.forEach((source, index) => {
+    const { line, tags, dates } = source.clause;
+    if (
+      line.index > listEndIndex &&
+      (tags.requestCue || dates.length > 0 || tags.repeat || tags.sameDay)
+    ) {
+      const kitList = findKitList(sources, index);
+      listEndIndex =
+        kitList.length > 0 ? kitList[kitList.length - 1]!.index : listEndIndex;
+      statements.push(...readClause(resolveSameDay(source), kitList));
     }
-    const kitList = findKitList(source.clause, lines, indexByLine.get(line)!);
-    kitList.forEach(entry => listedLines.add(entry));
-    return readClause(resolveSameDay(source), kitList);
   });
+  return statements;
 }

@@ -9,7 +9,7 @@ import type {
   Repeat,
   Token,
 } from '../mentions/types';
-import type { Tags } from '../vocabulary/lexicon';
+import type { Tags } from '../vocabulary/tags';
 
 /** One thing that the letter is about. It may span several sections. */
 export interface Subject {
@@ -29,6 +29,8 @@ export interface Section {
 
 export interface Outline {
   sections: Section[];
+  /** Every clause, in reading order. */
+  sources: Source[];
   /** The subject that the letter's title names. */
   mainSubject: Subject;
   /** Whom the whole letter addresses. */

@@ -37,6 +37,7 @@ export const REQUEST_VERBS = {
 
 /** Words that say what an amount is. */
 export const AMOUNT_CUES = {
+  currencyPrefix: `£, €, $, gbp, eur`,
   charge: `cost, costs, costing, price, priced, charge, charges, amount, each,
     per child, per pupil, per student, per person, per family, a head, entry`,
   /** Follows a unit price, as opposed to the sum to pay. */

@@ -8,17 +8,13 @@ const CURRENCY_BY_UNIT = new Map([
   ...['€', 'eur', 'euro', 'euros'].map(toEntry('EUR')),
   ...['$', 'dollar', 'dollars', 'cent', 'cents', '¢'].map(toEntry('$')),
 ]);
-const PREFIX_UNITS = new Set(['£', '€', '$', 'gbp', 'eur']);
+
 const MINOR_UNITS = new Set(['p', 'pence', 'cent', 'cents', '¢']);
 const MAX_DIGIT_COUNT = 7;
 const MAX_THOUSANDS_GROUP_COUNT = 2;
 
 function toEntry(currency: string) {
   return (unit: string) => [unit, currency] as const;
-}
-
-export function isCurrencyPrefix(token: Token): boolean {
-  return PREFIX_UNITS.has(token.key);
 }
 
 /** Returns the digits after the separator at `index`, or "" if there are none. */
@@ -63,7 +59,7 @@ export function parseAmount(
   index: number,
   dollarCurrency: string,
 ): Match<Money> | null {
-  const hasPrefix = isCurrencyPrefix(getToken(tokens, index));
+  const hasPrefix = getToken(tokens, index).tags.currencyPrefix;
   const decimal = parseDecimal(tokens, hasPrefix ? index + 1 : index);
   if (!decimal) {
     return null;

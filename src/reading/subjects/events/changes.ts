@@ -28,7 +28,7 @@ function hasFormerDate({ clause, date }: Statement): boolean {
     return false;
   }
   const introducer = getDateIntroducer(clause, date);
-  if (!clause.sentence.tokens.some(isChangeCue)) {
+  if (!clause.sentence.tags.moved && !clause.sentence.tags.cancelled) {
     return Boolean(
       (introducer.tags.formerly && introducer.tags.negator) ||
         findDeniedEvent(clause),
@@ -124,29 +124,29 @@ export function applyScheduleChanges(statements: Statement[]): Statement[] {
         ),
     ),
   );
-  const obsolete = new Set(
-    statements.flatMap((statement, index) => {
-      if (!formers.has(statement)) {
-        if (
-          statement.kind === 'event' &&
-          statement.clause.tags.moved &&
-          !statement.clause.tags.condition &&
-          !statement.schedule
-        ) {
-          statement.change ??= { type: 'moved', previousDate: null };
-        }
-        return [];
-      }
+  const obsolete = new Set<Statement>();
+  statements.forEach((statement, index) => {
+    const { moved, condition } = statement.clause.tags;
+    if (formers.has(statement)) {
       const neighbours = [
         ...listAfter(statements, index),
         ...listBefore(statements, index),
       ].filter(
         other => !formers.has(other) && measureProximity(statement, other) > 0,
       );
-      return statement.kind === 'event'
-        ? changeEvent(statement, neighbours)
-        : extendDeadline(statement, neighbours);
-    }),
-  );
+      const replaced =
+        statement.kind === 'event'
+          ? changeEvent(statement, neighbours)
+          : extendDeadline(statement, neighbours);
+      replaced.forEach(other => obsolete.add(other));
+    } else if (
+      statement.kind === 'event' &&
+      moved &&
+      !condition &&
+      !statement.schedule
+    ) {
+      statement.change ??= { type: 'moved', previousDate: null };
+    }
+  });
   return statements.filter(statement => !obsolete.has(statement));
 }

@@ -1,6 +1,6 @@
 import { findTagIndex, getToken, isContentWord } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
-import type { Tag, Tags } from '../../vocabulary/lexicon';
+import type { Tag, Tags } from '../../vocabulary/tags';
 import { findPhraseStart } from '../phrases';
 import type { EventType } from '../types';
 

@@ -135,8 +135,10 @@ export function findEvents(
     dates.length > 1 && clause.tokens.some(({ key }) => key === 'or');
   const events = dates.map(
     (date, index): EventStatement => ({
-      ...source,
       kind: 'event',
+      clause,
+      section: source.section,
+      index: source.index,
       id: `${clause.line.index}.${
         (date?.token ?? clause.tokens[0]!).start
       }.event`,

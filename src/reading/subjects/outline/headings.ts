@@ -7,7 +7,7 @@ import {
   isSeparator,
 } from '../../mentions/tokens';
 import type { Audience, Line, Token } from '../../mentions/types';
-import type { Tags } from '../../vocabulary/lexicon';
+import type { Tags } from '../../vocabulary/tags';
 import { findAudience } from '../audiences';
 import { isEventWord } from '../events/eventWords';
 import { isProse } from '../phrases';

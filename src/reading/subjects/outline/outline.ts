@@ -1,4 +1,5 @@
 import type { Audience, Clause, Line } from '../../mentions/types';
+import { NO_TAGS } from '../../vocabulary/tags';
 import { isProse } from '../phrases';
 import type { Outline, Section, Subject } from '../types';
 import { readHeader, type Header } from './header';
@@ -13,7 +14,7 @@ function createSection(
   return {
     subject,
     heading: heading?.line ?? null,
-    headingTags: heading?.tags ?? {},
+    headingTags: heading?.tags ?? NO_TAGS,
     audience,
     clauses: [],
   };
@@ -88,12 +89,13 @@ export function buildOutline(clauses: Clause[]): Outline {
   );
   const mainSubject = {
     topic: header.title?.topic ?? null,
-    tags: header.title?.tags ?? {},
+    tags: header.title?.tags ?? NO_TAGS,
   };
   let outer = createSection(mainSubject, null, null);
   let section = outer;
   const outline: Outline = {
     sections: [section],
+    sources: [],
     mainSubject,
     audience: findLetterAudience(clauses, header),
     isNewsletter: header.isNewsletter,
@@ -110,6 +112,7 @@ export function buildOutline(clauses: Clause[]): Outline {
         outer = heading?.isInline ? outer : section;
       }
     }
+    outline.sources.push({ clause, section, index: section.clauses.length });
     section.clauses.push(clause);
   });
   return outline;

@@ -1,6 +1,6 @@
 import { findTagIndex, getToken } from '../../mentions/tokens';
 import type { Clause } from '../../mentions/types';
-import type { Tag } from '../../vocabulary/lexicon';
+import type { Tag } from '../../vocabulary/tags';
 import { findDirective, hasDirective } from '../mood';
 import {
   findPhraseStart,

@@ -1,7 +1,7 @@
 import { intersects } from '../../mentions/stems';
 import { findTagIndex, getToken } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
-import type { Tag } from '../../vocabulary/lexicon';
+import type { Tag } from '../../vocabulary/tags';
 import { findDirective, hasDeadline, isConditional } from '../mood';
 import { isProse, renderPhrase } from '../phrases';
 import type { Action, Demand } from '../types';

@@ -2,14 +2,15 @@ import { isTitleLike } from '../../mentions/lines';
 import type { Clause, Line } from '../../mentions/types';
 import { takeWhile } from '../neighbours';
 import { isProse } from '../phrases';
+import type { Source } from '../types';
 import { isKit } from './kitPhrases';
 
-const MAX_LIST_ENTRY_COUNT = 40;
+const MAX_LIST_CLAUSE_COUNT = 80;
 
 function isListEntry({ type, tokens }: Line): boolean {
   const isOtherMatter = tokens.some(
     ({ tags }) =>
-      (tags.date && type !== 'tableRow') ||
+      tags.date ||
       tags.repeat ||
       tags.signOff ||
       tags.honorific ||
@@ -17,7 +18,7 @@ function isListEntry({ type, tokens }: Line): boolean {
   );
   return (
     !isOtherMatter &&
-    (type === 'listItem' || !isProse(tokens)) &&
+    (type === 'listItem' || type === 'tableRow' || !isProse(tokens)) &&
     (type !== 'heading' || tokens.some(isKit))
   );
 }
@@ -35,20 +36,20 @@ function introducesList({ tags, tokens, line }: Clause): boolean {
   );
 }
 
-/** Returns the lines of the kit list that `clause` introduces. */
-export function findKitList(
-  clause: Clause,
-  lines: Line[],
-  lineIndex: number,
-): Line[] {
+/** Returns the lines of the kit list that the clause at `index` introduces. */
+export function findKitList(sources: Source[], index: number): Line[] {
+  const { clause } = sources[index]!;
   if (!introducesList(clause)) {
     return [];
   }
-  const following = lines.slice(
-    lineIndex + 1,
-    lineIndex + 1 + MAX_LIST_ENTRY_COUNT,
-  );
-  // One sentence of advice may stand between the label and the list.
+  const following = [
+    ...new Set(
+      sources
+        .slice(index + 1, index + 1 + MAX_LIST_CLAUSE_COUNT)
+        .map(source => source.clause.line),
+    ),
+  ];
+  // One paragraph of advice may stand between the label and the list.
   const candidates = following.slice(
     following[0] && isListEntry(following[0]) ? 0 : 1,
   );

@@ -5,7 +5,7 @@ import {
   getToken,
 } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
-import type { Tag } from '../../vocabulary/lexicon';
+import type { Tag } from '../../vocabulary/tags';
 import { isEventWord } from '../events/eventWords';
 import { findDirective, hasDirective } from '../mood';
 import {
