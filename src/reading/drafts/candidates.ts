@@ -1,5 +1,6 @@
 import type { IsoDate } from '../../types/dates';
 import type { Recurrence, RecurrenceRule } from '../../types/items';
+import { addDaysToDate, countDaysBetween } from '../../utils/dates';
 import {
   findNextWeekday,
   getMonthDay,
@@ -14,6 +15,27 @@ export interface Candidate {
   childIds: string[];
   dueDate: IsoDate | null;
   recurrence: Recurrence | null;
+}
+
+/** Returns the first occurrence of `rule` on or after both `startDate` and `today`. */
+function findFirstOccurrence(
+  rule: RecurrenceRule,
+  startDate: IsoDate,
+  today: IsoDate,
+): IsoDate {
+  const earliestDate = startDate > today ? startDate : today;
+  if (rule.frequency === 'monthly') {
+    return (
+      listMonthDays(earliestDate, rule.monthDay, [0, 1, 2]).find(
+        date => date >= earliestDate,
+      ) ?? earliestDate
+    );
+  }
+  const date = findNextWeekday(earliestDate, rule.weekday);
+  const isOffWeek =
+    rule.frequency === 'fortnightly' &&
+    countDaysBetween(findNextWeekday(startDate, rule.weekday), date) % 14 !== 0;
+  return isOffWeek ? addDaysToDate(date, 7) : date;
 }
 
 /** Returns a candidate for each weekday of a repeat, or one for a single date. */
@@ -34,42 +56,18 @@ export function listCandidates(
       },
     ];
   }
-  const { frequency, weekdays, endDate } = schedule;
-  const startDate =
-    schedule.startDate && schedule.startDate > today
-      ? schedule.startDate
-      : today;
-  const createCandidate = (
-    rule: RecurrenceRule,
-    dueDate: IsoDate | null,
-    index: number,
-  ) => ({
-    id: `${id}.${index}`,
-    statement,
-    childIds,
-    dueDate,
-    recurrence: { rule, endDate, isTermTimeOnly: frequency !== 'monthly' },
-  });
-  const monthDay = getMonthDay(date?.date ?? startDate);
-  const candidates =
+  const { frequency, weekdays, startDate, endDate } = schedule;
+  const rules: RecurrenceRule[] =
     frequency === 'monthly'
-      ? [
-          createCandidate(
-            { frequency, monthDay },
-            listMonthDays(startDate, monthDay, [0, 1, 2]).find(
-              other => other >= startDate,
-            ) ?? null,
-            0,
-          ),
-        ]
-      : weekdays.map((weekday, index) =>
-          createCandidate(
-            { frequency, weekday },
-            findNextWeekday(startDate, weekday),
-            index,
-          ),
-        );
-  return candidates.filter(
-    ({ dueDate }) => !endDate || !dueDate || dueDate <= endDate,
-  );
+      ? [{ frequency, monthDay: getMonthDay(date?.date ?? today) }]
+      : weekdays.map(weekday => ({ frequency, weekday }));
+  return rules
+    .map((rule, index) => ({
+      id: `${id}.${index}`,
+      statement,
+      childIds,
+      dueDate: findFirstOccurrence(rule, startDate ?? today, today),
+      recurrence: { rule, endDate, isTermTimeOnly: frequency !== 'monthly' },
+    }))
+    .filter(({ dueDate }) => !endDate || dueDate <= endDate);
 }

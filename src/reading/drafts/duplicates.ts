@@ -164,7 +164,12 @@ export function mergeGroup(group: Candidate[]): Candidate {
       ? stated
       : requests;
     statement.action = leading[0]!.action;
-    statement.objects = [...new Set(leading.flatMap(other => other.objects))];
+    statement.objects = leading
+      .flatMap(other => other.objects)
+      .filter(
+        (object, index, objects) =>
+          !objects.slice(0, index).some(earlier => earlier.includes(object)),
+      );
     statement.wornObjects = leading.flatMap(other => other.wornObjects ?? []);
   }
   const { childIds } =

@@ -5,6 +5,7 @@ import {
   listAfter,
   listBefore,
   listFollowingDetails,
+  takeWhile,
 } from '../subjects/neighbours';
 import { getObjectPhrase, renderPhrase } from '../subjects/phrases';
 import type { Statement } from '../subjects/types';
@@ -22,7 +23,12 @@ export function getSentenceText({ line, sentence }: Clause): string {
   return line.text.slice(sentence.start, sentence.end);
 }
 
-function findPlace({ tokens, line, sentence }: Clause): string | undefined {
+function findPlace({
+  tokens,
+  tags,
+  line,
+  sentence,
+}: Clause): string | undefined {
   if (
     tokens[0]!.tags.placeLabel &&
     getToken(tokens, 1).tags.punctuation &&
@@ -30,16 +36,18 @@ function findPlace({ tokens, line, sentence }: Clause): string | undefined {
   ) {
     return line.text.slice(tokens[2].start, sentence.end);
   }
-  const place = tokens
-    .map(({ key }, index) =>
-      key === 'in' || key === 'at' ? getObjectPhrase(tokens, index) : [],
-    )
-    .find(
-      phrase =>
-        getToken(phrase, phrase.length - 1).tags[
-          phrase.length > 1 ? 'placeNoun' : 'venueNoun'
-        ],
-    );
+  const place =
+    tags.placeNoun &&
+    tokens
+      .map(({ key }, index) =>
+        key === 'in' || key === 'at' ? getObjectPhrase(tokens, index) : [],
+      )
+      .find(
+        phrase =>
+          getToken(phrase, phrase.length - 1).tags[
+            phrase.length > 1 ? 'placeNoun' : 'venueNoun'
+          ],
+      );
   return place && capitalize(renderPhrase(line, place));
 }
 
@@ -54,8 +62,9 @@ function findCode({ tokens, tags, line }: Clause): string | undefined {
 
 function findPaymentMethod({ tokens, tags, line }: Clause): string | undefined {
   const method =
-    tags.paymentMethod &&
-    getToken(tokens, findTagIndex(tokens, 'paymentMethod'));
+    tags.paymentMethod && !tags.nonCharge
+      ? getToken(tokens, findTagIndex(tokens, 'paymentMethod'))
+      : undefined;
   return method && line.text.slice(method.start, method.end);
 }
 
@@ -65,34 +74,39 @@ function listLinks({ tokens, line }: Clause): string[] {
     .map(token => line.text.slice(token.start, token.end));
 }
 
-/** Returns the clauses that may say how to do a request, nearest first. */
-function listInstructions({ clause, section, index }: Statement): Clause[] {
-  const takeBody = (clauses: Clause[]) => {
-    const endIndex = clauses.findIndex(
-      ({ tags }) => tags.signOff || tags.salutation,
+/** Whether `other` may say how to do the request in another paragraph. */
+function isInstructionFor(
+  { clause, section }: Statement,
+  { line }: Clause,
+): boolean {
+  const distance = line.index - clause.line.index;
+  const isInReach =
+    section.subject.topic !== null ||
+    (distance > 0 && distance <= MAX_INSTRUCTION_LINE_COUNT);
+  return (
+    isInReach &&
+    !(hasTag(line.tokens, 'date') && hasTag(line.tokens, 'eventNoun'))
+  );
+}
+
+/** Returns the clauses with a link, code or way to pay for a request, nearest first. */
+function listInstructions(statement: Statement): Clause[] {
+  const { clause, section, index } = statement;
+  const isBody = ({ tags }: Clause) => !tags.signOff && !tags.salutation;
+  const instructions = [clause]
+    .concat(
+      takeWhile(listAfter(section.clauses, index), isBody),
+      takeWhile(listBefore(section.clauses, index), isBody),
+    )
+    .filter(({ tags }) => tags.link || tags.codeLabel || tags.paymentMethod);
+  return instructions
+    .filter(other => other.line === clause.line)
+    .concat(
+      instructions.filter(
+        other =>
+          other.line !== clause.line && isInstructionFor(statement, other),
+      ),
     );
-    return endIndex < 0 ? clauses : clauses.slice(0, endIndex);
-  };
-  const nearby = [
-    ...takeBody(listAfter(section.clauses, index)),
-    ...takeBody(listBefore(section.clauses, index)),
-  ];
-  return [
-    clause,
-    ...nearby.filter(other => other.line === clause.line),
-    ...nearby.filter(
-      other =>
-        other.line !== clause.line &&
-        !(
-          hasTag(other.line.tokens, 'date') &&
-          hasTag(other.line.tokens, 'eventNoun')
-        ) &&
-        (section.subject.topic ||
-          (other.line.index > clause.line.index &&
-            other.line.index - clause.line.index <=
-              MAX_INSTRUCTION_LINE_COUNT)),
-    ),
-  ];
 }
 
 function listNotes(statement: Statement): string[] {
@@ -109,7 +123,11 @@ function listNotes(statement: Statement): string[] {
         other.sentence === statement.clause.sentence ||
         other.tokens[0]!.tags.placeLabel,
     );
-    return labelFirst('place', [statement.clause, ...details].map(findPlace));
+    const places = [statement.clause, ...details].map(findPlace);
+    return labelFirst(
+      'place',
+      places.filter(place => place !== statement.name?.text),
+    );
   }
   if (statement.kind === 'kit' || statement.kind === 'other') {
     return statement.listEntries.length > 0
@@ -125,7 +143,8 @@ function listNotes(statement: Statement): string[] {
       clause.tags.link
         ? listLinks(clause).filter(
             link =>
-              clause.line === statement.clause.line || !link.includes('@'),
+              clause.sentence === statement.clause.sentence ||
+              !link.includes('@'),
           )
         : [],
     ),

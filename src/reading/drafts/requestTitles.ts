@@ -16,6 +16,10 @@ const MAX_TITLE_OBJECT_COUNT = 3;
 const COMPOUNDABLE_SUBJECT =
   /^(?!.* (?:to|of|the|and|at|in) )\S+(?: \S+){0,2}$/;
 
+/** An object that has no subject of its own, unlike "options form". */
+const PLAIN_OBJECT =
+  /^(?:(?:e-)?consent |permission |reply |medical |health |final |\d\w\w )?\S+(?: \d)?$/i;
+
 function describe(template: Template, object: string): string {
   return fillTemplate(`drafts.action.${template}`, { object });
 }
@@ -65,21 +69,20 @@ function describeObjects(
       );
 }
 
+/** Drops words of the subject before objects, and objects before the whole subject. */
 function listObjectTitles(
   request: RequestStatement,
   subjects: string[],
 ): TitleBuilder[] {
-  const counts = request.objects
+  const titles = request.objects
     .slice(0, MAX_TITLE_OBJECT_COUNT)
-    .map((_, index) => index + 1)
+    .map((_, index) => describeObjects(request, index + 1))
     .reverse();
   return [
-    ...subjects.flatMap(subject =>
-      counts.map(
-        count => () => addSubject(describeObjects(request, count), subject),
-      ),
+    ...titles.flatMap(title =>
+      subjects.map(subject => () => addSubject(title, subject)),
     ),
-    ...counts.map(count => () => describeObjects(request, count)),
+    ...titles.map(title => () => title),
   ];
 }
 
@@ -89,7 +92,9 @@ function listCompoundTitles(
   subjects: string[],
 ): TitleBuilder[] {
   const combine = (subject: string) => () =>
-    COMPOUNDABLE_SUBJECT.test(subject) && !sharesStem(object, subject)
+    COMPOUNDABLE_SUBJECT.test(subject) &&
+    PLAIN_OBJECT.test(object) &&
+    !sharesStem(object, subject)
       ? describe(template, `${subject} ${object}`)
       : addSubject(describe(template, object), subject);
   return [...subjects.map(combine), () => describe(template, object)];

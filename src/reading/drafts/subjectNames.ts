@@ -1,6 +1,11 @@
+import { tokenize } from '../mentions/tokenize';
 import { isPluralEvent } from '../subjects/events/describeEvent';
 import { measureProximity, SAME_LINE } from '../subjects/neighbours';
-import type { EventStatement, Statement } from '../subjects/types';
+import type {
+  EventStatement,
+  RequestStatement,
+  Statement,
+} from '../subjects/types';
 import { fillTemplate } from './templates';
 import { uncapitalize } from './wording';
 
@@ -24,28 +29,37 @@ export function getEventName({ name, topic }: EventStatement): string | null {
     : name?.text ?? null;
 }
 
+/** Returns what is ordered, if that is not the event or the topic: "T-shirts". */
+function findOrderedGoods(request: RequestStatement): string | null {
+  const { action, event, section, theme } = request;
+  const isForEvent = event && measureProximity(request, event) >= SAME_LINE;
+  return action === 'order' && !isForEvent && !section.subject.tags.kitNoun
+    ? theme
+    : null;
+}
+
+function getRequestSubject(request: RequestStatement): string | null {
+  const { event, section, theme } = request;
+  const { topic } = section.subject;
+  const eventName = event?.isClear ? getEventName(event) : null;
+  const isNamedByTopic =
+    topic &&
+    ((event?.topic && event.name?.form === 'phrase') ||
+      (event?.name?.form === 'entry' && eventName?.includes(topic)));
+  return (
+    findOrderedGoods(request) ??
+    (isNamedByTopic ? topic : eventName) ??
+    topic ??
+    theme
+  );
+}
+
 /** Returns what a statement concerns, such as "farm trip". */
 export function getSubjectName(statement: Statement): string | null {
-  const event = statement.kind === 'event' ? statement : statement.event;
-  const { topic } = statement.section.subject;
-  const isNamedByTopic = event?.topic && event.name?.form === 'phrase';
-  const eventName =
-    event && (event.isClear || event === statement) && !isNamedByTopic
-      ? getEventName(event)
-      : null;
-  const goods =
-    statement.kind === 'form' &&
-    statement.action === 'order' &&
-    (!event || measureProximity(statement, event) < SAME_LINE) &&
-    !statement.section.subject.tags.kitNoun
-      ? statement.theme
-      : null;
   const name =
-    goods ??
-    eventName ??
-    event?.topic ??
-    topic ??
-    (statement.kind === 'event' ? null : statement.theme);
+    statement.kind === 'event'
+      ? getEventName(statement) ?? statement.section.subject.topic
+      : getRequestSubject(statement);
   return (
     name &&
     uncapitalize(
@@ -57,14 +71,18 @@ export function getSubjectName(statement: Statement): string | null {
   );
 }
 
-/** Returns `subject` and its shorter forms, longest first. */
+/** Returns `subject` and its shorter forms: "Hill Farm trip", then "farm trip". */
 export function listSubjectForms(subject: string): string[] {
   const head = subject.replace(COMPLEMENT, '');
+  const ending = head.split(' ').slice(-2).join(' ');
+  const isKindOfPlace = tokenize(ending)[0]?.tags.placeNoun;
   return [
     ...new Set([
       subject,
       uncapitalize(head),
-      head.split(' ').slice(-2).join(' '),
+      isKindOfPlace
+        ? ending.toLowerCase().replace(/^cent(?:re|er) /, '')
+        : head,
     ]),
   ];
 }

@@ -101,6 +101,11 @@ export function isWholeSchool({
   return levels.length + classKeys.length + childIds.length === 0;
 }
 
+/** Whether `audience` is particular years, classes or children. */
+export function isSpecific(audience: Audience | null): boolean {
+  return audience !== null && !isWholeSchool(audience);
+}
+
 /** Whether one child can be in both audiences. */
 export function canOverlap(
   first: Audience | null,

@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../types/dates';
 import type { LetterMentions } from '../mentions/types';
 import { applyScheduleChanges } from './events/changes';
+import { isSchoolDayType } from './events/events';
 import { classifyTags } from './events/eventTypes';
 import { mergeReturnDates } from './events/returns';
 import { linkDeadlines } from './links/linkDeadlines';
@@ -46,7 +47,15 @@ function adoptSections(
 ): void {
   const subjectsWithEvents = new Set(
     statements
-      .filter(({ kind, isClear }) => kind === 'event' && isClear)
+      .filter(
+        statement =>
+          statement.kind === 'event' &&
+          statement.isClear &&
+          !(
+            isSchoolDayType(statement.type) &&
+            statement.section.subject === mainSubject
+          ),
+      )
       .map(({ section }) => section.subject),
   );
   if (

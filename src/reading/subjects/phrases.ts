@@ -124,6 +124,18 @@ export function findPhraseEnd(tokens: Token[], index: number): number {
   return endIndex;
 }
 
+/** Returns the word before `phrase` and its determiners: "in" for "in a named bag". */
+export function getPhraseIntroducer(tokens: Token[], phrase: Token[]): Token {
+  let index = tokens.indexOf(phrase[0]!) - 1;
+  while (
+    getToken(tokens, index).tags.determiner ||
+    getToken(tokens, index).tags.praise
+  ) {
+    index--;
+  }
+  return getToken(tokens, index);
+}
+
 /** Returns the noun at `index` with its modifiers and any nouns that follow it. */
 export function getNounPhrase(tokens: Token[], index: number): Token[] {
   let endIndex = findPhraseEnd(tokens, index + 1);
@@ -172,7 +184,11 @@ export function trimPhrase(tokens: Token[]): Token[] {
         isHyphen(tokens, index + 1)),
   );
   const canEnd = (index: number) =>
-    !isYear(tokens[index]!) &&
+    ![0, 2].some(
+      distance =>
+        isYear(getToken(tokens, index - distance)) &&
+        tokens[index]!.tags.number,
+    ) &&
     (continuesPhrase(tokens, index) || tokens[index]!.tags.finish);
   let endIndex = tokens.length;
   while (endIndex > 0 && !canEnd(endIndex - 1)) {

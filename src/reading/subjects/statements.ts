@@ -201,7 +201,7 @@ function readClause(source: Source, kitList: Line[]): Statement[] {
   }
   const schedule = isDated ? findSchedule(source) : null;
   const hasEvent =
-    isDated &&
+    (isDated || tags.cancelled) &&
     !isDeadline &&
     (demands.length === 0 || announcesEvent(clause, demands));
   const events = hasEvent ? findEvents(source, schedule) : [];
@@ -239,7 +239,11 @@ export function findStatements({ sources }: Outline): Statement[] {
     const { line, tags, dates } = source.clause;
     if (
       line.index > listEndIndex &&
-      (tags.requestCue || dates.length > 0 || tags.repeat || tags.sameDay)
+      (tags.requestCue ||
+        dates.length > 0 ||
+        tags.repeat ||
+        tags.sameDay ||
+        tags.cancelled)
     ) {
       const kitList = findKitList(sources, index);
       listEndIndex =

@@ -52,7 +52,7 @@ export const CALENDAR = {
   deadline: `due, due date, deadline, closing date, no later than,
     not later than, at the latest, cut off, last day to, last day for,
     last date, final date, payable, overdue, was due, were due, hand in day,
-    hand in date, off sale, open until`,
+    hand in date, off sale, open until, any time up to, any time until`,
   start: `start, starts, starting, begin, begins, beginning, commence, commences,
     commencing, first lesson, first session, with effect from`,
   finish: `end, ends, ending, finish, finishes, finishing, last lesson,

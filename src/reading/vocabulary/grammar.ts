@@ -10,7 +10,7 @@ export const GRAMMAR = {
     per, over, under, around, between, across, off, out, up, down, inside,
     outside, within, using, including, like, than, back, along, since,
     regarding, re, per child, per pupil, per student, per person, per family,
-    a head, ahead of, prior to, in advance of`,
+    a head, ahead of, prior to, in advance of, up to`,
   conjunction: `and, or, &, +, plus, as well as, along with, together with`,
   /** Starts a clause that has its own tense and negation. */
   clauseBreak: `;, so, but, however, because, although, though, whereas,

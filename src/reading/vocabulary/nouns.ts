@@ -112,7 +112,7 @@ export const EVENT_NOUNS = {
   routineNoun: `swimming, swim, forest school, outdoor learning, library,
     lesson, session, club, practice, skating, tuition, program, programme,
     skiing, tennis, gymnastics, choir, band, netball, football, soccer, rugby,
-    hockey, cricket, basketball, cooking, cookery, book club`,
+    hockey, cricket, basketball, cooking, cookery, book club, ski`,
   /** Lessons whose date is a date to bring PE kit. */
   sportLessonNoun: `pe, physical education, games, gym, phys ed`,
 };

@@ -55,7 +55,7 @@ export const STRUCTURE = {
   placeLabel: `where, venue, location, destination`,
   /** Labels the letter's own date. */
   sentLabel: `date, sent, issued, posted, published, dated, date issued,
-    printed`,
+    printed, issue date, date sent, date set`,
   /** Refers to a reply slip by its position on the page. */
   slipPart: `bottom portion, lower portion, bottom half, tear off, section below,
     note below`,
@@ -89,5 +89,5 @@ export const STRUCTURE = {
     arrive in time, in due course, hand in hand, up to date, out of date,
     take part in, not to be missed, no matter, if you can, if possible,
     if you wish, last call, last call for, day before, night before,
-    week before`,
+    week before, be made`,
 };

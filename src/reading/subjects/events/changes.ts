@@ -1,5 +1,6 @@
 import { intersects } from '../../mentions/stems';
-import type { Token } from '../../mentions/types';
+import { getToken } from '../../mentions/tokens';
+import type { Clause, Token } from '../../mentions/types';
 import { getDateIntroducer } from '../mood';
 import { listAfter, listBefore, measureProximity } from '../neighbours';
 import type { EventStatement, RequestStatement, Statement } from '../types';
@@ -22,10 +23,31 @@ function isChangeCue({ tags, isNegated }: Token): boolean {
   return Boolean(tags.moved || tags.cancelled) && !isNegated;
 }
 
+/** Whether a clause cancels an event without giving its date. */
+export function isUndatedCancellation({
+  tags,
+  tokens,
+  dates,
+  sentence,
+}: Clause): boolean {
+  const isAnnounced =
+    tags.cancelled &&
+    !sentence.tags.date &&
+    !sentence.tags.condition &&
+    tokens.some(({ key }) => /^cancell?ed$|^called off$/.test(key));
+  return Boolean(
+    isAnnounced &&
+      dates.length === 0 &&
+      classifyTags(tags) &&
+      !tags.past &&
+      !tokens.some(({ key }) => key === 'be'),
+  );
+}
+
 /** Whether the date of `statement` is one that no longer applies. */
 function hasFormerDate({ clause, date }: Statement): boolean {
   if (!date || clause.tags.condition) {
-    return false;
+    return isUndatedCancellation(clause);
   }
   const introducer = getDateIntroducer(clause, date);
   if (!clause.sentence.tags.moved && !clause.sentence.tags.cancelled) {
@@ -43,7 +65,12 @@ function hasFormerDate({ clause, date }: Statement): boolean {
       (token === introducer || !WEAK_FORMER_MARKERS.has(token.key)),
   );
   if (isMarked || cueIndex < 0) {
-    return isMarked || clause.tokens.some(isChangeCue);
+    const sentence = clause.sentence.tokens;
+    const next = getToken(
+      sentence,
+      sentence.indexOf(clause.tokens[0]!) + clause.tokens.length,
+    );
+    return isMarked || clause.tokens.some(isChangeCue) || isChangeCue(next);
   }
   const cue = before[cueIndex]!;
   return !(

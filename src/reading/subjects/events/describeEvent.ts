@@ -125,7 +125,12 @@ function refersToTopic(
   const isVenue =
     own.form === 'place' ||
     (own.form === 'destination' && topicType === 'occasion');
-  return isVenue && isFirstDate(source) && !isUnderAudienceHeading(section);
+  return (
+    isVenue &&
+    isProse(clause.tokens) &&
+    isFirstDate(source) &&
+    !isUnderAudienceHeading(section)
+  );
 }
 
 /** Describes an event by the topic of its heading, if that is what the date is of. */
@@ -139,7 +144,8 @@ function describeByTopic(
   if (!topic || (own && !refersToTopic(source, own, topicType))) {
     return null;
   }
-  const { nonPast, time, audience } = clause.tags;
+  const { time, audience } = clause.tags;
+  const isFuture = clause.tags.nonPast && !clause.tags.past;
   return {
     type: topicType ?? classifyTags(clause.tags) ?? 'occasion',
     name: {
@@ -152,7 +158,7 @@ function describeByTopic(
       Boolean(
         topicType ||
           own ||
-          nonPast ||
+          isFuture ||
           time ||
           audience ||
           !isProse(clause.tokens),
@@ -171,7 +177,9 @@ function needsTopic(source: Source, { form }: EventName): boolean {
         !source.clause.tags.periodNoun
       );
     case 'generic':
-      return classifyTags(tags) !== null || isFirstDate(source);
+      return (
+        classifyTags(tags) !== null || (isFirstDate(source) && !tags.kitNoun)
+      );
     default:
       return (
         form === 'phrase' &&

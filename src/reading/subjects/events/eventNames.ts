@@ -141,7 +141,11 @@ function namePlace({ tokens, tags, line }: Clause): EventName | null {
       : [];
     const head = getToken(place, place.length - 1);
     if (head.tags.placeNoun && !head.tags.venueNoun && !head.isNegated) {
-      return { text: renderPhrase(line, place), form: 'place' };
+      const isOwnEvent = getToken(tokens, index + 1).key === 'our';
+      return {
+        text: renderPhrase(line, place),
+        form: isOwnEvent ? 'phrase' : 'place',
+      };
     }
   }
   return null;

@@ -1,8 +1,9 @@
 import { findTagIndex, getToken, isContentWord } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag, Tags } from '../../vocabulary/tags';
-import { findPhraseStart } from '../phrases';
+import { findPhraseStart, getPhraseIntroducer } from '../phrases';
 import type { EventType } from '../types';
+import { isEventWord } from './eventWords';
 
 const FINISHING_VERBS = new Set([
   'close',
@@ -32,16 +33,12 @@ export function findClosureName({ tokens, tags }: Clause): Token[] | null {
   ) {
     if (
       isClosureWord(tokens, index) &&
-      !getToken(tokens, index + 1).tags.routineNoun &&
-      !getToken(tokens, index + 1).tags.eventNoun
+      !isEventWord(getToken(tokens, index + 1))
     ) {
-      const startIndex = findPhraseStart(tokens, index);
-      const before = getToken(tokens, startIndex - 1);
-      const preposition = before.tags.determiner
-        ? getToken(tokens, startIndex - 2)
-        : before;
-      if (!preposition.tags.preposition || preposition.key === 'for') {
-        return tokens.slice(startIndex, index + 1);
+      const phrase = tokens.slice(findPhraseStart(tokens, index), index + 1);
+      const introducer = getPhraseIntroducer(tokens, phrase);
+      if (!introducer.tags.preposition || introducer.key === 'for') {
+        return phrase;
       }
     }
   }

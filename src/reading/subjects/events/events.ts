@@ -6,6 +6,7 @@ import { getDateIntroducer, isSubmission } from '../mood';
 import { listFollowingDetails } from '../neighbours';
 import { isProse } from '../phrases';
 import type { EventStatement, EventType, Schedule, Source } from '../types';
+import { isUndatedCancellation } from './changes';
 import { describeEvent, type EventDescription } from './describeEvent';
 import { classifySchoolDay, classifyTags } from './eventTypes';
 import { findClauseTime, findEventTime, listSittings } from './times';
@@ -111,9 +112,10 @@ export function findEvents(
   schedule: Schedule | null,
 ): EventStatement[] {
   const { clause } = source;
-  const dates = schedule
-    ? [clause.dates[0] ?? null]
-    : clause.dates.filter(date => isEventDate(clause, date));
+  const dates =
+    schedule || isUndatedCancellation(clause)
+      ? [clause.dates[0] ?? null]
+      : clause.dates.filter(date => isEventDate(clause, date));
   if (dates.length === 0) {
     return [];
   }
@@ -162,7 +164,8 @@ export function findEvents(
         ),
     }),
   );
-  const sittings = events.length === 1 ? listSittings(source) : [];
+  const sittings =
+    events.length === 1 && type === 'occasion' ? listSittings(source) : [];
   return sittings.length > 1
     ? sittings.map((sitting, index) => ({
         ...events[0]!,

@@ -1,8 +1,11 @@
 import { intersects, listStems } from '../../mentions/stems';
+import type { Audience } from '../../mentions/types';
+import { isSpecific } from '../audiences';
 import { nameEventInProse } from '../events/eventNames';
 import { findClosest, measureProximity, SAME_LINE } from '../neighbours';
 import { isProse } from '../phrases';
 import type { EventStatement, RequestStatement } from '../types';
+import { compareDates } from './inheritance';
 
 /** Returns the events that a request refers to by name: "on the day of the party". */
 function listNamedEvents(
@@ -19,15 +22,6 @@ function listNamedEvents(
     : [];
 }
 
-function findEarliest(events: EventStatement[]): EventStatement | null {
-  const getDate = (event: EventStatement) => event.date?.date ?? '';
-  return (
-    events.find(event =>
-      events.every(other => getDate(other) >= getDate(event)),
-    ) ?? null
-  );
-}
-
 function isOnSameDay(
   request: RequestStatement,
   event: EventStatement,
@@ -35,6 +29,14 @@ function isOnSameDay(
   return request.schedule
     ? intersects(request.schedule.weekdays, event.schedule?.weekdays ?? [])
     : request.date !== null && request.date.date === event.date?.date;
+}
+
+/** Whether an event is for one group while a request is for everyone. */
+function isNarrower(
+  eventAudience: Audience | null,
+  requestAudience: Audience | null,
+): boolean {
+  return isSpecific(eventAudience) && !isSpecific(requestAudience);
 }
 
 /** Whether kit or homework has a date of its own, and so needs no event. */
@@ -61,7 +63,9 @@ function isSameMatter(
   ) {
     return false;
   }
-  const isAdjacent = clause.line.index - event.clause.line.index === 1;
+  const isAdjacent =
+    clause.line.index - event.clause.line.index === 1 &&
+    event.clause.line.type !== 'listItem';
   return Boolean(
     eventCount === 1 ||
       clause.tags.sameDay ||
@@ -79,7 +83,7 @@ function chooseDistantEvent(
   const clear = related.filter(event => event.isClear);
   const closest = findClosest(request, clear) ?? findClosest(request, related);
   if (named.length > 0 || !closest) {
-    return findClosest(request, named) ?? findEarliest(named);
+    return findClosest(request, named) ?? named.sort(compareDates)[0] ?? null;
   }
   if (!request.section.subject.topic) {
     return isSameMatter(request, closest, related.length) ? closest : null;
@@ -88,7 +92,12 @@ function chooseDistantEvent(
   const main = clear.filter(
     event => event.type === 'outing' || event.name?.form === 'topic',
   );
-  return findClosest(request, main) ?? closest;
+  const isAside =
+    isSelfContained(request) ||
+    (request.kind !== 'kit' &&
+      request.date &&
+      (related.length > 1 || request.section.subject.tags.outingNoun));
+  return findClosest(request, main) ?? (isAside ? null : closest);
 }
 
 /** Returns the event that `request` is for. Earlier `events` are preferred. */
@@ -101,7 +110,12 @@ export function chooseEvent(
     related.find(event => event.clause === request.clause) ??
     findClosest(
       request,
-      related.filter(event => event.isClear && isOnSameDay(request, event)),
+      related.filter(
+        event =>
+          event.isClear &&
+          isOnSameDay(request, event) &&
+          !isNarrower(event.audience, request.audience),
+      ),
     );
   if (simultaneous) {
     return simultaneous;

@@ -1,14 +1,13 @@
-import { isWholeSchool } from '../audiences';
+import { isSpecific } from '../audiences';
 import { isSchoolDayType } from '../events/events';
-import type { EventStatement, RequestStatement } from '../types';
+import type { EventStatement, RequestStatement, Statement } from '../types';
 
 export function attachEvent(
   request: RequestStatement,
   event: EventStatement,
 ): RequestStatement {
   const hasOwnAudience =
-    request.audience &&
-    !isWholeSchool(request.audience) &&
+    isSpecific(request.audience) &&
     (request.clause.tags.audience || !event.audience);
   return {
     ...request,
@@ -49,4 +48,13 @@ export function takeDeadline(
       (source.isDateInherited && !request.event ? null : source.audience),
     isDateInherited: true,
   };
+}
+
+/** Orders statements by date, undated first. */
+export function compareDates(first: Statement, second: Statement): number {
+  const [firstDate = '', secondDate = ''] = [
+    first.date?.date,
+    second.date?.date,
+  ];
+  return Number(firstDate > secondDate) - Number(firstDate < secondDate);
 }

@@ -10,7 +10,7 @@ import {
   SAME_SUBJECT,
 } from '../neighbours';
 import type { RequestStatement, Statement } from '../types';
-import { takeDeadline, takeEventDate } from './inheritance';
+import { compareDates, takeDeadline, takeEventDate } from './inheritance';
 import { linkCharge } from './linkCharges';
 
 function isDated({ date, schedule }: RequestStatement): boolean {
@@ -34,74 +34,111 @@ function isInReach(
   return proximity >= (areEntries ? SAME_LINE : SAME_SUBJECT);
 }
 
+/** Joins "£40 is overdue" and "please pay as soon as possible" into one request. */
+function linkDebt(
+  request: RequestStatement,
+  other: RequestStatement,
+): RequestStatement | null {
+  return request.amountToken
+    ? null
+    : { ...request, amountToken: other.amountToken, objects: other.objects };
+}
+
+function isSameDebt(
+  request: RequestStatement,
+  other: RequestStatement,
+): boolean {
+  const [charge, plea] = request.amountToken
+    ? [request, other]
+    : [other, request];
+  return Boolean(
+    charge.amountToken &&
+      plea.kind === 'money' &&
+      !plea.amountToken &&
+      plea.clause.tags.urgent &&
+      !isDated(other) &&
+      measureProximity(request, other) >= SAME_LINE,
+  );
+}
+
+/** Kit that is for no event is due with the kit or donation beside it. */
+function linkKit(
+  request: RequestStatement,
+  dated: RequestStatement[],
+): RequestStatement {
+  const kit = findClosest(
+    request,
+    dated.filter(other => other.kind === 'kit' || !hasDeadline(other.clause)),
+  );
+  const isSameMatter =
+    kit &&
+    (measureProximity(request, kit) >= SAME_LINE ||
+      request.section.subject.topic);
+  return isSameMatter ? takeDeadline(request, kit) : request;
+}
+
+/** Whether a request with no deadline is due on the day of its event. */
+function isDueAtEvent({ clause, kind, trigger }: RequestStatement): boolean {
+  const { sameDay, beforehand, bringVerb } = clause.tags;
+  return Boolean(
+    sameDay ||
+      bringVerb ||
+      (beforehand && nameEventInProse(clause)) ||
+      (kind === 'money' && !trigger.tags.payVerb),
+  );
+}
+
+/** Dates a form, homework, or a request to pay that states no amount. */
+function linkSubmission(
+  request: RequestStatement,
+  neighbours: RequestStatement[],
+): RequestStatement | null {
+  const restatement = neighbours.find(
+    other =>
+      other.kind === request.kind && (isDated(other) || other.amountToken),
+  );
+  if (restatement) {
+    // "Complete the consent form" names what "the form closes on Friday" dates.
+    if (request.objects[0]?.endsWith(restatement.objects[0] ?? '.')) {
+      restatement.objects = request.objects;
+    }
+    return null;
+  }
+  // A form goes with the first of several payments.
+  const deadlines = neighbours
+    .filter(
+      other =>
+        isDated(other) &&
+        (other.clause === request.clause ||
+          (other.kind !== 'kit' && !other.schedule)),
+    )
+    .sort(compareDates);
+  const deadline = findClosest(request, deadlines);
+  if (deadline) {
+    return takeDeadline(request, deadline);
+  }
+  return request.event && isDueAtEvent(request)
+    ? takeEventDate(request, request.event)
+    : request;
+}
+
+/** Returns `null` if another request already covers `request`. */
 function linkRequest(
   request: RequestStatement,
   neighbours: RequestStatement[],
   absorbed: Set<Statement>,
 ): RequestStatement | null {
+  const debt = neighbours.find(other => isSameDebt(request, other));
+  if (debt || request.clause.tags.urgent) {
+    return debt ? linkDebt(request, debt) : request;
+  }
   const dated = neighbours.filter(isDated);
-  const isSameDebt = (other: RequestStatement) =>
-    other.kind === 'money' &&
-    request.kind === 'money' &&
-    !isDated(other) &&
-    measureProximity(request, other) >= SAME_LINE;
-  if (request.clause.tags.urgent) {
-    const charge = neighbours.find(
-      other => isSameDebt(other) && other.amountToken,
-    );
-    return charge && !request.amountToken
-      ? { ...request, amountToken: charge.amountToken, objects: charge.objects }
-      : request;
-  }
   if (request.amountToken) {
-    return neighbours.some(
-      other =>
-        isSameDebt(other) && other.clause.tags.urgent && !other.amountToken,
-    )
-      ? null
-      : linkCharge(request, dated, absorbed);
+    return linkCharge(request, dated, absorbed);
   }
-  if (request.kind === 'kit') {
-    const kit = findClosest(
-      request,
-      dated.filter(other => other.kind === 'kit' || !hasDeadline(other.clause)),
-    );
-    return kit &&
-      (measureProximity(request, kit) >= SAME_LINE ||
-        request.section.subject.topic)
-      ? takeDeadline(request, kit)
-      : request;
-  }
-  const isRepeated = neighbours.some(
-    other =>
-      other.kind === request.kind && (isDated(other) || other.amountToken),
-  );
-  if (isRepeated) {
-    return null;
-  }
-  const deadlines = dated.filter(
-    other =>
-      other.clause === request.clause ||
-      (other.kind !== 'kit' && !other.schedule),
-  );
-  // A form goes with the first of several payments.
-  const deadline = findClosest(
-    request,
-    deadlines.sort((first, second) =>
-      (first.date?.date ?? '') < (second.date?.date ?? '') ? -1 : 1,
-    ),
-  );
-  if (deadline) {
-    return takeDeadline(request, deadline);
-  }
-  const { sameDay, beforehand, bringVerb } = request.clause.tags;
-  return request.event &&
-    (sameDay ||
-      (beforehand && nameEventInProse(request.clause)) ||
-      bringVerb ||
-      (request.kind === 'money' && !request.trigger.tags.payVerb))
-    ? takeEventDate(request, request.event)
-    : request;
+  return request.kind === 'kit'
+    ? linkKit(request, dated)
+    : linkSubmission(request, neighbours);
 }
 
 /**

@@ -9,7 +9,7 @@ import {
 } from '../neighbours';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 import { chooseEvent } from './chooseEvent';
-import { attachEvent, takeEventDate } from './inheritance';
+import { attachEvent, compareDates, takeEventDate } from './inheritance';
 
 function isPreparedFor(statement: Statement): statement is EventStatement {
   return (
@@ -66,12 +66,14 @@ function listVariants(
   event: EventStatement,
   events: EventStatement[],
 ): EventStatement[] {
-  return events.filter(
-    other =>
-      other === event ||
-      (other.isClear &&
-        (other.clause === event.clause || isVariant(request, event, other))),
-  );
+  return events
+    .filter(
+      other =>
+        other === event ||
+        (other.isClear &&
+          (other.clause === event.clause || isVariant(request, event, other))),
+    )
+    .sort(compareDates);
 }
 
 /** Whether the next sentence sets a deadline for this kit: "Please send these by Friday". */
@@ -88,6 +90,18 @@ function isSentAhead(
       /^(?:costume|outfit|kit|item|suppl|donation|cloth)/i.test(
         next.objects[0] ?? '',
       ))
+  );
+}
+
+/** Whether the heading above already asks for this kit on a date: "4 May - cakes". */
+function isUnderDatedHeading(
+  { section }: RequestStatement,
+  previous: Statement | undefined,
+): boolean {
+  return (
+    previous?.kind === 'kit' &&
+    previous.date !== null &&
+    previous.clause.line === section.heading
   );
 }
 
@@ -117,7 +131,11 @@ export function linkEvents(statements: Statement[]): Statement[] {
       !request.schedule &&
       !request.clause.tags.urgent &&
       !request.clause.tags.standing;
-    if (takesDate && !isSentAhead(request, statements[index + 1])) {
+    if (
+      takesDate &&
+      !isSentAhead(request, statements[index + 1]) &&
+      !isUnderDatedHeading(request, statements[index - 1])
+    ) {
       return variants.map(variant => ({
         ...takeEventDate(request, variant),
         id: `${request.id}.${variant.id}`,

@@ -3,9 +3,9 @@ import type { Clause } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/tags';
 import { findDirective, hasDirective } from '../mood';
 import {
-  findPhraseStart,
   getNounPhrase,
   getObjectPhrase,
+  getPhraseIntroducer,
   renderPhrase,
 } from '../phrases';
 import type { Action, Demand } from '../types';
@@ -77,7 +77,7 @@ export function findFormDemand(
       hasDirective(clause, 'deliverVerb', 'completeVerb', 'bringVerb'))
   ) {
     const isOnPaper = tokens.some(
-      ({ key }) => key === 'back' || key.includes('slip'),
+      ({ key }) => key === 'back' || key === 'return' || key.includes('slip'),
     );
     return describeForm(
       clause,
@@ -152,19 +152,14 @@ export function findWorkDemand(
     return null;
   }
   const index = findTagIndex(tokens, 'workNoun');
-  const startIndex = findPhraseStart(tokens, index);
-  if (
-    [1, 2].some(
-      distance => getToken(tokens, startIndex - distance).key === 'for',
-    ) &&
-    !tags.deadline
-  ) {
+  const phrase = getNounPhrase(tokens, index);
+  if (getPhraseIntroducer(tokens, phrase).key === 'for' && !tags.deadline) {
     return null;
   }
   return {
     kind: 'other',
     action: 'handIn',
     trigger: tokens[index]!,
-    objects: [renderPhrase(line, getNounPhrase(tokens, index))],
+    objects: [renderPhrase(line, phrase)],
   };
 }

@@ -3,7 +3,7 @@ import { findTagIndex, getToken } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/tags';
 import { findDirective, hasDeadline, isConditional } from '../mood';
-import { isProse, renderPhrase } from '../phrases';
+import { getPhraseIntroducer, isProse, renderPhrase } from '../phrases';
 import type { Action, Demand } from '../types';
 import {
   findDirectObject,
@@ -69,22 +69,15 @@ function findKitVerb(clause: Clause, tag: Tag): number {
 /** Renders kit, with alternatives as one object: "hat or cap". */
 function renderObjects({ tokens, line }: Clause, phrases: Token[][]): string[] {
   const objects: string[] = [];
-  phrases.forEach((phrase, index) => {
-    const previous = phrases[index - 1];
-    const between = previous
-      ? tokens.slice(tokens.indexOf(previous[0]!), tokens.indexOf(phrase[0]!))
-      : [];
+  for (const phrase of phrases) {
     const text = renderPhrase(line, phrase);
-    const isAlternative = between.some(({ key }) => key === 'or');
-    if (!isAlternative) {
+    const previous = objects[objects.length - 1];
+    if (!previous || getPhraseIntroducer(tokens, phrase).key !== 'or') {
       objects.push(text);
-    } else if (
-      objects[objects.length - 1]!.length + text.length <=
-      MAX_ALTERNATIVES_LENGTH
-    ) {
-      objects.push(`${objects.pop()} or ${text}`);
+    } else if (previous.length + text.length <= MAX_ALTERNATIVES_LENGTH) {
+      objects[objects.length - 1] = `${previous} or ${text}`;
     }
-  });
+  }
   return objects;
 }
 

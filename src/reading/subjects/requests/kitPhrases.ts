@@ -6,7 +6,11 @@ import {
 } from '../../mentions/tokens';
 import type { Token } from '../../mentions/types';
 import { takeWhile } from '../neighbours';
-import { findPhraseStart, getObjectPhrase } from '../phrases';
+import {
+  findPhraseStart,
+  getObjectPhrase,
+  getPhraseIntroducer,
+} from '../phrases';
 
 /** A noun after one of these is a container, a place or a purpose. */
 const NON_OBJECT_PREPOSITIONS = new Set(
@@ -51,6 +55,17 @@ function getKitPhrase(tokens: Token[], index: number): Token[] {
   );
 }
 
+/** Whether `phrase` is asked for, and is not a container, a place or a purpose. */
+function isObject(tokens: Token[], phrase: Token[], isFirst: boolean): boolean {
+  const { key } = getPhraseIntroducer(tokens, phrase);
+  const isWorn =
+    key === 'in' &&
+    (isFirst ? phrase.some(isClothing) : hasTag(phrase, 'clothingNoun'));
+  return (
+    (isWorn || !NON_OBJECT_PREPOSITIONS.has(key)) && !isOtherObject(phrase)
+  );
+}
+
 /** Returns the noun phrases of `tokens` that name kit. */
 export function listKitPhrases(
   tokens: Token[],
@@ -60,40 +75,24 @@ export function listKitPhrases(
   let isAside = false;
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;
-    // A remark in brackets or a reason after the list names no more kit.
-    isAside = token.key === '(' || (isAside && token.key !== ')');
+    // After the first object, a remark in brackets or a reason names no more kit.
+    isAside =
+      phrases.length > 0 &&
+      (token.key === '(' || (isAside && token.key !== ')'));
     if (phrases.length > 0 && token.tags.subordinator && !isAside) {
       break;
     }
     if (
-      (isAside && phrases.length > 0) ||
-      (!isKit(token) &&
-        !(includesStyles && token.tags.styleNoun && !token.isNegated))
+      !isAside &&
+      (isKit(token) ||
+        (includesStyles && token.tags.styleNoun && !token.isNegated))
     ) {
-      continue;
+      const phrase = getKitPhrase(tokens, index);
+      if (isObject(tokens, phrase, phrases.length === 0)) {
+        phrases.push(phrase);
+      }
+      index = tokens.indexOf(phrase[0]!) + phrase.length - 1;
     }
-    const phrase = getKitPhrase(tokens, index);
-    const startIndex = tokens.indexOf(phrase[0]!);
-    let cursor = startIndex - 1;
-    while (
-      getToken(tokens, cursor).tags.determiner ||
-      getToken(tokens, cursor).tags.praise
-    ) {
-      cursor--;
-    }
-    const preposition = getToken(tokens, cursor).key;
-    const isWorn =
-      preposition === 'in' &&
-      (phrases.length === 0
-        ? phrase.some(isClothing)
-        : hasTag(phrase, 'clothingNoun'));
-    if (
-      (isWorn || !NON_OBJECT_PREPOSITIONS.has(preposition)) &&
-      !isOtherObject(phrase)
-    ) {
-      phrases.push(phrase);
-    }
-    index = startIndex + phrase.length - 1;
   }
   return phrases;
 }

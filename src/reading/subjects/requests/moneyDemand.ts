@@ -22,6 +22,7 @@ const COPULAS = new Set(['is', 'are', 'cost', 'costs', 'costing']);
 const REFUND = /^(?:refund|reimburse)/;
 /** The number of tokens after an amount that can say it is not a charge. */
 const CUE_WINDOW = 4;
+const ESTIMATE_MARKERS = new Set(['from', 'about']);
 const GENERIC_PAYMENT = /^(?:payments?|money|monies|charges?|contributions?)$/;
 
 /** Whether the amount at `index` is one that every family pays. */
@@ -44,7 +45,7 @@ function isCharge(tokens: Token[], index: number): boolean {
     isNegated ||
     !mention?.amount?.minorUnits ||
     after.nonCharge ||
-    getToken(tokens, index - 1).key === 'from'
+    ESTIMATE_MARKERS.has(getToken(tokens, index - 1).key)
   ) {
     return false;
   }
@@ -61,7 +62,7 @@ function isCharge(tokens: Token[], index: number): boolean {
       tags.bringVerb ||
       tags.deliverVerb ||
       key === 'pay' ||
-      COPULAS.has(key)
+      (COPULAS.has(key) && !getToken(tokens, cursor - 1).tags.nonCharge)
     ) {
       return true;
     }

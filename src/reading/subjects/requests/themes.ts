@@ -1,8 +1,14 @@
 import type { Clause, Token } from '../../mentions/types';
 import { nameEventInProse } from '../events/eventNames';
+import { classifyTags } from '../events/eventTypes';
 import { isEventWord } from '../events/eventWords';
 import { listEarlierInLine } from '../neighbours';
-import { getNounPhrase, getObjectPhrase, renderPhrase } from '../phrases';
+import {
+  getNounPhrase,
+  getObjectPhrase,
+  getPhraseIntroducer,
+  renderPhrase,
+} from '../phrases';
 import type { Source } from '../types';
 
 function isThemeNoun({ tags, isNegated }: Token): boolean {
@@ -33,8 +39,15 @@ export function findTheme(source: Source): string | null {
     return stated;
   }
   for (const clause of [source.clause, ...listEarlierInLine(source)]) {
-    const nounIndex = clause.tokens.findIndex(isThemeNoun);
-    const name = nameEventInProse(clause)?.text;
+    const nounIndex = clause.tokens.findIndex(
+      token =>
+        isThemeNoun(token) &&
+        getPhraseIntroducer(clause.tokens, [token]).key !== 'in',
+    );
+    const name =
+      clause === source.clause && !classifyTags(clause.tags)
+        ? undefined
+        : nameEventInProse(clause)?.text;
     const theme =
       (name?.endsWith('session') ? null : name) ??
       (nounIndex >= 0

@@ -1,0 +1,35 @@
+import { listLetterValues } from '../../src/reading/drafts/listLetterValues';
+import { parseBlocks } from './parseBlocks';
+import { createChild, TODAY } from './readLetter';
+
+test('a clause lists its dates, amounts and children, whether or not it asks for anything', () => {
+  const values = listLetterValues(
+    {
+      blocks: parseBlocks('Year 4 won £5 on 4 May 2027.'),
+      sentDate: null,
+      sender: null,
+    },
+    {
+      today: TODAY,
+      locale: 'en-GB',
+      sentDateOverride: null,
+      children: [
+        createChild('Sam', { yearGroup: 'Year 4' }),
+        createChild('Mia', { yearGroup: 'Year 1' }),
+      ],
+    },
+  );
+  expect(values).toEqual([
+    {
+      sentence: 'Year 4 won £5 on 4 May 2027.',
+      dates: [{ value: '2027-05-04', range: { start: 17, end: 27 } }],
+      amounts: [
+        {
+          value: { minorUnits: 500, currency: 'GBP' },
+          range: { start: 11, end: 13 },
+        },
+      ],
+      childIds: ['Sam'],
+    },
+  ]);
+});
