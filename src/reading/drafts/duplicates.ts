@@ -1,4 +1,5 @@
 import { intersects, listStems } from '../mentions/stems';
+import { hasKey } from '../mentions/tokens';
 import { canOverlap } from '../subjects/audiences';
 import { isSchoolDayType } from '../subjects/events/events';
 import { getMinorUnits } from '../subjects/links/linkCharges';
@@ -155,9 +156,7 @@ export function mergeGroup(group: Candidate[]): Candidate {
       ? [
           list,
           ...stated.filter(other =>
-            other.clause.tokens.some(
-              ({ key }) => key === 'below' || key === 'following',
-            ),
+            hasKey(other.clause.tokens, 'below', 'following'),
           ),
         ]
       : stated.length > 0

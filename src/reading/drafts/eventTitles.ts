@@ -1,5 +1,5 @@
 import { tokenize } from '../mentions/tokenize';
-import { hasTag } from '../mentions/tokens';
+import { hasKey, hasTag } from '../mentions/tokens';
 import type { Clause } from '../mentions/types';
 import { renderPhrase, splitSegments, trimPhrase } from '../subjects/phrases';
 import type { EventStatement } from '../subjects/types';
@@ -24,7 +24,7 @@ function createClosureTitle(
 ): string {
   if (!name) {
     return fillTemplate(
-      clause.tokens.some(({ key }) => key === 'closed')
+      hasKey(clause.tokens, 'closed')
         ? 'drafts.event.closed'
         : 'drafts.event.noSchool',
     );
@@ -55,6 +55,10 @@ export function createEventTitle(event: EventStatement): string {
         : title;
     }
     default: {
+      // A heading's topic would misdescribe a remark under it.
+      if (!event.isClear && event.name?.form === 'topic' && !event.change) {
+        return quoteClause(event.clause);
+      }
       const hasPrefix =
         name &&
         topic &&

@@ -6,6 +6,7 @@ import { CELL_SEPARATOR, getToken, hasTag } from './tokens';
 import type { DateParts, Line, Token } from './types';
 
 const MAX_TITLE_TOKEN_COUNT = 10;
+const MAX_DATE_HEADING_LENGTH = 80;
 const MAX_MONTH_HEADING_TOKEN_COUNT = 4;
 const CALENDAR_GRID_ROW = /^(?:(?:\d\d?|[a-z]{1,2})(?:[\s·]+|$)){4}/i;
 
@@ -62,10 +63,12 @@ export function isTitleLike({ tokens, type }: Line): boolean {
   );
 }
 
-function isDateOnly({ tokens }: Line): boolean {
+function isDateOnly({ tokens, text }: Line): boolean {
+  const isDay = ({ mention }: Token) => mention?.date?.isWeek === false;
   return (
-    tokens.every(({ tags }) => tags.date || tags.punctuation) &&
-    hasTag(tokens, 'date')
+    text.length <= MAX_DATE_HEADING_LENGTH &&
+    tokens.some(isDay) &&
+    tokens.every(token => isDay(token) || token.tags.punctuation)
   );
 }
 

@@ -6,12 +6,12 @@ const LETTER = 'a-zß-öø-ž';
 const LINK = String.raw`(?:https?://|www\.|[\w-]{1,40}[.@](?:[\w-]{1,40}[.@]){0,4}(?:com|org|net|edu|gov|uk|ie|ca|au|nz|io|ly|gle)\b)(?:[^\s<>()]{0,500}[\w/])?`;
 const DOTTED_ABBREVIATION = String.raw`[a-z](?:\.[a-z]\b){1,4}`;
 const CONTRACTION = String.raw`['’](?:re|ll|ve|m)\b`;
-const WORD = String.raw`[${LETTER}]+(?:(?!${CONTRACTION})['’](?:[a-z]+|(?<=s.)))?|${CONTRACTION}`;
+const WORD = String.raw`[${LETTER}]{1,40}(?:(?!${CONTRACTION})['’](?:[a-z]{1,20}|(?<=s.)))?|${CONTRACTION}`;
 /** Matches most words without trying the slower alternatives. */
 const PLAIN_WORD = String.raw`[a-z]{1,20}(?=[ ,]|\.? |\.?$)`;
 
 const WORD_PATTERN = new RegExp(
-  `${PLAIN_WORD}|${LINK}|${DOTTED_ABBREVIATION}|${WORD}|\\d+|\\S`,
+  `${PLAIN_WORD}|${LINK}|${DOTTED_ABBREVIATION}|${WORD}|\\d{1,20}|\\S`,
   'g',
 );
 const LINK_PATTERN = new RegExp(`^${LINK}`);

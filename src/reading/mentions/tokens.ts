@@ -103,6 +103,11 @@ export function hasTag(tokens: Token[], tag: Tag): boolean {
   return findTagIndex(tokens, tag) >= 0;
 }
 
+/** Whether any of `tokens` has one of `keys`, negated or not. */
+export function hasKey(tokens: Token[], ...keys: string[]): boolean {
+  return tokens.some(token => keys.includes(token.key));
+}
+
 /** Returns the union of the tags of the tokens that are not negated. */
 export function collectTags(tokens: Token[]): Tags {
   const tags = createEmptyTags();

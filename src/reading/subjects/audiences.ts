@@ -93,11 +93,7 @@ export function findAudience(tokens: Token[]): Audience | null {
     : audiences[0] ?? null;
 }
 
-export function isWholeSchool({
-  levels,
-  classKeys,
-  childIds,
-}: Audience): boolean {
+function isWholeSchool({ levels, classKeys, childIds }: Audience): boolean {
   return levels.length + classKeys.length + childIds.length === 0;
 }
 

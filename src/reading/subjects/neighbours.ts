@@ -62,7 +62,7 @@ export function listFollowingDetails({ section, index }: Source): Clause[] {
 
 export const SAME_SENTENCE = 4;
 export const SAME_LINE = 3;
-export const SAME_SECTION = 2;
+const SAME_SECTION = 2;
 export const SAME_SUBJECT = 1;
 
 /** Returns the smallest unit that holds both sources, or 0 if they are unrelated. */

@@ -112,7 +112,7 @@ export function findPhraseStart(tokens: Token[], index: number): number {
 }
 
 /** Returns the index after the run of content words that starts at `index`. */
-export function findPhraseEnd(tokens: Token[], index: number): number {
+function findPhraseEnd(tokens: Token[], index: number): number {
   let endIndex = index;
   while (
     endIndex < tokens.length &&

@@ -1,6 +1,7 @@
-import type { Weekday } from '../../types/dates';
+import type { IsoDate, Weekday } from '../../types/dates';
 import { addDaysToDate, getWeekday } from '../../utils/dates';
-import { findTagIndex, getToken } from '../mentions/tokens';
+import { findNextWeekday } from '../mentions/dates/calendarDates';
+import { findTagIndex, getToken, hasKey } from '../mentions/tokens';
 import type { Clause, DateMention, Repeat } from '../mentions/types';
 import { getDateIntroducer, hasDeadline } from './mood';
 import { listAfter, listBefore } from './neighbours';
@@ -52,9 +53,7 @@ function isTimetable(
   if (!parts?.weekday || parts.day || parts.modifier || endDate) {
     return false;
   }
-  const namesDay = clause.tokens.some(
-    ({ key }) => key === 'day' || key === 'days',
-  );
+  const namesDay = hasKey(clause.tokens, 'day', 'days');
   const isHabit =
     !clause.tags.start &&
     !clause.tags.past &&
@@ -134,75 +133,96 @@ function isEndDate(clause: Clause, date: DateMention): boolean {
   );
 }
 
-/** Whether the date of `clause` only says when a repeat starts or ends. */
-export function isScheduleBound(clause: Clause): boolean {
-  const [date] = clause.dates;
-  return Boolean(
-    date &&
-      date.precision !== 'weekday' &&
-      !clause.tags.deadline &&
-      (clause.tags.start ||
-        getDateIntroducer(clause, date).key === 'from' ||
-        isEndDate(clause, date)),
+/** Whether the date in a repeat's own clause is its start or end, and not its day. */
+function isOwnBound(
+  { precision, token }: DateMention,
+  { frequency }: Repeat,
+): boolean {
+  return (
+    precision !== 'weekday' &&
+    (frequency !== 'monthly' || token.mention?.date?.first.month !== undefined)
+  );
+}
+
+/** Whether the date of `other` starts or ends the repeat that `clause` states. */
+function isNearbyBound(
+  other: Clause,
+  date: DateMention,
+  clause: Clause,
+  repeat: Repeat,
+): boolean {
+  const isBound =
+    date.precision !== 'weekday' &&
+    !other.tags.deadline &&
+    (other.tags.start ||
+      getDateIntroducer(other, date).key === 'from' ||
+      isEndDate(other, date));
+  return (
+    isBound &&
+    (other.sentence === clause.sentence ||
+      date.precision === 'week' ||
+      repeat.weekdays.includes(getWeekday(date.date)) ||
+      (other.line === clause.line && !other.tags.noun))
+  );
+}
+
+/** Returns the last date of a weekly course that lasts `weekCount` weeks. */
+function getCourseEnd(
+  startDate: IsoDate,
+  weekCount: number,
+  { weekdays }: Repeat,
+): IsoDate {
+  const lastWeekStart = addDaysToDate(startDate, (weekCount - 1) * 7);
+  return (
+    weekdays
+      .map(weekday => findNextWeekday(lastWeekStart, weekday))
+      .sort()
+      .pop() ?? lastWeekStart
   );
 }
 
 /** Returns the repeat of a clause, with the start and end that its section states. */
 export function findSchedule(source: Source): Schedule | null {
-  const isOneClosure =
-    source.clause.tags.closed && source.clause.dates.length > 0;
+  const { clause, section, index } = source;
+  const isOneClosure = clause.tags.closed && clause.dates.length > 0;
   const repeat = isOneClosure ? null : findRepeat(source);
   if (!repeat) {
     return null;
   }
-  const { clause, section, index } = source;
   const schedule: Schedule = {
     ...repeat,
     startDate: null,
     endDate: null,
     boundClauses: [],
   };
-  const neighbours = [
+  const clauses = [
+    clause,
     ...listAfter(section.clauses, index),
     ...listBefore(section.clauses, index),
   ].filter(
     other =>
       other.line === clause.line || !other.tags.eventNoun || other.tags.repeat,
   );
-  let weekCount: number | null = null;
-  for (const other of [clause, ...neighbours]) {
-    weekCount ??= other.tags.amount ? null : findWeekCount(other);
+  for (const other of clauses) {
     const [date] = other.dates;
-    const isBound =
+    if (
       date &&
       (other === clause
-        ? date.precision !== 'weekday' &&
-          (repeat.frequency !== 'monthly' ||
-            date.token.mention?.date?.first.month)
-        : isScheduleBound(other));
-    const isOnSchedule =
-      date &&
-      (other.sentence === clause.sentence ||
-        date.precision === 'week' ||
-        repeat.weekdays.includes(getWeekday(date.date)) ||
-        (other.line === clause.line && !other.tags.noun));
-    if (isBound && isOnSchedule) {
+        ? isOwnBound(date, repeat)
+        : isNearbyBound(other, date, clause, repeat))
+    ) {
       const isEnd = isEndDate(other, date);
       schedule.startDate ??= isEnd ? null : date.date;
       schedule.endDate ??= isEnd ? date.date : date.endDate;
       schedule.boundClauses.push(other);
     }
   }
+  const weekCount = clauses
+    .filter(other => !other.tags.amount)
+    .map(findWeekCount)
+    .find(Boolean);
   if (schedule.startDate && weekCount && repeat.frequency === 'weekly') {
-    schedule.endDate ??= addDaysToDate(
-      schedule.startDate,
-      weekCount * 7 -
-        (schedule.weekdays.every(
-          weekday => weekday === getWeekday(schedule.startDate!),
-        )
-          ? 7
-          : 1),
-    );
+    schedule.endDate ??= getCourseEnd(schedule.startDate, weekCount, repeat);
   }
   return schedule;
 }

@@ -1,22 +1,18 @@
 import { FRIDAY } from '../mentions/dates/resolveDate';
 import { findTagIndex, getToken, isContentWord } from '../mentions/tokens';
-import type { Clause, DateMention, Line, Token } from '../mentions/types';
-import { inheritAudience } from './audiences';
+import type { Clause, Line, Token } from '../mentions/types';
 import { findEvents } from './events/events';
 import { isEventWord } from './events/eventWords';
-import { findClauseTime } from './events/times';
 import { hasDeadline } from './mood';
 import { listBefore } from './neighbours';
 import { findDemands } from './requests/demands';
 import { findKitList } from './requests/kitLists';
-import { findTheme } from './requests/themes';
+import { createRequests } from './requests/requests';
 import { findSchedule } from './schedules';
 import type {
   Demand,
   EventStatement,
   Outline,
-  RequestStatement,
-  Schedule,
   Source,
   Statement,
 } from './types';
@@ -89,77 +85,6 @@ function resolveSameDay(source: Source): Source {
   }
   const token = getToken(clause.tokens, findTagIndex(clause.tokens, 'sameDay'));
   return { ...source, clause: { ...clause, dates: [{ ...date, token }] } };
-}
-
-function createRequest(
-  source: Source,
-  demand: Demand,
-  date: DateMention | null,
-  schedule: Schedule | null,
-): RequestStatement {
-  const { clause, section, index } = source;
-  const {
-    kind,
-    action,
-    objects,
-    trigger,
-    amountToken,
-    wornObjects,
-    isImplied,
-  } = demand;
-  const needsTheme =
-    (kind === 'form' || kind === 'money') &&
-    (!section.subject.topic || action === 'order');
-  return {
-    kind,
-    clause,
-    section,
-    index,
-    id: `${clause.line.index}.${
-      (date?.token ?? clause.tokens[0]!).start
-    }.${kind}`,
-    date,
-    time:
-      date && clause.tags.time && hasDeadline(clause)
-        ? findClauseTime(clause, date)
-        : null,
-    schedule: kind === 'form' && !clause.tags.deliverVerb ? null : schedule,
-    audience: inheritAudience(source),
-    isClear: true,
-    action,
-    objects,
-    trigger,
-    amountToken,
-    wornObjects,
-    isImplied,
-    event: null,
-    theme: needsTheme ? findTheme(source) : null,
-    isDateInherited: false,
-    listEntries: [],
-  };
-}
-
-/** Returns a request for each date of a clause, unless the dates are an event's. */
-function createRequests(
-  source: Source,
-  demand: Demand,
-  schedule: Schedule | null,
-  hasEvent: boolean,
-): RequestStatement[] {
-  const { dates } = source.clause;
-  if (hasEvent) {
-    return [
-      createRequest(
-        source,
-        demand,
-        null,
-        demand.kind === 'money' ? null : schedule,
-      ),
-    ];
-  }
-  return (schedule || dates.length === 0 ? [dates[0] ?? null] : dates).map(
-    date => createRequest(source, demand, date, schedule),
-  );
 }
 
 /** Whether a clause only says when PE is, which implies a request for PE kit. */

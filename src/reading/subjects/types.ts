@@ -54,7 +54,6 @@ export interface Schedule extends Repeat {
 }
 
 interface StatementFields extends Source {
-  /** Derived from the position in the letter, so it is stable across contexts. */
   id: string;
   date: DateMention | null;
   time: TimeOfDay | null;

@@ -62,8 +62,6 @@ export const CALENDAR = {
     on the morning, on the night, on the door, at the door, at the gate,
     on these days, on those days, both days, for the trip, for the day,
     same afternoon, same morning, same evening, that evening, that night`,
-  /** Refers to a deadline that is stated elsewhere. */
-  sameDeadline: `same date, same day, by then, by this date, by that date`,
   /** Makes the date of an event the deadline of a request. */
   beforehand: `before, prior to, in advance of, ahead of, in time for`,
   urgent: `asap, as soon as possible, as soon as you can, immediately,

@@ -89,5 +89,6 @@ export const STRUCTURE = {
     arrive in time, in due course, hand in hand, up to date, out of date,
     take part in, not to be missed, no matter, if you can, if possible,
     if you wish, last call, last call for, day before, night before,
-    week before, be made`,
+    week before, be made, same date, same day, by then, by this date,
+    by that date`,
 };

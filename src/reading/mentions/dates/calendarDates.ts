@@ -21,7 +21,7 @@ const NEWS_DAY_COUNT = 182;
 const LEAP_CYCLE_YEAR_COUNT = 4;
 
 export const getYear = (date: IsoDate) => Number(date.slice(0, 4));
-export const getMonth = (date: IsoDate) => Number(date.slice(5, 7));
+const getMonth = (date: IsoDate) => Number(date.slice(5, 7));
 export const getMonthDay = (date: IsoDate) => Number(date.slice(8));
 
 /** Returns `null` if the month lacks `day`. A `month` past 12 is in a later year. */

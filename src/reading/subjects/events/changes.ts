@@ -1,5 +1,5 @@
 import { intersects } from '../../mentions/stems';
-import { getToken } from '../../mentions/tokens';
+import { getToken, hasKey } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import { getDateIntroducer } from '../mood';
 import { listAfter, listBefore, measureProximity } from '../neighbours';
@@ -40,7 +40,7 @@ export function isUndatedCancellation({
       dates.length === 0 &&
       classifyTags(tags) &&
       !tags.past &&
-      !tokens.some(({ key }) => key === 'be'),
+      !hasKey(tokens, 'be'),
   );
 }
 

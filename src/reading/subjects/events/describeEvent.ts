@@ -1,56 +1,23 @@
 import { intersects, listStems } from '../../mentions/stems';
 import { tokenize } from '../../mentions/tokenize';
-import { getToken, isSeparator } from '../../mentions/tokens';
 import type { Clause } from '../../mentions/types';
 import { hasDeadline } from '../mood';
-import { listAround, listBefore } from '../neighbours';
-import { isProse, renderPhrase, splitSegments } from '../phrases';
-import type {
-  EventName,
-  EventStatement,
-  EventType,
-  Section,
-  Source,
-} from '../types';
-import { nameEvent, nameEventByPosition, nameEventInProse } from './eventNames';
+import { listBefore } from '../neighbours';
+import { isProse, renderPhrase } from '../phrases';
+import type { EventName, EventStatement, EventType, Source } from '../types';
+import { nameEvent } from './eventNames';
 import { classifySchoolDay, classifyTags, findClosureName } from './eventTypes';
 import { isEventWord } from './eventWords';
+import { isUnderAudienceHeading, resolveEventName } from './references';
 
 export type EventDescription = Pick<
   EventStatement,
   'type' | 'name' | 'topic' | 'isClear'
 >;
 
-const UNNAMED_OUTING =
-  /^(?:(?:field|school|class) )?(?:trip|visit|excursion|tour)(?! to)\b/i;
-
 /** "Performances" heads several events, and is part of the name of none. */
 export function isPluralEvent(topic: string): boolean {
   return /^\S+s$/.test(topic) && tokenize(topic).some(isEventWord);
-}
-
-/** Whether a section's heading names only a year or class. */
-function isUnderAudienceHeading({ audience, headingTags }: Section): boolean {
-  return audience !== null && !headingTags.noun;
-}
-
-/** Returns the event that an earlier clause names, for "It takes place on 4 May". */
-function findEarlierName({ section, index, clause }: Source): EventName | null {
-  for (const earlier of listBefore(section.clauses, index)) {
-    const isNear =
-      earlier.line === clause.line ||
-      (earlier.dates.length === 0 &&
-        (!isProse(clause.tokens) ||
-          clause.line.index - earlier.line.index === 1));
-    const name =
-      isNear && earlier.line !== section.heading
-        ? nameEventInProse(earlier)
-        : null;
-    if (name) {
-      return name;
-    }
-  }
-  return null;
 }
 
 /** Describes a closure, an early finish, or the start or end of a term. */
@@ -189,55 +156,11 @@ function needsTopic(source: Source, { form }: EventName): boolean {
   }
 }
 
-/** Names an outing by a field beside its date: "Destination: City Museum". */
-function findDestinationField({ section, index }: Source): EventName | null {
-  const field = listAround(section.clauses, index).find(
-    ({ tokens, tags }) =>
-      tokens[0]!.tags.placeLabel &&
-      isSeparator(getToken(tokens, 1)) &&
-      !tags.venueNoun,
-  );
-  const place = field && splitSegments(field.tokens)[1];
-  return place
-    ? { text: renderPhrase(field.line, place), form: 'destination' }
-    : null;
-}
-
-/** Returns the earlier name that a clause refers to with "it" or "the club". */
-function resolveName(
-  source: Source,
-  stated: EventName | null,
-): EventName | null {
-  const { section } = source;
-  const { tags } = section.subject;
-  const hasEventTopic =
-    (classifyTags(tags) || tags.periodNoun) && !isUnderAudienceHeading(section);
-  const isUnnamedOuting =
-    !stated &&
-    (!section.subject.topic || UNNAMED_OUTING.test(section.subject.topic));
-  const destination = isUnnamedOuting ? findDestinationField(source) : null;
-  if (destination) {
-    return destination;
-  }
-  if (stated ? stated.form !== 'generic' : hasEventTopic) {
-    return stated;
-  }
-  const earlier = findEarlierName(source);
-  if (!stated) {
-    return section.subject.topic
-      ? earlier
-      : nameEventByPosition(source.clause) ?? earlier;
-  }
-  return earlier?.text.toLowerCase().endsWith(stated.text.toLowerCase())
-    ? earlier
-    : stated;
-}
-
 /** Works out what happens on the date of a clause, from its words and its heading. */
 export function describeEvent(source: Source): EventDescription {
   const { clause, section } = source;
   const stated = nameEvent(clause);
-  const name = resolveName(source, stated);
+  const name = resolveEventName(source, stated);
   const described =
     describeSchoolDay(source, stated) ?? describeByTopic(source, name);
   if (described) {

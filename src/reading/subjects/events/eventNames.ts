@@ -46,60 +46,74 @@ function isTravelVerb(tokens: Token[], index: number): boolean {
   );
 }
 
-/** Names the event whose noun or verb is at `index`. */
-function nameEventAt(
+/** Names an outing by the object of the travel verb at `index`. */
+function nameDestination(
   { tokens, line }: Clause,
   index: number,
 ): EventName | null {
-  const token = tokens[index]!;
+  const place = getObjectPhrase(tokens, index);
+  const isEvent = isEventWord(getToken(place, place.length - 1));
+  const areChildrenTravelling = tokens
+    .slice(0, index)
+    .some(({ tags }) => tags.audience || tags.people);
+  // It is visitors, such as nurses, who visit a school.
+  const isVisitToSchool = hasTag(place, 'schoolType') && !areChildrenTravelling;
+  return place.some(isNameWord) && !isVisitToSchool
+    ? {
+        text: renderPhrase(line, place),
+        form: isEvent ? 'phrase' : 'destination',
+      }
+    : null;
+}
+
+/** Whether an event noun is a room ("the library"), a verb or a numbered lesson. */
+function hasOtherSense(
+  tokens: Token[],
+  index: number,
+  phrase: Token[],
+): boolean {
+  const { tags } = tokens[index]!;
+  const before = getToken(tokens, tokens.indexOf(phrase[0]!) - 1);
+  const next = getToken(tokens, index + 1);
+  const isVenue =
+    (tags.placeNoun && before.tags.determiner) || next.tags.venueNoun;
+  const isVerb =
+    phrase[0] === tokens[index] &&
+    (before.key === 'will' || before.tags.pronoun);
+  return Boolean(isVenue || (tags.routineNoun ? next.tags.number : isVerb));
+}
+
+function isQualifier(token: Token): boolean {
+  const { number, numberName, ordinalName } = token.tags;
+  return (
+    isContentWord(token) &&
+    !number &&
+    !numberName &&
+    !ordinalName &&
+    token.key !== 'school'
+  );
+}
+
+/** Names the event whose noun or verb is at `index`. */
+function nameEventAt(clause: Clause, index: number): EventName | null {
+  const { tokens, line } = clause;
   if (isTravelVerb(tokens, index)) {
-    const place = getObjectPhrase(tokens, index);
-    const isEvent = isEventWord(getToken(place, place.length - 1));
-    // It is visitors, such as nurses, who visit a school.
-    const isToSchool =
-      hasTag(place, 'schoolType') &&
-      !hasTag(tokens.slice(0, index), 'audience') &&
-      !hasTag(tokens.slice(0, index), 'people');
-    return place.some(isNameWord) && !isToSchool
-      ? {
-          text: renderPhrase(line, place),
-          form: isEvent ? 'phrase' : 'destination',
-        }
-      : null;
+    return nameDestination(clause, index);
   }
+  const token = tokens[index]!;
   const nounPhrase = getNounPhrase(tokens, index);
   const head = nounPhrase[nounPhrase.length - 1]!;
-  const before = getToken(tokens, tokens.indexOf(nounPhrase[0]!) - 1);
-  const isVenue =
-    (token.tags.placeNoun && before.tags.determiner) ||
-    getToken(tokens, index + 1).tags.venueNoun;
-  const isNumbered =
-    token.tags.routineNoun && getToken(tokens, index + 1).tags.number;
-  const isVerb =
-    nounPhrase[0] === token &&
-    (before.key === 'will' || before.tags.pronoun) &&
-    !token.tags.routineNoun;
   if (
-    isVenue ||
-    isVerb ||
-    isNumbered ||
-    !(isEventWord(head) || head.tags.periodNoun)
+    !(isEventWord(head) || head.tags.periodNoun) ||
+    hasOtherSense(tokens, index, nounPhrase)
   ) {
     return null;
   }
   const phrase = addComplement(tokens, nounPhrase);
-  const isQualified =
+  if (
     token.key.includes(' ') ||
-    phrase.some(
-      word =>
-        word !== token &&
-        isContentWord(word) &&
-        !word.tags.number &&
-        word.key !== 'school' &&
-        !word.tags.numberName &&
-        !word.tags.ordinalName,
-    );
-  if (isQualified) {
+    phrase.some(word => word !== token && isQualifier(word))
+  ) {
     return { text: renderPhrase(line, phrase), form: 'phrase' };
   }
   return token.tags.periodNoun

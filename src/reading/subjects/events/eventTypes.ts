@@ -1,4 +1,9 @@
-import { findTagIndex, getToken, isContentWord } from '../../mentions/tokens';
+import {
+  findTagIndex,
+  getToken,
+  hasKey,
+  isContentWord,
+} from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag, Tags } from '../../vocabulary/tags';
 import { findPhraseStart, getPhraseIntroducer } from '../phrases';
@@ -60,7 +65,7 @@ export function classifyTags(tags: Tags): EventType | null {
 export function classifySchoolDay(clause: Clause): EventType | null {
   const { tags, tokens } = clause;
   const finishesAtTime =
-    (tags.time || tokens.some(({ key }) => key === 'early')) &&
+    (tags.time || hasKey(tokens, 'early')) &&
     !classifyTags(tags) &&
     !tags.bookingNoun &&
     !tags.formNoun &&
@@ -80,11 +85,7 @@ export function classifySchoolDay(clause: Clause): EventType | null {
   if (tags.earlyFinish || finishesAtTime) {
     return 'earlyFinish';
   }
-  if (
-    tags.nonEvent &&
-    !tags.closed &&
-    !tokens.some(({ key }) => key === 'staff only')
-  ) {
+  if (tags.nonEvent && !tags.closed && !hasKey(tokens, 'staff only')) {
     return null;
   }
   if (tags.closed && !tags.bookingNoun && !tags.facilityNoun) {
@@ -94,7 +95,7 @@ export function classifySchoolDay(clause: Clause): EventType | null {
     !tags.people &&
     !tags.everyone &&
     !tags.schoolType &&
-    tokens.some(({ key }) => key === 'returns');
+    hasKey(tokens, 'returns');
   if (tags.termStart && !classifyTags(tags) && !isOtherReturn) {
     return 'termStart';
   }

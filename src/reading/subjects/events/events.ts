@@ -1,10 +1,12 @@
 import type { TimeOfDay } from '../../../types/dates';
 import { listStems } from '../../mentions/stems';
-import type { Clause, DateMention } from '../../mentions/types';
+import { hasKey } from '../../mentions/tokens';
+import type { Audience, Clause, DateMention } from '../../mentions/types';
 import { findAudience, inheritAudience, WHOLE_SCHOOL } from '../audiences';
 import { getDateIntroducer, isSubmission } from '../mood';
 import { listFollowingDetails } from '../neighbours';
 import { isProse } from '../phrases';
+import { createStatementId } from '../statementIds';
 import type { EventStatement, EventType, Schedule, Source } from '../types';
 import { isUndatedCancellation } from './changes';
 import { describeEvent, type EventDescription } from './describeEvent';
@@ -43,7 +45,7 @@ export function isNonEvent({ tags, tokens }: Clause): boolean {
     tags.nonEvent &&
     tags.time &&
     !tokens.some(isSubmission) &&
-    tokens.some(({ key }) => key === 'issued' || key === 'opens');
+    hasKey(tokens, 'issued', 'opens');
   return tags.nonEvent === true && !startsAtTime;
 }
 
@@ -70,11 +72,7 @@ function isRemark(
     !tags.start &&
     !tags.time &&
     !tags.bringVerb;
-  if (
-    isTenseless ||
-    tokens[0]!.tags.honorific ||
-    tokens.some(({ key }) => key === 'open')
-  ) {
+  if (isTenseless || tokens[0]!.tags.honorific || hasKey(tokens, 'open')) {
     return true;
   }
   const isNamed = classifyTags(tags)
@@ -106,12 +104,46 @@ function findTime(
   );
 }
 
+/** A closure is for the whole school, even in a letter to one year. */
+function findEventAudience(source: Source, type: EventType): Audience | null {
+  const { tags, tokens } = source.clause;
+  const isForWholeSchool =
+    type === 'earlyFinish'
+      ? tags.everyone || tokens.some(({ key }) => key.startsWith('school'))
+      : isSchoolDayType(type);
+  return isForWholeSchool
+    ? findAudience(tokens) ?? WHOLE_SCHOOL
+    : inheritAudience(source);
+}
+
+/** Whether a date is a second choice ("or 5 May") or a limit ("after 5 May"). */
+function isSecondaryDate(clause: Clause, date: DateMention): boolean {
+  const { key } = getDateIntroducer(clause, date);
+  return (
+    (date !== clause.dates[0] &&
+      hasKey(clause.tokens, 'or') &&
+      !clause.tags.closed) ||
+    (NON_EVENT_INTRODUCERS.has(key) && !clause.tags.moved)
+  );
+}
+
+function splitSittings(event: EventStatement): EventStatement[] {
+  const sittings = event.type === 'occasion' ? listSittings(event) : [];
+  return sittings.length > 1
+    ? sittings.map((sitting, index) => ({
+        ...event,
+        ...sitting,
+        id: `${event.id}.${index}`,
+      }))
+    : [event];
+}
+
 /** Returns an event for each date and sitting of a clause, or one for its schedule. */
 export function findEvents(
   source: Source,
   schedule: Schedule | null,
 ): EventStatement[] {
-  const { clause } = source;
+  const { clause, section, index } = source;
   const dates =
     schedule || isUndatedCancellation(clause)
       ? [clause.dates[0] ?? null]
@@ -121,29 +153,17 @@ export function findEvents(
   }
   const description = describeEvent(source);
   const { type, name, topic } = description;
-  const isForWholeSchool =
-    isSchoolDayType(type) &&
-    (type !== 'earlyFinish' ||
-      clause.tags.everyone ||
-      clause.tokens.some(({ key }) => key.startsWith('school')));
-  const audience = isForWholeSchool
-    ? findAudience(clause.tokens) ?? WHOLE_SCHOOL
-    : inheritAudience(source);
   const isClear =
     description.isClear &&
     (isSchoolDayType(type) || !isNonEvent(clause)) &&
     !isRemark(source, description, schedule);
-  const isChoice =
-    dates.length > 1 && clause.tokens.some(({ key }) => key === 'or');
   const events = dates.map(
-    (date, index): EventStatement => ({
+    (date): EventStatement => ({
       kind: 'event',
       clause,
-      section: source.section,
-      index: source.index,
-      id: `${clause.line.index}.${
-        (date?.token ?? clause.tokens[0]!).start
-      }.event`,
+      section,
+      index,
+      id: createStatementId(clause, date, 'event'),
       type,
       name,
       topic,
@@ -151,26 +171,10 @@ export function findEvents(
       date,
       time: findTime(source, type, date),
       schedule,
-      audience,
+      audience: findEventAudience(source, type),
       change: null,
-      isClear:
-        isClear &&
-        !(isChoice && index > 0) &&
-        !(
-          date &&
-          !schedule &&
-          !clause.tags.moved &&
-          NON_EVENT_INTRODUCERS.has(getDateIntroducer(clause, date).key)
-        ),
+      isClear: isClear && !(date && !schedule && isSecondaryDate(clause, date)),
     }),
   );
-  const sittings =
-    events.length === 1 && type === 'occasion' ? listSittings(source) : [];
-  return sittings.length > 1
-    ? sittings.map((sitting, index) => ({
-        ...events[0]!,
-        ...sitting,
-        id: `${events[0]!.id}.${index}`,
-      }))
-    : events;
+  return events.length === 1 ? splitSittings(events[0]!) : events;
 }

@@ -1,7 +1,7 @@
 import { isContentWord } from '../../mentions/tokens';
 import { hasDirective } from '../mood';
 import { findClosest } from '../neighbours';
-import type { RequestStatement, Statement } from '../types';
+import type { EventStatement, RequestStatement, Statement } from '../types';
 import { takeDeadline, takeEventDate } from './inheritance';
 
 export function getMinorUnits(request: RequestStatement): number {
@@ -59,74 +59,89 @@ function isAskedFor(
   );
 }
 
-/** Dates an amount. Returns `null` if other requests already cover it. */
+/** Whether `request` says when to pay, but not how much. */
+function awaitsAmount({
+  kind,
+  action,
+  amountToken,
+}: RequestStatement): boolean {
+  return (kind === 'money' && !amountToken) || action === 'meetDeadline';
+}
+
+/** Whether a charge is due with `form`. A ticket's price goes only with its booking. */
+function isPaidWith(
+  { clause }: RequestStatement,
+  { kind, action, objects }: RequestStatement,
+): boolean {
+  const isTicketPrice = clause.tags.ticketNoun && !clause.tags.charge;
+  const isBooking =
+    action === 'book' || action === 'order' || /slip/i.test(objects[0] ?? '');
+  return kind === 'form' && (!isTicketPrice || isBooking);
+}
+
+/** A course is paid for at its first session, unless the charge is for each one. */
+function payAtEvent(
+  charge: RequestStatement,
+  event: EventStatement,
+): RequestStatement {
+  const { rate, weekly } = charge.clause.tags;
+  const dated = takeEventDate(charge, event);
+  return !event.schedule || rate || weekly
+    ? dated
+    : {
+        ...dated,
+        schedule: null,
+        date: event.schedule.boundClauses[0]?.dates[0] ?? event.date,
+      };
+}
+
+/**
+ * Dates an amount by the request to pay, else the form, else the event. Returns
+ * `null` if other requests cover it. A request that it replaces is `absorbed`.
+ */
 export function linkCharge(
-  undated: RequestStatement,
+  charge: RequestStatement,
   dated: RequestStatement[],
   absorbed: Set<Statement>,
 ): RequestStatement | null {
+  const { clause, event, section, objects } = charge;
   const payments = dated.filter(other => other.kind === 'money');
   const datedCharges = payments.filter(payment => payment.amountToken);
-  if (isRestated(undated, datedCharges)) {
+  if (isRestated(charge, datedCharges)) {
     return null;
   }
-  const awaitsAmount = datedCharges.length === 0 && payments.length > 0;
-  if (!awaitsAmount && !isAskedFor(undated, datedCharges.length > 0)) {
-    return { ...undated, isClear: false };
+  const isOnlyAmount = datedCharges.length === 0 && payments.length > 0;
+  if (!isOnlyAmount && !isAskedFor(charge, datedCharges.length > 0)) {
+    return { ...charge, isClear: false };
   }
-  const { clause, event, section } = undated;
-  const findDeadline = (predicate: (other: RequestStatement) => boolean) =>
-    findClosest(
-      undated,
-      dated.filter(
-        other =>
-          predicate(other) &&
-          (section.subject.topic ||
-            !other.event ||
-            !event ||
-            other.event === event),
-      ),
-    );
-  const payment = findDeadline(
+  const related = dated.filter(
     other =>
-      (other.kind === 'money' && !other.amountToken) ||
-      other.action === 'meetDeadline',
+      section.subject.topic || !other.event || !event || other.event === event,
   );
-  const deadline =
-    payment ??
-    findDeadline(
-      other =>
-        other.kind === 'form' &&
-        (!clause.tags.ticketNoun ||
-          clause.tags.charge === true ||
-          other.action === 'book' ||
-          other.action === 'order' ||
-          /slip/i.test(other.objects[0] ?? '')),
-    );
-  const kit = findDeadline(other => other.kind === 'kit' && !other.schedule);
+  const payment = findClosest(charge, related.filter(awaitsAmount));
+  const form = findClosest(
+    charge,
+    related.filter(other => isPaidWith(charge, other)),
+  );
+  const kit = findClosest(
+    charge,
+    related.filter(other => other.kind === 'kit' && !other.schedule),
+  );
   const isPaidOnTheDay =
     (clause.tags.sameDay || hasDirective(clause, 'bringVerb')) &&
     (event || kit);
-  if (deadline && !isPaidOnTheDay) {
-    const objects =
-      undated.objects.length === 0 && payment
-        ? payment.objects
-        : undated.objects;
-    if (payment) {
-      absorbed.add(payment);
-    }
-    return { ...takeDeadline(undated, deadline), objects };
-  }
-  if (event) {
-    const firstDate = event.schedule?.boundClauses[0]?.dates[0];
-    const isPerSession =
-      event.schedule && (clause.tags.rate || clause.tags.weekly);
+  if (payment && !isPaidOnTheDay) {
+    absorbed.add(payment);
     return {
-      ...takeEventDate(undated, event),
-      ...(isPerSession
-        ? {}
-        : { schedule: null, date: firstDate ?? event.date }),
+      ...takeDeadline(charge, payment),
+      objects: objects.length > 0 ? objects : payment.objects,
     };
   }
-  return kit ? takeDeadline(undated, kit) : undated;
+  if (form && !isPaidOnTheDay) {
+    return takeDeadline(charge, form);
+  }
+  if (event) {
+    return payAtEvent(charge, event);
+  }
+  return kit ? takeDeadline(charge, kit) : charge;
 }

@@ -1,4 +1,5 @@
 import { intersects } from '../../mentions/stems';
+import { hasKey } from '../../mentions/tokens';
 import { canOverlap } from '../audiences';
 import { isNonEvent } from '../events/events';
 import {
@@ -118,7 +119,7 @@ export function linkEvents(statements: Statement[]): Statement[] {
           canOverlap(request.audience, event.audience) &&
           !isOverBefore(event, request) &&
           (event.change?.type !== 'cancelled' ||
-            request.clause.tokens.some(({ key }) => key === 'instead')),
+            hasKey(request.clause.tokens, 'instead')),
       );
     const event = chooseEvent(request, events);
     if (!event) {

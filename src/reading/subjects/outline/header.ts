@@ -1,5 +1,5 @@
 import { isTitleLike } from '../../mentions/lines';
-import { getToken } from '../../mentions/tokens';
+import { getToken, hasKey } from '../../mentions/tokens';
 import type { Line } from '../../mentions/types';
 import { classifyTags } from '../events/eventTypes';
 import { isProse } from '../phrases';
@@ -35,7 +35,7 @@ function isIssueLine(line: Line): boolean {
   return (
     isTitleLike(line) &&
     !isProse(line.tokens) &&
-    line.tokens.some(({ key }) => key === 'newsletter' || key === 'bulletin')
+    hasKey(line.tokens, 'newsletter', 'bulletin')
   );
 }
 

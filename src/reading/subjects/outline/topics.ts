@@ -1,4 +1,9 @@
-import { collectTags, getToken, isContentWord } from '../../mentions/tokens';
+import {
+  collectTags,
+  getToken,
+  hasKey,
+  isContentWord,
+} from '../../mentions/tokens';
 import type { Line, Token } from '../../mentions/types';
 import { isEventWord } from '../events/eventWords';
 import { takeWhile } from '../neighbours';
@@ -73,8 +78,7 @@ function getSubjectPhrase(segment: Token[]): Token[] {
         subject[0]!.tags.preposition ||
         subject[0]!.tags.generalVerb ||
         subject[0]!.tags.idiom ||
-        (tags.preposition &&
-          subject.some(({ key }) => key === 'our' || key === 'your'))));
+        (tags.preposition && hasKey(subject, 'our', 'your'))));
   const eventIndex = segment.findIndex(isEventWord);
   const isAboutEvent =
     eventIndex >= 0 && (isChatter || eventIndex >= subject.length);

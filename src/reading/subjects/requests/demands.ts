@@ -1,4 +1,4 @@
-import { getToken, isContentWord } from '../../mentions/tokens';
+import { getToken, hasKey, isContentWord } from '../../mentions/tokens';
 import type { Clause } from '../../mentions/types';
 import { hasDirective } from '../mood';
 import { listBefore } from '../neighbours';
@@ -24,7 +24,7 @@ function isDonationOfGoods({ tags, tokens }: Clause, money: Demand): boolean {
     money.trigger.key.startsWith('donation') &&
     !tags.paymentMethod &&
     !tags.payVerb &&
-    !tokens.some(({ key }) => key === 'online')
+    !hasKey(tokens, 'online')
   );
 }
 

@@ -1,4 +1,4 @@
-import { findTagIndex, getToken } from '../../mentions/tokens';
+import { findTagIndex, getToken, hasKey } from '../../mentions/tokens';
 import type { Clause } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/tags';
 import { findDirective, hasDirective } from '../mood';
@@ -120,9 +120,7 @@ export function findFormDemand(
       tags[tag] &&
       !(tags.kitNoun && tags.deliverVerb) &&
       !getToken(tokens, findTagIndex(tokens, tag) - 1).tags.pronoun &&
-      (isDeadline ||
-        (tags.obligation &&
-          tokens.some(({ key }) => key === 'make' || key === 'place')))
+      (isDeadline || (tags.obligation && hasKey(tokens, 'make', 'place')))
     ) {
       const index = findTagIndex(tokens, tag);
       const modifiers = getNounPhrase(tokens, index).filter(

@@ -1,5 +1,5 @@
 import { intersects } from '../../mentions/stems';
-import { findTagIndex, getToken } from '../../mentions/tokens';
+import { findTagIndex, getToken, hasKey } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/tags';
 import { findDirective, hasDeadline, isConditional } from '../mood';
@@ -20,7 +20,7 @@ interface KitVerb {
 }
 
 const MAX_ALTERNATIVES_LENGTH = 28;
-const MIN_LIST_LENGTH = 4;
+const MIN_LIST_LENGTH = 3;
 
 function isDated({ dates, tags }: Clause): boolean {
   return Boolean(
@@ -105,54 +105,96 @@ function createKitDemand(
   return { kind: 'kit', action, trigger, objects, wornObjects };
 }
 
-/** Whether kit is asked for with no verb: "Wellies by Friday", "hats are welcome". */
-function impliesRequest(clause: Clause, isDeadline: boolean): boolean {
-  const { tags, tokens, line } = clause;
-  const first = tokens[0]!;
-  const isField =
-    first.tags.detailLabel &&
-    first.tags.noun &&
-    getToken(tokens, 1).key === ':' &&
-    tokens.slice(1).some(isKit);
-  const isPlea =
-    tags.obligation &&
-    !tags.generalVerb &&
-    !first.tags.negator &&
-    (isDated(clause) || !tags.auxiliary || tags.possession);
-  const isList =
-    tokens.some(({ key }) => key === ':') &&
-    tokens.filter(isKit).length >= MIN_LIST_LENGTH &&
-    !tags.past &&
-    !tags.amount;
-  if (
-    isDeadline ||
-    isField ||
-    isPlea ||
-    isList ||
-    (tags.clothingNoun && tags.permission)
-  ) {
-    return true;
-  }
+/** Whether a clause is only the names of kit: "4 May: tins", "Full uniform". */
+function isKitFragment(
+  { tags, tokens, line, dates }: Clause,
+  kitCount: number,
+): boolean {
   const isFragment =
     !isProse(tokens) &&
     !tags.amount &&
     !tags.past &&
     !tags.generalVerb &&
-    !tokens.some(({ key }) => key === 'by');
+    !hasKey(tokens, 'by');
   const namesEvent =
     tags.eventNoun ||
     tags.outingNoun ||
     tags.periodNoun ||
     tags.nonEvent ||
-    tags.time ||
-    (tags.detailLabel && tokens.filter(isKit).length === 1);
-  return Boolean(
-    isFragment &&
-      !namesEvent &&
-      (clause.dates.length > 0 ||
-        (line.type !== 'heading' &&
-          (tags.clothingNoun || tokens.filter(isKit).length > 2))),
+    tags.time;
+  const isLabel = tags.detailLabel && kitCount === 1;
+  const isInstruction =
+    line.type !== 'heading' &&
+    (tags.clothingNoun || kitCount >= MIN_LIST_LENGTH);
+  return (
+    isFragment && !namesEvent && !isLabel && (dates.length > 0 || isInstruction)
   );
+}
+
+/** Whether kit is asked for with no verb: "Wellies, please", "hats are welcome". */
+function impliesRequest(clause: Clause): boolean {
+  const { tags, tokens } = clause;
+  const first = tokens[0]!.tags;
+  const kitCount = tokens.filter(isKit).length;
+  const isField =
+    first.detailLabel &&
+    first.noun &&
+    getToken(tokens, 1).key === ':' &&
+    tokens.slice(1).some(isKit);
+  const isPlea =
+    tags.obligation &&
+    !tags.generalVerb &&
+    !first.negator &&
+    (isDated(clause) || !tags.auxiliary || tags.possession);
+  const isList =
+    hasKey(tokens, ':') &&
+    kitCount > MIN_LIST_LENGTH &&
+    !tags.past &&
+    !tags.amount;
+  const isDressCode = tags.clothingNoun && tags.permission;
+  return (
+    isField ||
+    isPlea ||
+    isList ||
+    isDressCode ||
+    isKitFragment(clause, kitCount)
+  );
+}
+
+/** Returns the objects of the verb at `index`, among and beyond the known `phrases`. */
+function listVerbObjects(
+  clause: Clause,
+  index: number,
+  kitVerb: KitVerb,
+  phrases: Token[][],
+): Token[][] {
+  const { tokens } = clause;
+  const verb = tokens[index]!;
+  // In "wear a hat and bring a drink", the objects start after the first verb.
+  const { start } = tokens.find(
+    token =>
+      token === verb ||
+      token.tags.wearVerb ||
+      token.tags.arriveInVerb ||
+      token.tags.need,
+  )!;
+  const before = phrases.filter(phrase => phrase[0]!.start <= start);
+  const after = phrases.slice(before.length);
+  if (kitVerb.tag === 'arriveInVerb') {
+    return after.some(phrase => phrase.some(isClothing)) ? after : [];
+  }
+  const object = kitVerb.takesAnyObject(clause, verb)
+    ? findDirectObject(tokens, index)
+    : [];
+  const isPassive =
+    before.length > 0 &&
+    (verb.key.startsWith('be ') || after.length + object.length === 0);
+  if (isPassive) {
+    return before;
+  }
+  return object.length === 0 || after.some(phrase => intersects(phrase, object))
+    ? after
+    : [object, ...after];
 }
 
 /** Finds a request to bring, wear or buy something. */
@@ -165,44 +207,17 @@ export function findKitDemand(
     tags.kitNoun || tags.clothingNoun || tags.styleNoun
       ? listKitPhrases(tokens, Boolean(tags.wearVerb || tags.arriveInVerb))
       : [];
-  for (const { tag, action, takesAnyObject } of KIT_VERBS) {
-    const index = findKitVerb(clause, tag);
-    if (index < 0) {
-      continue;
-    }
-    const verb = tokens[index]!;
-    const object = takesAnyObject(clause, verb)
-      ? findDirectObject(tokens, index)
-      : [];
-    const firstVerb = tokens.find(
-      token =>
-        token === verb ||
-        token.tags.wearVerb ||
-        token.tags.arriveInVerb ||
-        token.tags.need,
-    )!;
-    const following = phrases.filter(
-      phrase => phrase[0]!.start > firstVerb.start,
-    );
-    const isPassive =
-      verb.key.startsWith('be ') && phrases.length > following.length;
-    const known = isPassive
-      ? phrases.filter(phrase => !following.includes(phrase))
-      : following.length > 0 || object.length > 0
-      ? following
-      : phrases;
-    const isKnown =
-      object.length === 0 || known.some(phrase => intersects(phrase, object));
-    const objects = isKnown ? known : [object, ...known];
-    const hasObject =
-      tag === 'arriveInVerb'
-        ? following.some(phrase => phrase.some(isClothing))
-        : objects.length > 0;
-    if (hasObject || verb.key.includes('dress')) {
-      return createKitDemand(clause, action, verb, objects);
+  for (const kitVerb of KIT_VERBS) {
+    const index = findKitVerb(clause, kitVerb.tag);
+    if (index >= 0) {
+      const verb = tokens[index]!;
+      const objects = listVerbObjects(clause, index, kitVerb, phrases);
+      if (objects.length > 0 || verb.key.includes('dress')) {
+        return createKitDemand(clause, kitVerb.action, verb, objects);
+      }
     }
   }
-  if (!phrases[0] || !impliesRequest(clause, isDeadline)) {
+  if (!phrases[0] || !(isDeadline || impliesRequest(clause))) {
     return null;
   }
   const isWorn =

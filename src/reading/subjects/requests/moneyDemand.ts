@@ -1,11 +1,11 @@
 import {
   CELL_SEPARATOR,
-  collectTags,
   findTagIndex,
   getToken,
+  hasKey,
 } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
-import type { Tag } from '../../vocabulary/tags';
+import type { Tags } from '../../vocabulary/tags';
 import { isEventWord } from '../events/eventWords';
 import { findDirective, hasDirective } from '../mood';
 import {
@@ -15,87 +15,14 @@ import {
   renderPhrase,
 } from '../phrases';
 import type { Demand } from '../types';
+import { chooseCharge, COPULAS } from './charges';
 import { isKit } from './kitPhrases';
 
 const PHRASE_PUNCTUATION = new Set([',', '(', ')', CELL_SEPARATOR]);
-const COPULAS = new Set(['is', 'are', 'cost', 'costs', 'costing']);
+
 const REFUND = /^(?:refund|reimburse)/;
-/** The number of tokens after an amount that can say it is not a charge. */
-const CUE_WINDOW = 4;
-const ESTIMATE_MARKERS = new Set(['from', 'about']);
+
 const GENERIC_PAYMENT = /^(?:payments?|money|monies|charges?|contributions?)$/;
-
-/** Whether the amount at `index` is one that every family pays. */
-function isCharge(tokens: Token[], index: number): boolean {
-  const { isNegated, mention } = tokens[index]!;
-  const following = tokens.slice(index + 1, index + 1 + CUE_WINDOW);
-  const endIndex = following.findIndex(
-    token =>
-      token.tags.punctuation ||
-      token.tags.conjunction ||
-      token.key === 'to' ||
-      token.key === 'towards' ||
-      token.key === 'for' ||
-      token.tags.obligation,
-  );
-  const after = collectTags(
-    endIndex < 0 ? following : following.slice(0, endIndex),
-  );
-  if (
-    isNegated ||
-    !mention?.amount?.minorUnits ||
-    after.nonCharge ||
-    ESTIMATE_MARKERS.has(getToken(tokens, index - 1).key)
-  ) {
-    return false;
-  }
-  // The nearest cue before the amount decides.
-  for (let cursor = index - 1; cursor >= 0; cursor--) {
-    const { tags, key } = tokens[cursor]!;
-    if (tags.nonCharge && getToken(tokens, cursor - 1).key !== 'be') {
-      return false;
-    }
-    if (
-      tags.obligation ||
-      tags.need ||
-      tags.permission ||
-      tags.bringVerb ||
-      tags.deliverVerb ||
-      key === 'pay' ||
-      (COPULAS.has(key) && !getToken(tokens, cursor - 1).tags.nonCharge)
-    ) {
-      return true;
-    }
-    if (tags.past) {
-      return false;
-    }
-  }
-  return true;
-}
-
-/** Chooses a part before a total, and a sum before a unit price. */
-function chooseAmount({ tokens }: Clause): Token | undefined {
-  const charges = tokens.filter(
-    (token, index) => token.tags.amount && isCharge(tokens, index),
-  );
-  const hasNeighbour = (token: Token, offsets: number[], tag: Tag) =>
-    offsets.some(
-      offset => getToken(tokens, tokens.indexOf(token) + offset).tags[tag],
-    );
-  return (
-    charges.find(token => hasNeighbour(token, [-2, -1, 1], 'instalmentNoun')) ??
-    charges.find(
-      token =>
-        hasNeighbour(token, [2], 'payVerb') || hasNeighbour(token, [2], 'date'),
-    ) ??
-    charges.find(
-      token =>
-        !hasNeighbour(token, [1], 'rate') &&
-        !['at', '@'].includes(getToken(tokens, tokens.indexOf(token) - 1).key),
-    ) ??
-    charges[0]
-  );
-}
 
 /** Returns the name of a payment, if it says more than "payment": "dinner money". */
 function findPaymentName(tokens: Token[]): Token[] {
@@ -158,46 +85,42 @@ function findGoods(tokens: Token[], triggerIndex: number): Token[] {
   );
 }
 
+/** Returns the word of a request to pay that states no amount. */
 function findTrigger(clause: Clause, isDeadline: boolean): Token | undefined {
   const { tokens, tags } = clause;
-  const verb = tokens[findDirective(clause, 'payVerb')];
+  const verb = tags.payVerb && tokens[findDirective(clause, 'payVerb')];
   if (verb && (isDeadline || tags.obligation || verb === tokens[0])) {
     return verb;
   }
+  const areTicketsBought =
+    !tags.deliverVerb && !tags.bringVerb && !tags.bookVerb && !tags.formNoun;
+  // In "ParentPay by Friday, please", the portal's name is the only verb.
+  const isMethodAlone =
+    isDeadline && !tags.noun && !tags.completeVerb && !tags.pronoun;
+  const isCue = ({
+    moneyNoun,
+    instalmentNoun,
+    ticketNoun,
+    paymentMethod,
+  }: Tags) =>
+    moneyNoun ||
+    instalmentNoun ||
+    (ticketNoun && areTicketsBought) ||
+    (paymentMethod && isMethodAlone);
   if (
-    !(
-      tags.moneyNoun ||
-      tags.instalmentNoun ||
-      tags.ticketNoun ||
-      tags.paymentMethod
-    )
+    !isCue(tags) ||
+    (!tags.payVerb && tokens.some(({ key }) => REFUND.test(key)))
   ) {
     return undefined;
   }
   const isAsked =
     isDeadline ||
     hasDirective(clause, 'deliverVerb', 'bringVerb', 'buyVerb') ||
-    tokens.some(
-      ({ key }) => key === 'gold coin' || (key === 'make' && tags.obligation),
-    );
-  if (!tags.payVerb && tokens.some(({ key }) => REFUND.test(key))) {
-    return undefined;
-  }
-  const isOnlyCue =
-    isDeadline && !tags.noun && !tags.completeVerb && !tags.pronoun;
-  return tokens.find(
-    token =>
-      isAsked &&
-      !token.isNegated &&
-      (token.tags.moneyNoun ||
-        token.tags.instalmentNoun ||
-        (token.tags.ticketNoun &&
-          !tags.deliverVerb &&
-          !tags.bringVerb &&
-          !tags.bookVerb &&
-          !tags.formNoun) ||
-        (isOnlyCue && token.tags.paymentMethod)),
-  );
+    hasKey(tokens, 'gold coin') ||
+    (tags.obligation && hasKey(tokens, 'make'));
+  return isAsked
+    ? tokens.find(token => !token.isNegated && isCue(token.tags))
+    : undefined;
 }
 
 /** Finds a charge, or a request to pay that states no amount. */
@@ -205,7 +128,7 @@ export function findMoneyDemand(
   clause: Clause,
   isDeadline: boolean,
 ): Demand | null {
-  const amountToken = clause.tags.amount && chooseAmount(clause);
+  const amountToken = clause.tags.amount && chooseCharge(clause);
   const trigger =
     amountToken ??
     (clause.tags.amount && !isDeadline
