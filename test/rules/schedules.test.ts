@@ -149,3 +149,22 @@ describe('changes', () => {
     ).toMatchObject([{ kind: 'form', dueDate: '2027-01-13' }]);
   });
 });
+
+test('a course with a start date is checked even if it needs no kit', () => {
+  const drafts = readCheckedDrafts(
+    '# Swimming\nThe first lesson is on Tuesday 19 January and the last lesson is on Tuesday 23 February.',
+  );
+  expect(drafts).toMatchObject([
+    { title: 'Swimming', kind: 'event', dueDate: '2027-01-19' },
+  ]);
+});
+
+test('a day on which school is open does not take the title of a closure heading', () => {
+  const drafts = readDrafts(
+    '# Newsletter\n# No school\nFriday 5 February\nSchool is in session on 15 February.',
+  );
+  expect(drafts.map(draft => draft.title)).toEqual([
+    'No school',
+    'School is in session',
+  ]);
+});

@@ -1,6 +1,7 @@
 import { tokenize } from '../mentions/tokenize';
 import { hasKey, hasTag } from '../mentions/tokens';
 import type { Clause } from '../mentions/types';
+import { isNonEvent } from '../subjects/events/events';
 import { renderPhrase, splitSegments, trimPhrase } from '../subjects/phrases';
 import type { EventStatement } from '../subjects/types';
 import { getEventName } from './subjectNames';
@@ -56,7 +57,7 @@ export function createEventTitle(event: EventStatement): string {
     }
     default: {
       // A heading's topic would misdescribe a remark under it.
-      if (!event.isClear && event.name?.form === 'topic' && !event.change) {
+      if (event.name?.form === 'topic' && isNonEvent(event.clause)) {
         return quoteClause(event.clause);
       }
       const hasPrefix =

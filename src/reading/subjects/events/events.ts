@@ -58,6 +58,7 @@ function isRemark(
   const { tags, tokens, dates } = clause;
   if (
     isSchoolDayType(type) ||
+    schedule?.startDate ||
     !(schedule || dates[0]?.precision === 'weekday')
   ) {
     return false;
