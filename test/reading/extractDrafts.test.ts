@@ -1,5 +1,5 @@
 import { extractDrafts } from '../../src/reading/extractDrafts';
-import { loadContents } from './support/letters';
+import { CONTEXT, loadContents } from './support/letters';
 
 test('past 40 drafts, the likeliest are kept in order, with a notice', async () => {
   const otherYearRows = ['February', 'March'].flatMap(month =>
@@ -11,20 +11,7 @@ test('past 40 drafts, the likeliest are kept in order, with a notice', async () 
   const letter = await loadContents(
     [...otherYearRows, '29 March\tYear 4 farm trip'].join('\n'),
   );
-  const { drafts, notices } = extractDrafts(letter, {
-    today: '2027-01-07',
-    locale: 'en-GB',
-    sentDateOverride: null,
-    children: [
-      {
-        id: 'sam',
-        name: 'Sam',
-        schoolName: null,
-        yearGroup: 'Year 4',
-        className: null,
-      },
-    ],
-  });
+  const { drafts, notices } = extractDrafts(letter, CONTEXT);
   expect(drafts).toHaveLength(40);
   expect(drafts.at(-1)).toMatchObject({
     dueDate: '2027-03-29',

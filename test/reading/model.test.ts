@@ -8,21 +8,8 @@ import {
   queryModel,
 } from '../../src/reading/model/queryModel';
 import { createScriptedReader } from '../fakes/scriptedReader';
+import { CONTEXT } from './support/letters';
 
-const CONTEXT = {
-  today: '2027-01-07',
-  locale: 'en-GB',
-  sentDateOverride: null,
-  children: [
-    {
-      id: 'sam',
-      name: 'Sam',
-      schoolName: null,
-      yearGroup: 'Year 4',
-      className: null,
-    },
-  ],
-};
 const FORM_SENTENCE = 'Please return the consent form by Friday 15 January.';
 const VAGUE_SENTENCE = 'Our hamster rota reaches Sam on Tuesday 9 February.';
 const FORM_ITEM = {

@@ -6,17 +6,11 @@ import { parsePlainText } from '../../src/reading/formats/plainText';
 import { deskewPage } from '../../src/reading/layout/deskew';
 import { layOutPages } from '../../src/reading/layout/layOutPages';
 import { getFragmentText } from '../../src/reading/structure/fragments';
-import { loadContents, readSample } from './support/letters';
+import { CONTEXT, loadContents, readSample } from './support/letters';
 import { createMutations } from './support/mutations';
 import { createPage, placeLines } from './support/pages';
 
 const SEED = 20270107;
-const CONTEXT = {
-  today: '2027-01-07',
-  locale: 'en-GB',
-  children: [],
-  sentDateOverride: null,
-};
 const skipCheckpoint = async () => {};
 
 test.each([

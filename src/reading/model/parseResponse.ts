@@ -10,12 +10,13 @@ const optionalText = z
   .nullish()
   .transform(text => normalizeText(text ?? '') || null);
 
-/** "Free" has no digits, so it is no amount. */
-const amountText = optionalText.transform(
-  text =>
-    Number(/\d[\d,]*(?:\.\d+)?/.exec(text ?? '')?.[0].replace(/,/g, '')) /
-    (/\d ?[pc]$/.test(text ?? '') ? 100 : 1),
-);
+/** Returns major units, or `null` for zero and for text with no digits, such as "Free". */
+function parseAmount(text: string | null): number | null {
+  const [, digits = '', minorUnit] =
+    /(\d[\d,]*(?:\.\d+)?)( ?[pc]$)?/.exec(text ?? '') ?? [];
+  const isMinor = minorUnit !== undefined && !digits.includes('.');
+  return Number(digits.replace(/,/g, '')) / (isMinor ? 100 : 1) || null;
+}
 
 const responseSchema = z
   .array(
@@ -28,8 +29,8 @@ const responseSchema = z
       date: optionalText,
       child: optionalText,
       amount: z
-        .union([z.number().nonnegative(), amountText])
-        .transform(amount => amount || null),
+        .union([z.number().nonnegative().transform(String), optionalText])
+        .transform(parseAmount),
     }),
   )
   .max(MAX_IMPORT_DRAFTS);

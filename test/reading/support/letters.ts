@@ -11,6 +11,21 @@ export const SAMPLES_DIRECTORY = join(
   '../../../dev/samples/letters',
 );
 
+export const CONTEXT = {
+  today: '2027-01-07',
+  locale: 'en-GB',
+  sentDateOverride: null,
+  children: [
+    {
+      id: 'sam',
+      name: 'Sam',
+      schoolName: null,
+      yearGroup: 'Year 4',
+      className: null,
+    },
+  ],
+};
+
 const BLOCK_PREFIXES = {
   heading: '# ',
   listItem: '- ',
