@@ -1,7 +1,7 @@
 import type { PageViewport, PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 import type { TextPage, TextRun } from '../../src/services/reader';
-import { OCR_LONG_SIDE_PIXELS } from './recognition';
+import { getRecognitionScale } from './recognition';
 import type { ReaderRuntime } from './runtime';
 
 /** The share of the font size that lies below the baseline. */
@@ -66,7 +66,7 @@ export async function renderPage(
 ): Promise<HTMLCanvasElement> {
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({
-    scale: OCR_LONG_SIDE_PIXELS / Math.max(width, height),
+    scale: getRecognitionScale(width, height),
   });
   const canvas = runtime.createCanvas(
     Math.ceil(viewport.width),

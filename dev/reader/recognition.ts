@@ -4,7 +4,7 @@ import type { TextPage, TextRun } from '../../src/services/reader';
 import type { ReaderRuntime } from './runtime';
 
 /** An A4 page at about 200 dpi. */
-export const OCR_LONG_SIDE_PIXELS = 2400;
+const OCR_AREA_PIXELS = 1700 * 2400;
 
 /** Reads ruled tables well, but assumes one type size and skips a poster's title. */
 const SINGLE_BLOCK_MODE = '6' as PSM.SINGLE_BLOCK;
@@ -16,6 +16,11 @@ const MAX_IMAGE_PIXELS = 40_000_000;
 
 /** From 0 to 100. Below this, a line is usually a picture or a ruled line. */
 const MIN_LINE_CONFIDENCE = 30;
+
+/** Scales by area, so that a long screenshot stays legible. */
+export function getRecognitionScale(width: number, height: number): number {
+  return Math.sqrt(OCR_AREA_PIXELS / (width * height));
+}
 
 /** Draws the image in `bytes` upright on white, at the recognition size. */
 export async function renderImage(
@@ -29,7 +34,7 @@ export async function renderImage(
       { code: 'tooLarge' },
     );
   }
-  const scale = OCR_LONG_SIDE_PIXELS / Math.max(width, height);
+  const scale = getRecognitionScale(width, height);
   const image = await runtime.decodeImage(bytes);
   const canvas = runtime.createCanvas(
     Math.ceil(image.width * scale),

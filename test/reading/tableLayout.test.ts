@@ -53,6 +53,15 @@ test.each([
   ]);
 });
 
+test('a lone row with its key centred beside three lines is one row', async () => {
+  expect(
+    await layOutRuns([
+      ...placeLines(50, 200, ['', 'What to bring']),
+      ...placeLines(180, 200, ['Packed lunch', 'Drink', 'Rain jacket']),
+    ]),
+  ).toEqual(['| What to bring | Packed lunch, Drink, Rain jacket']);
+});
+
 test('a month alone in a row is a heading', async () => {
   expect(
     await layOutRuns([

@@ -110,7 +110,7 @@ function growColumnPair(
   return pair;
 }
 
-/** Returns `line`, preceded by the lines above that wrap into it. */
+/** Returns `line`, preceded by the line above and any that wrap into that. */
 function findCellStart(
   segments: Segment[],
   line: Segment,
@@ -118,21 +118,19 @@ function findCellStart(
   lineGap: number,
 ): Segment[] {
   const lines = [line];
-  for (
-    let index = segments.indexOf(line) - 1;
-    index >= 0 && startsInLowerCase(lines[0]!.text);
-    index -= 1
-  ) {
-    const segment = segments[index]!;
-    if (getHorizontalOverlap(segment, line) > 0) {
-      if (
-        getHorizontalOverlap(segment, neighbor) > 0 ||
-        getLineGap(segment, lines[0]!) > lineGap + ROW_TOLERANCE
-      ) {
-        break;
-      }
-      lines.unshift(segment);
+  for (const segment of segments.slice(0, segments.indexOf(line)).reverse()) {
+    const firstLine = lines[0]!;
+    if (getHorizontalOverlap(segment, line) <= 0) {
+      continue;
     }
+    if (
+      getHorizontalOverlap(segment, neighbor) > 0 ||
+      getLineGap(segment, firstLine) > lineGap + ROW_TOLERANCE ||
+      (lines.length > 1 && !startsInLowerCase(firstLine.text))
+    ) {
+      break;
+    }
+    lines.unshift(segment);
   }
   return lines;
 }

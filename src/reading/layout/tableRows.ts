@@ -65,6 +65,7 @@ export function buildRows(
       repeatsKey(band, row, key => key.endsWith(':')) ||
       repeatsDatedEntry(band, row) ||
       (!hasPadding &&
+        !isCenteredKey(bands, index) &&
         (startsRow(band, row) || startsCenteredRow(band, bands[index + 1])))
     ) {
       rows.push(band.cells.map(cell => [...cell]));
@@ -173,5 +174,16 @@ function startsCenteredRow(
     !states.includes('continued') &&
     nextBand?.states[0] === 'new' &&
     nextBand.states.includes('continued')
+  );
+}
+
+/** True for the only key of a three-line table, beside its middle line. */
+function isCenteredKey(bands: Band[], index: number): boolean {
+  return (
+    bands.length === 3 &&
+    index === 1 &&
+    bands.every(
+      (band, other) => (band.states[0] !== 'empty') === (other === index),
+    )
   );
 }
