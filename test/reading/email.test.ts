@@ -40,6 +40,16 @@ test("a forwarded message's date replaces the forwarder's", async () => {
   expect(document.sentDate).toBe('2027-01-04');
 });
 
+test.each(['\r\n', '\r'])(
+  'line ends of %j give the same blocks',
+  async lineEnd => {
+    const email = readSample('parents-evening.eml').toString();
+    expect(await loadBlocks(email.replace(/\r?\n/g, lineEnd))).toEqual(
+      await loadBlocks(email),
+    );
+  },
+);
+
 test('attachments follow the body', async () => {
   expect(
     await loadBlocks(

@@ -25,13 +25,17 @@ const MIN_INLINE_IMAGE_BYTES = 30 * 1024;
 /** A message of 50 MB in base64 has about 700,000 lines. */
 const MAX_LINES = 1_000_000;
 const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
 
 export async function parseEmail(
   bytes: Uint8Array,
   checkpoint: Checkpoint,
 ): Promise<{ content: ParsedContent; attachments: EmbeddedFile[] }> {
-  checkLineCount(bytes);
-  const email = await PostalMime.parse(bytes, { forceRfc822Attachments: true });
+  const message = normalizeLineEnds(bytes);
+  checkLineCount(message);
+  const email = await PostalMime.parse(message, {
+    forceRfc822Attachments: true,
+  });
   const subject = normalizeText(email.subject ?? '');
   const dateHeader = email.headers.find(header => header.key === 'date');
   const body = await parseBody(email, checkpoint);
@@ -49,6 +53,13 @@ export async function parseEmail(
         file => !file.isInline || file.bytes.length >= MIN_INLINE_IMAGE_BYTES,
       ),
   };
+}
+
+/** postal-mime accepts CRLF and LF, but not CR alone. */
+function normalizeLineEnds(bytes: Uint8Array): Uint8Array {
+  return bytes.includes(LINE_FEED)
+    ? bytes
+    : bytes.map(byte => (byte === CARRIAGE_RETURN ? LINE_FEED : byte));
 }
 
 /** The parser's time depends on the line count, so this refuses before it starts. */
