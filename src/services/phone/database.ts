@@ -23,5 +23,9 @@ export async function openPhoneDatabase({
       : fileSystem.DocumentDirectoryPath;
   const location = `${parentDirectory}/database`;
   await fileSystem.mkdir(location, { NSURLIsExcludedFromBackupKey: true });
-  return openSqlite({ name: 'coatpeg.sqlite', location });
+  const connection = openSqlite({ name: 'coatpeg.sqlite', location });
+  // op-sqlite sets no temporary directory, and Android may offer no writable
+  // default, so a large statement journal or sort would fail with SQLITE_IOERR.
+  await connection.execute('pragma temp_store = memory');
+  return connection;
 }
