@@ -134,6 +134,7 @@ async function addPastOneOffs(
         receivedAt: toLocalDate(dueDate).toISOString(),
         readerMode: 'rules',
         itemCount: Math.min(ITEMS_PER_IMPORT, itemCount - index),
+        updatedCount: 0,
       });
     }
     const kind = pickByIndex(ITEM_KINDS, index);

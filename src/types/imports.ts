@@ -10,5 +10,8 @@ export interface ImportRecord {
   mimeType: string;
   receivedAt: IsoDateTime;
   readerMode: ReaderMode;
+  /** The count of items that it created. */
   itemCount: number;
+  /** The count of existing items that it changed or cancelled. */
+  updatedCount: number;
 }

@@ -23,6 +23,7 @@ async function addImportedItem(recurrences) {
     receivedAt: now,
     readerMode: 'rules',
     itemCount: 1,
+    updatedCount: 0,
   });
   const fields = buildItemFields({ childId, dueDate: '2027-01-12' });
   await createItem(

@@ -194,6 +194,19 @@ describe('a later letter', () => {
     ]);
   });
 
+  test('records how many items it changed', async () => {
+    await saveLetter([buildTrip()]);
+    const scheduleChange = { type: 'moved', previousDate: null };
+    const importId = await saveLetter(
+      [buildTrip({ dueDate: '2027-03-24', scheduleChange })],
+      { letterHash: 'other' },
+    );
+    expect(await app.core.imports.getImport(importId)).toMatchObject({
+      itemCount: 0,
+      updatedCount: 1,
+    });
+  });
+
   test('cancels one projected occurrence', async () => {
     await saveLetter([buildKit()]);
     const scheduleChange = { type: 'cancelled', previousDate: '2027-03-23' };

@@ -48,7 +48,8 @@ const STATEMENTS = [
     mimeType text not null,
     receivedAt text not null,
     readerMode text not null,
-    itemCount integer not null
+    itemCount integer not null,
+    updatedCount integer not null
   ) strict`,
   'create index importsByReceivedAt on imports (receivedAt, id)',
 

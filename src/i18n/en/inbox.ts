@@ -7,6 +7,8 @@ export const inbox = {
   showEarlier: 'Show earlier imports',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
+  updatedCount_one: '{{count}} item changed',
+  updatedCount_other: '{{count}} items changed',
   emptyTitle: 'No letters yet',
   emptyMessage:
     'Import a letter, or share one to Coatpeg from another app. It’s read on this phone, then deleted.',
@@ -57,6 +59,6 @@ export const inbox = {
     title: 'Letter',
     deleted: 'The letter itself was deleted after review.',
     items: 'Items from this letter',
-    empty: 'No items on your list came from this letter.',
+    empty: 'Nothing on your list was added by this letter.',
   },
 } as const;

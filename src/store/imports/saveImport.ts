@@ -22,7 +22,7 @@ import { createItem, deleteItem, updateItem } from '../operations/items';
 import type { Transaction } from '../operations/transaction';
 import type { AppState } from '../state';
 
-export type ImportDetails = Omit<ImportRecord, 'itemCount'>;
+export type ImportDetails = Omit<ImportRecord, 'itemCount' | 'updatedCount'>;
 
 export interface SaveSummary {
   createdCount: number;
@@ -81,7 +81,11 @@ export async function saveImport(
 
   const plan = planSave(entries, review.letterHash);
   const createdCount = plan.creations.length;
-  await insertImport(database, { ...details, itemCount: createdCount });
+  await insertImport(database, {
+    ...details,
+    itemCount: createdCount,
+    updatedCount: plan.updates.length,
+  });
   const itemIds = await applySavePlan(transaction, details.id, plan);
   const items = await getItemsByIds(database, itemIds);
   return { createdCount, dueDates: items.map(item => item.dueDate) };

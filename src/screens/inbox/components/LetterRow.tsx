@@ -12,6 +12,7 @@ import { toIsoDate } from '../../../utils/dates';
 interface LetterRowProps
   extends Pick<ImportRecord, 'fileName' | 'mimeType' | 'receivedAt'> {
   itemCount?: number;
+  updatedCount?: number;
   onPress?(): void;
 }
 
@@ -29,7 +30,8 @@ export function LetterRow({
   fileName,
   mimeType,
   receivedAt,
-  itemCount,
+  itemCount = 0,
+  updatedCount = 0,
   onPress,
 }: LetterRowProps) {
   const { t } = useTranslation();
@@ -40,7 +42,8 @@ export function LetterRow({
       title={fileName}
       subtitle={joinDetails([
         formatRelativeDate(toIsoDate(new Date(receivedAt)), today),
-        itemCount !== undefined && t('inbox.itemCount', { count: itemCount }),
+        itemCount > 0 && t('inbox.itemCount', { count: itemCount }),
+        updatedCount > 0 && t('inbox.updatedCount', { count: updatedCount }),
       ])}
       leading={
         <View style={styles.tile}>
