@@ -2,6 +2,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
 import { useAsyncValue } from './src/hooks/useAsyncValue';
 import { CoreInstanceContext } from './src/hooks/useCore';
 import { PaletteContext, useSystemPalette } from './src/hooks/useTheme';
@@ -32,7 +33,9 @@ export function App({ getCore }: AppProps) {
             )}
             {core.status === 'loaded' && (
               <CoreInstanceContext value={core.value}>
-                <AppNavigation />
+                <ErrorBoundary>
+                  <AppNavigation />
+                </ErrorBoundary>
               </CoreInstanceContext>
             )}
           </PaletteContext>

@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { createCore } from '../src/store/createCore';
 import { createLazyPromise } from '../src/utils/lazyPromise';
@@ -6,6 +7,9 @@ import { createDevServices } from './createDevServices';
 import { Panel } from './panel/Panel';
 import { addSampleFamily } from './samples/family';
 import { addSampleItems, buildItemFields } from './samples/items';
+
+// Detaches inactive tabs, which is the default only on a phone.
+enableScreens();
 
 const services = createDevServices();
 const getCore = createLazyPromise(() => createCore(services));

@@ -107,3 +107,13 @@ body {
 #phone div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/* Yoga lets text shrink below its longest word; CSS flexbox does not. */
+#phone [dir] {
+  min-width: 0;
+}
+
+/* Text fields draw their own focus ring. */
+#phone :is(input[dir], textarea) {
+  outline: none;
+}

@@ -4,6 +4,7 @@ import type {
   Haptics,
   Lifecycle,
   Links,
+  ScreenReader,
   ShareSheet,
 } from '../../src/services/device';
 import { createEmitter } from '../../src/utils/emitter';
@@ -30,6 +31,7 @@ export function createDevDevice() {
     subscribeToForeground: foregroundEvents.subscribe,
   };
   const haptics: Haptics = { playSuccess: () => navigator.vibrate?.(10) };
+  const screenReader: ScreenReader = { focusView: () => {} };
   const shareSheet: ShareSheet = {
     shareText: async text => outbox.setState({ lastMessage: text }),
   };
@@ -45,6 +47,7 @@ export function createDevDevice() {
   return {
     lifecycle,
     haptics,
+    screenReader,
     shareSheet,
     links,
     outbox,

@@ -126,6 +126,14 @@ export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;
 
+/** Limits on the user's text size, so that words still fit a narrow screen. */
+export const MAX_FONT_SCALE = {
+  content: 2,
+  heading: 1.7,
+  /** Titles, and controls that stay pinned while the content scrolls. */
+  pinned: 1.5,
+} as const;
+
 export const TYPOGRAPHY = {
   title: {
     fontSize: 26,

@@ -34,7 +34,12 @@ export function StackNavigator() {
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="SeriesList" component={SeriesListScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
-          <Stack.Screen name="ImportDetail" component={ImportDetailScreen} />
+          <Stack.Screen
+            name="ImportDetail"
+            component={ImportDetailScreen}
+            // From iOS 26 the default back swipe would compete with the rows' swipe.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="School" component={SchoolScreen} />
           <Stack.Screen name="Terms" component={TermsScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
-import { Touchable } from '../components/common/Touchable';
+import { TAB_ROLE, Touchable } from '../components/common/Touchable';
 import { type Palette, RADIUS, SPACING } from '../constants/theme';
 import { useThemedStyles } from '../hooks/useTheme';
 import type { TabParamList } from '../types/navigation';
@@ -34,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={badge ? `${label}, ${badge.label}` : label}
             onPress={() => {

@@ -9,6 +9,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WeekScreen } from '../screens/week/WeekScreen';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
+import { useHideToastOnPush } from './useHideToastOnPush';
 import { useWeekDeepLink } from './useWeekDeepLink';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -17,6 +18,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
   useWeekDeepLink();
+  useHideToastOnPush();
 
   return (
     <>

@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { Unsubscribe } from '../utils/emitter';
 
 export interface Clock {
@@ -12,6 +13,11 @@ export interface Lifecycle {
 
 export interface Haptics {
   playSuccess(): void;
+}
+
+export interface ScreenReader {
+  /** Moves the VoiceOver or TalkBack cursor to an accessible view. */
+  focusView(view: HostInstance): void;
 }
 
 export interface ShareSheet {

@@ -1,6 +1,13 @@
 import type { Billing } from './billing';
 import type { DeviceCalendar } from './calendar';
-import type { Clock, Haptics, Lifecycle, Links, ShareSheet } from './device';
+import type {
+  Clock,
+  Haptics,
+  Lifecycle,
+  Links,
+  ScreenReader,
+  ShareSheet,
+} from './device';
 import type { FileStore } from './files';
 import type { IncomingShares } from './incomingShares';
 import type { Pickers } from './pickers';
@@ -28,6 +35,7 @@ export interface Services {
   widget: Widget;
   shareSheet: ShareSheet;
   haptics: Haptics;
+  screenReader: ScreenReader;
   links: Links;
   billing: Billing;
   purchaseVerifier: PurchaseVerifier;

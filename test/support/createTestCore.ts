@@ -45,6 +45,7 @@ export async function createTestServices({
     widget: createFakeWidget(),
     shareSheet: { shareText: async () => {} },
     haptics: { playSuccess: () => {} },
+    screenReader: { focusView: () => {} },
     links: {
       openUrl: async () => {},
       openAppSettings: async () => {},

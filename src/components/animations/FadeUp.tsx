@@ -8,20 +8,16 @@ import Animated, {
 } from 'react-native-reanimated';
 
 const TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
-
-interface FadeUpProps extends ViewProps {
-  /** The vertical travel, in points. */
-  distance?: number;
-}
+const TRAVEL_DISTANCE = 12;
 
 /** Fades and slides its content in on mount. */
-export function FadeUp({ distance = 12, style, ...props }: FadeUpProps) {
+export function FadeUp({ style, ...props }: ViewProps) {
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, TIMING)), [progress]);
 
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * distance }],
+    transform: [{ translateY: (1 - progress.get()) * TRAVEL_DISTANCE }],
   }));
 
   return <Animated.View {...props} style={[style, entranceStyle]} />;

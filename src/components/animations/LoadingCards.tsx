@@ -10,12 +10,10 @@ import Animated, {
 import { type Palette, RADIUS, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
 
-interface LoadingCardsProps {
-  cardCount?: number;
-}
+const CARD_COUNT = 3;
 
 /** A pulsing skeleton shown while content loads. */
-export function LoadingCards({ cardCount = 3 }: LoadingCardsProps) {
+export function LoadingCards() {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const opacity = useSharedValue(1);
@@ -32,7 +30,7 @@ export function LoadingCards({ cardCount = 3 }: LoadingCardsProps) {
       aria-label={t('common.loading')}
       style={[styles.list, pulseStyle]}
     >
-      {Array.from({ length: cardCount }, (_, index) => (
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
         <View key={index} style={styles.card} />
       ))}
     </Animated.View>

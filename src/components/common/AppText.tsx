@@ -1,11 +1,20 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type ForegroundColour, TYPOGRAPHY } from '../../constants/theme';
+import {
+  type ForegroundColour,
+  MAX_FONT_SCALE,
+  TYPOGRAPHY,
+} from '../../constants/theme';
 import { usePalette } from '../../hooks/useTheme';
 
-export const MAX_FONT_SCALE = 2;
+type TextVariant = keyof typeof TYPOGRAPHY;
+
+const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  title: MAX_FONT_SCALE.pinned,
+  heading: MAX_FONT_SCALE.heading,
+};
 
 interface AppTextProps extends TextProps {
-  variant?: keyof typeof TYPOGRAPHY;
+  variant?: TextVariant;
   colour?: ForegroundColour;
 }
 
@@ -18,7 +27,9 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        MAX_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE.content
+      }
       {...props}
       style={[styles[variant], { color: palette[colour] }, style]}
     />

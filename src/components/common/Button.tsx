@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import {
   DISABLED_OPACITY,
+  MAX_FONT_SCALE,
   type Palette,
   RADIUS,
   SPACING,
@@ -64,7 +65,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[colour]} />}
       {!isBusy && icon && <Icon name={icon} size={20} colour={colour} />}
-      <AppText variant="subheading" colour={colour} style={styles.label}>
+      <AppText
+        variant="subheading"
+        colour={colour}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </SpringPressable>
@@ -74,12 +80,13 @@ export function Button({
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     button: {
+      minWidth: 100,
       minHeight: 52,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: SPACING.sm,
-      paddingHorizontal: SPACING.lg,
+      paddingHorizontal: SPACING.md,
       paddingVertical: SPACING.sm,
       borderRadius: RADIUS.card,
     },

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { type Palette, RADIUS, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -51,6 +57,21 @@ export function ChipGroup({ style, ...props }: ViewProps) {
   return <View {...props} style={[styles.group, style]} />;
 }
 
+/** Scrolls one row of chips from edge to edge of a padded list. */
+export function ChipScroller(props: ScrollViewProps) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <ScrollView
+      {...props}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    />
+  );
+}
+
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     chip: {
@@ -69,5 +90,11 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.primary,
     },
     label: { flexShrink: 1 },
+    scroller: { marginHorizontal: -SPACING.lg },
+    scrollerContent: {
+      alignItems: 'center',
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+    },
     group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   });

@@ -36,7 +36,7 @@ export function EmptyState({
           {message}
         </AppText>
       )}
-      <View style={styles.actions}>{children}</View>
+      {Boolean(children) && <View style={styles.actions}>{children}</View>}
     </FadeUp>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { type ForegroundColour, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -31,10 +32,18 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const leadingContent = icon ? <Icon name={icon} colour={colour} /> : leading;
+  const valueText = Boolean(value) && (
+    <AppText colour="textSecondary" style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
-      {icon && <Icon name={icon} colour={colour} />}
-      {leading}
+      {Boolean(leadingContent) && !isLargeText && (
+        <View style={styles.leading}>{leadingContent}</View>
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" colour={colour}>
           {title}
@@ -44,12 +53,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isLargeText && valueText}
       </View>
-      {Boolean(value) && (
-        <AppText colour="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-forward" size={18} colour="textSecondary" />
@@ -77,10 +83,11 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: 10,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  leading: { minWidth: 30, marginLeft: -SPACING.xs, alignItems: 'center' },
   text: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

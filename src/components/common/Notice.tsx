@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type Palette, RADIUS, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** The action moves below a message that it would make narrower than this. */
+const MIN_BODY_WIDTH = 256;
 
 interface NoticeProps {
   message: string;
@@ -20,9 +23,10 @@ export function Notice({
   action,
 }: NoticeProps) {
   const styles = useThemedStyles(createStyles);
+  const flexBasis = MIN_BODY_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={[styles.notice, styles[tone]]}>
-      <View style={styles.body}>
+      <View style={[styles.body, { flexBasis }]}>
         <Icon name={icon} size={18} colour={tone} />
         <AppText variant="label" colour={tone} style={styles.message}>
           {message}
@@ -46,6 +50,7 @@ const createStyles = (palette: Palette) =>
       flexWrap: 'wrap',
       justifyContent: 'flex-end',
       columnGap: SPACING.md,
+      paddingVertical: SPACING.sm,
       paddingHorizontal: SPACING.md,
       borderRadius: RADIUS.field,
       borderWidth: 1,
@@ -53,14 +58,12 @@ const createStyles = (palette: Palette) =>
     body: {
       flexGrow: 1,
       flexShrink: 1,
-      flexBasis: 180,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.sm,
-      paddingVertical: SPACING.sm,
     },
     message: { flex: 1 },
-    action: { flexShrink: 1 },
+    action: { flexShrink: 1, marginVertical: -SPACING.sm },
     actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
     primary: {
       borderColor: palette.primaryTint,

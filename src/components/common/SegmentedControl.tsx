@@ -1,8 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { type Palette, RADIUS, SPACING } from '../../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  type Palette,
+  RADIUS,
+  SPACING,
+} from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -23,7 +28,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
             style={styles.target}
@@ -32,6 +37,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="label"
                 colour={isSelected ? 'onFill' : 'textSecondary'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}
                 style={styles.label}
               >
                 {label}

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -6,6 +7,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from '../../constants/theme';
+
+/** iOS has no tab trait, so VoiceOver would read a "tab" as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;

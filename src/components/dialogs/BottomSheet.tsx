@@ -17,10 +17,11 @@ import {
   SPACING,
 } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useOverlayStatus } from '../../hooks/useOverlay';
 import { useThemedStyles } from '../../hooks/useTheme';
-import { FadeUp } from '../animations/FadeUp';
 import { AppText } from '../common/AppText';
-import { useDragToDismiss } from './useDragToDismiss';
+import { useSheetFocus } from './useSheetFocus';
+import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetText {
   title: string;
@@ -50,54 +51,59 @@ export function BottomSheet({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const closeSheet = () => onClose();
-  const { dragGesture, dragStyle } = useDragToDismiss(closeSheet);
-  useHardwareBack(closeSheet);
+  const { dragGesture, scrimStyle, sheetStyle, handleLayout } =
+    useSheetMotion(closeSheet);
+  const headerRef = useSheetFocus();
+  useHardwareBack(closeSheet, useOverlayStatus() === 'active');
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-      <FadeUp distance={0} style={styles.scrim} />
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.layer}
+    >
+      <Animated.View style={[styles.scrim, scrimStyle]} />
       <Pressable
         role="button"
         aria-label={t('common.close')}
         onPress={closeSheet}
         style={[styles.backdrop, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
       />
-      <FadeUp distance={120} style={styles.shrink}>
-        <Animated.View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={closeSheet}
-          style={[
-            styles.sheet,
-            { paddingBottom: insets.bottom + SPACING.lg },
-            dragStyle,
-          ]}
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={closeSheet}
+        onLayout={handleLayout}
+        style={[
+          styles.sheet,
+          { paddingBottom: insets.bottom + SPACING.lg },
+          sheetStyle,
+        ]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.dragArea}>
+            <View style={styles.handle} />
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          tabIndex={0}
         >
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} style={styles.dragArea}>
-              <View style={styles.handle} />
-            </View>
-          </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            tabIndex={0}
-          >
-            <View style={styles.header}>
-              {header ?? (
-                <AppText role="heading" variant="heading">
-                  {title}
-                </AppText>
-              )}
-              {message !== undefined && (
-                <AppText colour="textSecondary">{message}</AppText>
-              )}
-            </View>
-            {children}
-          </ScrollView>
-          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
-      </FadeUp>
+          <View ref={headerRef} accessible style={styles.header}>
+            {header ?? (
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+            )}
+            {message !== undefined && (
+              <AppText colour="textSecondary">{message}</AppText>
+            )}
+          </View>
+          {children}
+        </ScrollView>
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }
@@ -107,7 +113,6 @@ const createStyles = (palette: Palette) =>
     layer: { flex: 1, overflow: 'hidden' },
     scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
     backdrop: { flexGrow: 1 },
-    shrink: { flexShrink: 1 },
     sheet: {
       flexShrink: 1,
       paddingHorizontal: SPACING.sm,

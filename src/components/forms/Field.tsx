@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Palette, RADIUS } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
 
 export interface FieldProps {
@@ -20,6 +21,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   const { t } = useTranslation();
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <AppText variant="label" colour="textSecondary">
@@ -27,12 +29,7 @@ export function Field({
       </AppText>
       {children}
       {error !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="detail"
-          colour="danger"
-        >
+        <AppText role="alert" variant="detail" colour="danger">
           {error}
         </AppText>
       )}
@@ -56,6 +53,10 @@ export const createFieldBoxStyles = (palette: Palette) =>
       borderWidth: 1,
       borderColor: palette.outline,
       backgroundColor: palette.card,
+    },
+    focused: {
+      borderColor: palette.primary,
+      boxShadow: `0 0 0 3px ${palette.primaryTint}`,
     },
     invalid: { borderColor: palette.danger },
   });

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { type Palette, RADIUS, SPACING } from '../../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  type Palette,
+  RADIUS,
+  SPACING,
+} from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
-import { AppText, MAX_FONT_SCALE } from '../common/AppText';
+import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 const TILE_MARGIN = 2;
@@ -50,7 +55,7 @@ export function OptionTile({
         <AppText
           variant="label"
           colour={isSelected ? 'onFill' : 'text'}
-          maxFontSizeMultiplier={isCalendarCell ? 1.1 : MAX_FONT_SCALE}
+          maxFontSizeMultiplier={isCalendarCell ? 1.1 : MAX_FONT_SCALE.content}
         >
           {label}
         </AppText>

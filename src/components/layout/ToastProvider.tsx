@@ -6,7 +6,12 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Palette, RADIUS, SPACING } from '../../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  type Palette,
+  RADIUS,
+  SPACING,
+} from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
 import {
   ToastContext,
@@ -60,14 +65,19 @@ export function ToastProvider({ children }: ToastProviderProps) {
               <AppText
                 variant="detail"
                 colour="toastText"
-                numberOfLines={4}
+                numberOfLines={5}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}
                 style={styles.message}
               >
                 {toast.message}
               </AppText>
               {toast.action && (
                 <Touchable onPress={handleActionPress}>
-                  <AppText variant="subheading" colour="toastAction">
+                  <AppText
+                    variant="subheading"
+                    colour="toastAction"
+                    maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}
+                  >
                     {toast.action.label}
                   </AppText>
                 </Touchable>
@@ -99,5 +109,5 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.toast,
       boxShadow: palette.floatingShadow,
     },
-    message: { flex: 1, paddingVertical: SPACING.md },
+    message: { flex: 1, marginVertical: SPACING.md },
   });

@@ -63,6 +63,10 @@ export const common = {
     overdueBadge: '{{count}} overdue',
     waitingBadge: '{{count}} waiting for review',
   },
+  renderError: {
+    title: 'Something went wrong',
+    message: 'Everything you’ve saved is still on your list.',
+  },
   startup: {
     failedTitle: 'Your list couldn’t be opened',
     failedMessage:

@@ -1,5 +1,4 @@
 export const family = {
-  title: 'Family',
   children: 'Children',
   noChildren: 'Add a child to start their list.',
   adults: 'Adults',

@@ -14,7 +14,7 @@ export const onboarding = {
     },
   },
   review: {
-    title: 'Check what it found',
+    title: 'Check what we found',
     message:
       'Each job comes with a day and a child. Put right anything that’s wrong. Nothing is saved until you say so.',
     rows: {

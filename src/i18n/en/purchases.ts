@@ -65,7 +65,7 @@ export const purchases = {
     manage: 'Manage subscription',
   },
   terms: {
-    title: 'Terms',
+    title: 'Terms of use',
     sections: {
       licence: {
         title: 'Using Coatpeg',

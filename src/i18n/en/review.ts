@@ -55,7 +55,6 @@ export const review = {
     several: 'More than one child',
     fix: 'Add a child, or fix a year or class',
     fixHint: 'The letter is then read again, and your corrections are kept.',
-    add: 'Add a child',
     noYear: 'No year or class yet',
   },
   sentDate: {

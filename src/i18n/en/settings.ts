@@ -1,5 +1,4 @@
 export const settings = {
-  title: 'Settings',
   messages: 'Messages',
   messageFormat: 'Default message format',
   messageFormats: {
@@ -10,7 +9,6 @@ export const settings = {
     byChild: { title: 'By child', description: 'Each child’s items together' },
   },
   about: 'About',
-  terms: 'Terms of use',
   privacy: {
     title: 'Privacy statement',
     letters: {

@@ -11,7 +11,9 @@ export function FamilyScreen() {
   return (
     <Screen
       isTab
-      header={<ScreenHeader title={t('family.title')} leadingAction="none" />}
+      header={
+        <ScreenHeader title={t('common.tabs.Family')} leadingAction="none" />
+      }
     >
       <ChildrenSection />
       <AdultsSection />

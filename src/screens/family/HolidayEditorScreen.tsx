@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledTextField } from '../../components/forms/ControlledTextField';
-import { SelectField } from '../../components/forms/SelectField';
+import { DateField } from '../../components/forms/DateField';
 import { useAppState, useCore, useToday } from '../../hooks/useCore';
-import { useDialogs } from '../../hooks/useDialogs';
-import { formatDate } from '../../i18n/format';
 import { translateValidationError } from '../../i18n/validation';
 import { holidayInputSchema } from '../../planner/validation';
+import type { IsoDate } from '../../types/dates';
 import type { HolidayInput } from '../../types/family';
 import type { ScreenProps } from '../../types/navigation';
 import { EditorScreen } from './components/EditorScreen';
@@ -18,7 +17,6 @@ const DATE_FIELDS = ['startDate', 'endDate'] as const;
 export function HolidayEditorScreen({ route }: ScreenProps<'HolidayEditor'>) {
   const { t } = useTranslation();
   const { family } = useCore();
-  const { pickDate } = useDialogs();
   const today = useToday();
   const createDeletion = useConfirmedDeletion();
   const { schoolId, holidayId } = route.params;
@@ -35,14 +33,10 @@ export function HolidayEditorScreen({ route }: ScreenProps<'HolidayEditor'>) {
     },
   });
 
-  async function changeDate(field: (typeof DATE_FIELDS)[number]) {
-    const date = await pickDate(
-      t(`family.holiday.${field}`),
-      form.getValues(field),
-    );
-    if (date === undefined) {
-      return;
-    }
+  async function changeDate(
+    field: (typeof DATE_FIELDS)[number],
+    date: IsoDate,
+  ) {
     form.setValue(field, date, { shouldDirty: true });
     if (field === 'startDate' && date > form.getValues('endDate')) {
       form.setValue('endDate', date);
@@ -73,13 +67,12 @@ export function HolidayEditorScreen({ route }: ScreenProps<'HolidayEditor'>) {
         placeholder={t('family.holiday.namePlaceholder')}
       />
       {DATE_FIELDS.map(field => (
-        <SelectField
+        <DateField
           key={field}
-          icon="calendar-outline"
           label={t(`family.holiday.${field}`)}
-          value={formatDate(form.watch(field), today)}
+          date={form.watch(field)}
           error={translateValidationError(form.formState.errors[field])}
-          onPress={() => changeDate(field)}
+          onChange={date => changeDate(field, date)}
         />
       ))}
     </EditorScreen>

@@ -32,7 +32,7 @@ export function SchoolScreen({ route }: ScreenProps<'School'>) {
   });
   const renameButton = (
     <IconButton
-      icon="pencil-outline"
+      icon="pencil"
       colour="primary"
       label={t('family.school.rename')}
       onPress={() => openEditor('SchoolEditor', { schoolId })}

@@ -6,6 +6,7 @@ import { ListCard } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListSection } from '../../components/common/ListSection';
 import { LoadError } from '../../components/common/LoadError';
+import { PrivacyLine } from '../../components/common/PrivacyLine';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useCalendarActions } from '../../hooks/useCalendarActions';
@@ -16,7 +17,6 @@ import { isOpen } from '../../planner/week';
 import type { ScreenProps } from '../../types/navigation';
 import { ItemRow } from '../item/components/ItemRow';
 import { useItemActions } from '../item/hooks/useItemActions';
-import { PrivacyLine } from '../review/components/PrivacyLine';
 import { LetterRow } from './components/LetterRow';
 
 export function ImportDetailScreen({ route }: ScreenProps<'ImportDetail'>) {

@@ -62,6 +62,7 @@ export function PasteTextScreen({ navigation }: ScreenProps<'PasteText'>) {
         placeholder={t('inbox.paste.placeholder')}
         hint={t('inbox.paste.hint')}
         multiline
+        scrollEnabled
         autoFocus
         autoCorrect={false}
         style={styles.input}

@@ -15,7 +15,9 @@ export function SettingsScreen() {
   return (
     <Screen
       isTab
-      header={<ScreenHeader title={t('settings.title')} leadingAction="none" />}
+      header={
+        <ScreenHeader title={t('common.tabs.Settings')} leadingAction="none" />
+      }
     >
       <ReminderSettings />
       <CalendarSettings />
@@ -30,7 +32,7 @@ export function SettingsScreen() {
         />
         <ListRow
           icon="document-text-outline"
-          title={t('settings.terms')}
+          title={t('purchases.terms.title')}
           hasChevron
           onPress={() => navigation.navigate('Terms')}
         />

@@ -4,7 +4,7 @@ import { open as openSqlite } from '@op-engineering/op-sqlite';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import SystemPicker from '@react-native-community/datetimepicker';
 import * as DocumentPicker from '@react-native-documents/picker';
-import { AppState, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 import CalendarEvents from 'react-native-calendar-events';
 import HapticFeedback from 'react-native-haptic-feedback';
 import * as ImagePicker from 'react-native-image-picker';
@@ -26,6 +26,7 @@ import {
   createPhoneHaptics,
   createPhoneLifecycle,
   createPhoneLinks,
+  createPhoneScreenReader,
   createPhoneShareSheet,
 } from './device';
 import { createDoneQueue } from './doneQueue';
@@ -72,6 +73,7 @@ export function createPhoneServices(): Services {
     widget: createPhoneWidget(NativeWidget),
     shareSheet: createPhoneShareSheet(Share),
     haptics: createPhoneHaptics(HapticFeedback),
+    screenReader: createPhoneScreenReader(AccessibilityInfo),
     links: createPhoneLinks(Linking),
     billing: IS_VERIFY_SERVER_CONFIGURED ? billing : disableSales(billing),
     purchaseVerifier: createHttpPurchaseVerifier(

@@ -1,6 +1,7 @@
 import type SystemPickerComponent from '@react-native-community/datetimepicker';
-import { usePalette } from '../../hooks/useTheme';
+import { useCallback } from 'react';
 import { PickerSheet } from '../../components/dialogs/PickerSheet';
+import { usePalette } from '../../hooks/useTheme';
 import {
   timeToLocalDate,
   toIsoDate,
@@ -29,11 +30,16 @@ export function createPhoneDateTimePicker(
     onCancel,
   }: DateTimePickerProps) {
     const { decode, encode } = CODEC_BY_MODE[mode];
+    // The library reopens the dialog whenever a callback's identity changes.
+    const handleValueChange = useCallback(
+      (_event: unknown, date: Date) => onConfirm(encode(date)),
+      [encode, onConfirm],
+    );
     return (
       <SystemPicker
         mode={mode}
         value={decode(initialValue)}
-        onValueChange={(_event, date) => onConfirm(encode(date))}
+        onValueChange={handleValueChange}
         onDismiss={onCancel}
         onError={onCancel}
       />

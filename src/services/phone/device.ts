@@ -1,7 +1,13 @@
-import type { AppState, Linking } from 'react-native';
+import type { AccessibilityInfo, AppState, Linking } from 'react-native';
 import type HapticFeedback from 'react-native-haptic-feedback';
 import type Share from 'react-native-share';
-import type { Haptics, Lifecycle, Links, ShareSheet } from '../device';
+import type {
+  Haptics,
+  Lifecycle,
+  Links,
+  ScreenReader,
+  ShareSheet,
+} from '../device';
 
 export function createPhoneLifecycle(
   appState: Pick<typeof AppState, 'addEventListener'>,
@@ -22,6 +28,14 @@ export function createPhoneHaptics(
   hapticFeedback: Pick<typeof HapticFeedback, 'trigger'>,
 ): Haptics {
   return { playSuccess: () => hapticFeedback.trigger('notificationSuccess') };
+}
+
+export function createPhoneScreenReader(
+  accessibilityInfo: Pick<typeof AccessibilityInfo, 'sendAccessibilityEvent'>,
+): ScreenReader {
+  return {
+    focusView: view => accessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  };
 }
 
 export function createPhoneShareSheet(

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ChildDot } from '../../../components/common/ChildDot';
+import { getChildRowProps } from '../../../components/common/childRow';
 import { ListRow } from '../../../components/common/ListRow';
 import { ListSection } from '../../../components/common/ListSection';
 import { useAppState } from '../../../hooks/useCore';
@@ -17,8 +17,7 @@ export function ChildrenSection() {
       {children.map(child => (
         <ListRow
           key={child.id}
-          leading={<ChildDot colour={child.colour} size={22} />}
-          title={child.name}
+          {...getChildRowProps(child)}
           subtitle={joinDetails([
             schools.find(({ id }) => id === child.schoolId)?.name,
             child.yearGroup,

@@ -1,8 +1,7 @@
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ControlledTextField } from '../../../components/forms/ControlledTextField';
-import { SPACING } from '../../../constants/theme';
+import { FieldColumns } from '../../../components/forms/FieldColumns';
 
 const FIELD_KEYS = ['yearGroup', 'className'] as const;
 
@@ -14,31 +13,24 @@ interface YearGroupFieldsProps<Values extends FieldValues> {
   >;
 }
 
-/** The year group and class fields, side by side where they fit. */
 export function YearGroupFields<Values extends FieldValues>({
   control,
   fieldNames,
 }: YearGroupFieldsProps<Values>) {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    <FieldColumns>
       {FIELD_KEYS.map(key => (
-        <View key={key} style={styles.column}>
-          <ControlledTextField
-            control={control}
-            name={fieldNames[key]}
-            label={t(`family.child.${key}`)}
-            placeholder={t(`family.child.${key}Placeholder`)}
-            isOptional
-            autoCapitalize="words"
-          />
-        </View>
+        <ControlledTextField
+          key={key}
+          control={control}
+          name={fieldNames[key]}
+          label={t(`family.child.${key}`)}
+          placeholder={t(`family.child.${key}Placeholder`)}
+          isOptional
+          autoCapitalize="words"
+        />
       ))}
-    </View>
+    </FieldColumns>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  column: { flexGrow: 1, flexBasis: 150 },
-});

@@ -10,8 +10,9 @@ import { KindIcon } from '../../../components/common/KindIcon';
 import { ListRow } from '../../../components/common/ListRow';
 import { Logo } from '../../../components/common/Logo';
 import { CHILD_COLOURS, SPACING } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 
-const ICON_SIZE = 28;
+const ICON_SIZE = 24;
 const SELECTED = <CheckMark shape="square" isChecked />;
 const OPEN = <CheckMark shape="circle" isChecked={false} />;
 
@@ -65,30 +66,30 @@ interface IntroIllustrationProps {
 
 export function IntroIllustration({ panel }: IntroIllustrationProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <GradientCard style={styles.card}>
       <Logo />
       <AppText variant="title" colour="onHero" style={styles.name}>
         {t('common.appName')}
       </AppText>
-      <ListCard>
-        {ROWS_BY_PANEL[panel].map(({ textKey, ...rowProps }) => (
-          <ListRow
-            key={textKey}
-            title={t(`onboarding.${textKey}`)}
-            {...rowProps}
-          />
-        ))}
-      </ListCard>
+      {!isLargeText && (
+        <ListCard style={styles.rows}>
+          {ROWS_BY_PANEL[panel].map(({ textKey, ...rowProps }) => (
+            <ListRow
+              key={textKey}
+              title={t(`onboarding.${textKey}`)}
+              {...rowProps}
+            />
+          ))}
+        </ListCard>
+      )}
     </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.xl, paddingTop: SPACING.xxl, marginTop: SPACING.md },
-  name: {
-    marginTop: SPACING.sm,
-    marginBottom: SPACING.xl,
-    textAlign: 'center',
-  },
+  name: { marginTop: SPACING.sm, textAlign: 'center' },
+  rows: { marginTop: SPACING.xl },
 });

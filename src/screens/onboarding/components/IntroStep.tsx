@@ -34,7 +34,6 @@ export function IntroStep({ onComplete }: IntroStepProps) {
             variant="neutral"
             label={t(previousPanel ? 'common.back' : 'onboarding.skip')}
             onPress={previousPanel ? showPreviousPanel : onComplete}
-            style={styles.secondaryButton}
           />
           <Button
             label={t(nextPanel ? 'onboarding.next' : 'onboarding.start')}
@@ -91,6 +90,5 @@ const createStyles = (palette: Palette) =>
     },
     currentDot: { width: 24, backgroundColor: palette.primary },
     buttons: { flexDirection: 'row', gap: SPACING.md },
-    secondaryButton: { minWidth: 100 },
     primaryButton: { flex: 1 },
   });

@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import type { ProductType } from '../../../constants/products';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAsyncValue } from '../../../hooks/useAsyncValue';
 import { useAppState, useCore } from '../../../hooks/useCore';
 import { useToast } from '../../../hooks/useToast';
@@ -26,6 +26,7 @@ export function usePaywall() {
     null,
   );
   const [notice, setNotice] = useState<PaywallNotice | null>(null);
+  useAnnouncement(notice && t(`purchases.outcomes.${notice}`));
   useCloseWhenPurchased(isPurchasedStatus(status));
 
   async function runAction(
@@ -38,9 +39,6 @@ export function usePaywall() {
     setRunningAction(null);
     if (outcome !== 'verified' && outcome !== 'cancelled') {
       setNotice(outcome);
-      AccessibilityInfo.announceForAccessibility(
-        t(`purchases.outcomes.${outcome}`),
-      );
     }
   }
 

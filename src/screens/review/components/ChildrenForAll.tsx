@@ -1,10 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ChildDot } from '../../../components/common/ChildDot';
-import { Chip } from '../../../components/common/Chip';
-import { SPACING } from '../../../constants/theme';
+import { Chip, ChipScroller } from '../../../components/common/Chip';
 import { useAppState } from '../../../hooks/useCore';
 
 interface ChildrenForAllProps {
@@ -29,13 +27,7 @@ export const ChildrenForAll = memo(function ChildrenForAllContent({
     );
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScroller>
       <AppText aria-hidden variant="label" colour="textSecondary">
         {t('review.children.forAll')}
       </AppText>
@@ -50,15 +42,6 @@ export const ChildrenForAll = memo(function ChildrenForAllContent({
           onPress={() => toggleChild(id)}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
-});
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.lg, marginTop: SPACING.xs },
-  content: {
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg + SPACING.xs,
-  },
 });

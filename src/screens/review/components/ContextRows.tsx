@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChildDot } from '../../../components/common/ChildDot';
+import { getChildRowProps } from '../../../components/common/childRow';
 import { ListRow } from '../../../components/common/ListRow';
 import { useAppState, useToday } from '../../../hooks/useCore';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -21,14 +21,19 @@ export const FamilyRow = memo(function FamilyRowContent() {
       title: t('review.children.fix'),
       message: t('review.children.fixHint'),
       options: [
-        ...children.map(({ id, name, colour, yearGroup, className }) => ({
-          value: { childId: id },
-          title: name,
+        ...children.map(child => ({
+          value: { childId: child.id },
+          ...getChildRowProps(child),
           subtitle:
-            joinDetails([yearGroup, className]) || t('review.children.noYear'),
-          leading: <ChildDot colour={colour} size={22} />,
+            joinDetails([child.yearGroup, child.className]) ||
+            t('review.children.noYear'),
         })),
-        { value: {}, title: t('review.children.add'), icon: 'add' },
+        {
+          value: {},
+          title: t('family.child.add'),
+          icon: 'add-circle-outline',
+          colour: 'primary',
+        },
       ],
     });
     if (params) {

@@ -41,4 +41,6 @@ export function DraftListHeader({ state }: DraftListHeaderProps) {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingTop: SPACING.xs },
+});

@@ -1,11 +1,16 @@
 import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { AppText, MAX_FONT_SCALE } from '../../../components/common/AppText';
+import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import { createFieldBoxStyles } from '../../../components/forms/Field';
 import { MAX_TITLE_LENGTH } from '../../../constants/limits';
-import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../../../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../../constants/theme';
 import { usePalette, useThemedStyles } from '../../../hooks/useTheme';
 
 interface DraftTitleProps {
@@ -30,11 +35,16 @@ export function DraftTitle({ title, onChange }: DraftTitleProps) {
         placeholder={t('review.draft.untitled')}
         placeholderTextColor={palette.textSecondary}
         maxLength={MAX_TITLE_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.content}
         enterKeyHint="done"
         onChangeText={text => startTransition(() => onChange(text))}
         onBlur={() => setIsEditing(false)}
-        style={[boxStyles.box, styles.input, { color: palette.text }]}
+        style={[
+          boxStyles.box,
+          boxStyles.focused,
+          styles.input,
+          { color: palette.text },
+        ]}
       />
     );
   }

@@ -14,6 +14,9 @@ import { DraftList, type DraftListHandle } from './DraftList';
 import { LetterView } from './LetterView';
 import { ReviewHeader, type ReviewTab } from './ReviewHeader';
 
+/** A list that was hidden cannot scroll until it has been laid out again. */
+const LAYOUT_DELAY_MS = 100;
+
 interface DraftsViewProps {
   reading: ShareReading;
 }
@@ -50,7 +53,10 @@ export function DraftsView({ reading }: DraftsViewProps) {
       }),
     });
     selectTab('found');
-    listRef.current?.scrollToDraft(firstInvalid.draft.id);
+    setTimeout(
+      () => listRef.current?.scrollToDraft(firstInvalid.draft.id),
+      LAYOUT_DELAY_MS,
+    );
   }
 
   return (
@@ -86,8 +92,8 @@ export function DraftsView({ reading }: DraftsViewProps) {
         </View>
       }
     >
-      {/* The list stays laid out below the letter, and so keeps its offset. */}
-      <View aria-hidden={tab !== 'found'} style={styles.fill}>
+      {/* The list stays mounted, and so keeps its scroll offset. */}
+      <View style={tab === 'found' ? styles.fill : styles.hidden}>
         <DraftList ref={listRef} state={state} />
       </View>
       {tab === 'letter' && <LetterView letter={reading.letter} />}
@@ -98,4 +104,5 @@ export function DraftsView({ reading }: DraftsViewProps) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.md },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
 });

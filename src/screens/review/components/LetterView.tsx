@@ -25,7 +25,7 @@ export function LetterView({ letter: { files, document } }: LetterViewProps) {
   const showText = () => setIsText(true);
 
   return (
-    <View style={styles.layer}>
+    <View style={styles.container}>
       <View style={styles.frame}>
         {isText && <LetterText blocks={document.blocks} />}
         {!isText && pdf && <PdfViewer path={pdf.path} onError={showText} />}
@@ -46,12 +46,10 @@ export function LetterView({ letter: { files, document } }: LetterViewProps) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    layer: {
-      position: 'absolute',
-      inset: 0,
+    container: {
+      flex: 1,
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.xs,
-      backgroundColor: palette.background,
     },
     frame: {
       flex: 1,

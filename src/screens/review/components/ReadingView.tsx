@@ -5,13 +5,13 @@ import { LoadingCards } from '../../../components/animations/LoadingCards';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
+import { PrivacyLine } from '../../../components/common/PrivacyLine';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { type Palette, RADIUS } from '../../../constants/theme';
 import { useThemedStyles } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/format';
 import type { ReadingProgress } from '../../../types/reading';
-import { PrivacyLine } from './PrivacyLine';
 
 interface ReadingViewProps {
   progress: ReadingProgress;
@@ -43,7 +43,7 @@ export function ReadingView({ progress, onSkipModel }: ReadingViewProps) {
       }
     >
       <Card>
-        <AppText variant="subheading" aria-live="polite">
+        <AppText variant="subheading" accessibilityLiveRegion="polite">
           {joinDetails([
             t(`review.reading.${stage}`),
             totalCount > 1 &&

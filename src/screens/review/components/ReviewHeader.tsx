@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PrivacyLine } from '../../../components/common/PrivacyLine';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { SPACING } from '../../../constants/theme';
 import { joinDetails } from '../../../i18n/format';
 import { formatShareName } from '../../../i18n/formatShare';
 import type { IncomingShare } from '../../../services/incomingShares';
-import { PrivacyLine } from './PrivacyLine';
 
 export type ReviewTab = 'found' | 'letter';
 

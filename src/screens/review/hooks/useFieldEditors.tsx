@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChildDot } from '../../../components/common/ChildDot';
+import { getChildRowProps } from '../../../components/common/childRow';
 import { KindTile } from '../../../components/common/KindIcon';
 import { useCore } from '../../../hooks/useCore';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -54,11 +54,12 @@ export function useFieldEditors(): FieldEditors {
 
     async function chooseChildren({ childIds }: ReviewDraft) {
       const title = t('review.children.title');
-      const options = store.getState().children.map(({ id, name, colour }) => ({
-        value: id,
-        title: name,
-        leading: <ChildDot colour={colour} size={22} />,
-      }));
+      const options = store
+        .getState()
+        .children.map(child => ({
+          value: child.id,
+          ...getChildRowProps(child),
+        }));
       const severalOption = {
         value: SEVERAL_CHILDREN,
         title: t('review.children.several'),
@@ -74,8 +75,9 @@ export function useFieldEditors(): FieldEditors {
                 ...(options.length > 1 ? [severalOption] : []),
                 {
                   value: NEW_CHILD,
-                  title: t('review.children.add'),
-                  icon: 'add',
+                  title: t('family.child.add'),
+                  icon: 'add-circle-outline',
+                  colour: 'primary',
                 },
               ],
             });

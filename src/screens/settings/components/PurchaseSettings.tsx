@@ -80,7 +80,7 @@ function RestoreRow() {
       trailing={
         isRestoring && (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
             color={palette.primary}
           />
         )

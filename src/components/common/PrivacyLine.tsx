@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 interface PrivacyLineProps {
   text: string;
