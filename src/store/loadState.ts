@@ -1,6 +1,7 @@
 import {
   listAdults,
   listChildren,
+  listHolidays,
   listSchools,
 } from '../database/queries/family';
 import { listUpcomingOccurrences } from '../database/queries/itemRecords';
@@ -22,6 +23,8 @@ import { isDeepEqual } from '../utils/equality';
 import type { DataState } from './state';
 
 type WeekView = Pick<DataState, 'today' | 'weekStart' | 'childFilterId'>;
+
+const HOLIDAY_HISTORY_DAYS = 365;
 
 function reuseIfEqual<Value>(previous: Value | undefined, next: Value): Value {
   return previous !== undefined && isDeepEqual(previous, next)
@@ -97,6 +100,10 @@ export async function loadDataState(
   const schools = (await listSchools(database)).filter(school =>
     children.some(child => child.schoolId === school.id),
   );
+  const holidays = await listHolidays(
+    database,
+    addDaysToDate(today, -HOLIDAY_HISTORY_DAYS),
+  );
   const series = summarizeSeries(
     projection.activeSeries,
     await listUpcomingOccurrences(database, today),
@@ -116,7 +123,7 @@ export async function loadDataState(
     children: reuseEntities(previous.children, children),
     adults: reuseEntities(previous.adults, await listAdults(database)),
     schools: reuseEntities(previous.schools, schools),
-    holidays: reuseEntities(previous.holidays, projection.holidays),
+    holidays: reuseEntities(previous.holidays, holidays),
     series: reuseEntities(previous.series, series),
     overdueItems: reuseEntities(previous.overdueItems, overdueItems),
   };

@@ -14,6 +14,7 @@ export interface DataState {
   adults: Adult[];
   /** The schools that a child attends. */
   schools: School[];
+  /** Excludes those that ended over a year ago. */
   holidays: Holiday[];
   series: SeriesSummary[];
   /** The Monday of the week in view. */

@@ -97,6 +97,14 @@ describe('a holiday that has ended', () => {
       }),
     ).rejects.toMatchObject({ code: 'holidayEnded' }));
 
+  test('is not listed a year later, but still applies', async () => {
+    await app.setTime('2028-03-01');
+    await app.core.family.updateChild(sam.id, { schoolName: 'Riverside' });
+    await addHoliday(app, sam.schoolId, '2027-02-01', '2027-02-02');
+    expect(app.getState().holidays).toEqual([]);
+    expect(await listDatesUntil(app, '2027-02-28')).toEqual(['2027-02-23']);
+  });
+
   test('can be renamed', async () => {
     await app.core.family.updateHoliday(holiday.id, {
       ...holiday,

@@ -1,4 +1,6 @@
+import type { IsoDate } from '../../types/dates';
 import type { Adult, Child, Holiday, School } from '../../types/family';
+import { MIN_DATE } from '../../utils/dateOrder';
 import type { Database } from '../schema';
 
 export function listChildren(database: Database): Promise<Child[]> {
@@ -25,10 +27,15 @@ export function listSchools(database: Database): Promise<School[]> {
   return database.selectFrom('schools').selectAll().orderBy('name').execute();
 }
 
-export function listHolidays(database: Database): Promise<Holiday[]> {
+/** Omits the holidays that ended before `fromDate`. */
+export function listHolidays(
+  database: Database,
+  fromDate: IsoDate = MIN_DATE,
+): Promise<Holiday[]> {
   return database
     .selectFrom('holidays')
     .selectAll()
+    .where('endDate', '>=', fromDate)
     .orderBy('startDate')
     .execute();
 }

@@ -36,13 +36,14 @@ export interface Projection {
 
 export async function loadProjection(database: Database): Promise<Projection> {
   const activeSeries = await listActiveSeries(database);
+  const fromDate = getEarliestPeriodStart(activeSeries);
   return {
     activeSeries,
-    holidays: await listHolidays(database),
+    holidays: await listHolidays(database, fromDate),
     storedIds: await getStoredOccurrenceIds(
       database,
       activeSeries.map(series => series.id),
-      getEarliestPeriodStart(activeSeries),
+      fromDate,
     ),
   };
 }

@@ -40,11 +40,12 @@ export async function materializeSeries(
     return;
   }
   const firstDate = getEarliestDate([changedFrom, today]);
-  const holidays = await listHolidays(database);
+  const firstPeriodStart = getEarliestPeriodStart(seriesList, firstDate);
+  const holidays = await listHolidays(database, firstPeriodStart);
   const records = await listOccurrenceRecords(
     database,
     seriesList.map(series => series.id),
-    getEarliestPeriodStart(seriesList, firstDate),
+    firstPeriodStart,
   );
   const recordsBySeriesId = groupBy(
     records,
