@@ -37,7 +37,7 @@ export type DraftWarning =
   /** The model returned a value that the letter's text does not contain. */
   | { type: 'unsupportedValue'; field: 'title' | 'date' | 'amount' | 'child' };
 
-/** A letter's announcement that an event has moved or is cancelled. */
+/** A letter's announcement that an event, deadline or repeat has moved or is cancelled. */
 export interface ScheduleChange {
   type: 'moved' | 'cancelled';
   previousDate: IsoDate | null;

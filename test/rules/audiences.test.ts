@@ -108,3 +108,11 @@ test('a child with no year group is not excluded by one', () => {
     readDrafts('Year 6 should bring a torch on 4 February.'),
   ).toMatchObject([{ childIds: ['Sam'] }]);
 });
+
+test('a cancellation for one year is for that year only', () => {
+  expect(
+    readChildIds(
+      '# Newsletter\nThere is no swimming for Year 4 on 28 January.',
+    ),
+  ).toEqual([['Sam']]);
+});

@@ -168,3 +168,63 @@ test('a day on which school is open does not take the title of a closure heading
     'School is in session',
   ]);
 });
+
+describe('follow-up letters', () => {
+  test.each([
+    [
+      'The deadline to pay for swimming has been extended to 25 January.',
+      'money',
+      '2027-01-25',
+      null,
+    ],
+    [
+      'The disco on 11 February now starts at 6pm.',
+      'event',
+      '2027-02-11',
+      '2027-02-11',
+    ],
+    [
+      'From next week PE will be on Fridays instead of Tuesdays. Please send PE kit every Friday.',
+      'kit',
+      '2027-01-15',
+      '2027-01-12',
+    ],
+  ])('"%s" moves a saved %s item', (text, kind, dueDate, previousDate) => {
+    expect(readCheckedDrafts(text)).toMatchObject([
+      { kind, dueDate, scheduleChange: { type: 'moved', previousDate } },
+    ]);
+  });
+
+  test('a new price with a deadline is a charge', () => {
+    expect(
+      readCheckedDrafts(
+        'From 1 February dinner money goes up to £13.25 a week, due every Monday.',
+      ),
+    ).toMatchObject([{ dueDate: '2027-02-01', amount: { minorUnits: 1325 } }]);
+  });
+});
+
+describe('holidays', () => {
+  test.each([
+    'We break up on Thursday 25 March and return on Monday 12 April.',
+    '- Term ends: 25 March\n- Term starts: 12 April',
+  ])('"%s" implies a closure between its dates', text => {
+    expect(readCheckedDrafts(text)).toMatchObject([
+      { dueDate: '2027-03-25', isSchoolClosure: false },
+      {
+        title: 'School holidays',
+        dueDate: '2027-03-26',
+        endDate: '2027-04-09',
+        isSchoolClosure: true,
+      },
+      { dueDate: '2027-04-12', isSchoolClosure: false },
+    ]);
+  });
+
+  test('a stated holiday is not added again', () => {
+    const drafts = readDrafts(
+      '- Term ends: 25 March\n- Easter holidays: 26 March - 9 April\n- Term starts: 12 April',
+    );
+    expect(drafts.filter(draft => draft.isSchoolClosure)).toHaveLength(1);
+  });
+});

@@ -184,3 +184,14 @@ describe('notes', () => {
     ).toMatchObject([{ notes: 'Where: Main hall' }]);
   });
 });
+
+test('a form takes its subject from the payment beside it', () => {
+  expect(
+    readDrafts(
+      'The farm trip payment of £12 and the consent form are due on Friday.',
+    ),
+  ).toMatchObject([
+    { title: 'Return farm trip consent form' },
+    { kind: 'money' },
+  ]);
+});

@@ -47,6 +47,7 @@ export const drafts = {
     namedEarlyFinish: '{{name}}: early finish',
     closed: 'School closed',
     noSchool: 'No school',
+    holiday: 'School holidays',
     earlyFinish: 'School closes early',
     termEnd: 'Last day of term',
     termStart: 'Back to school',

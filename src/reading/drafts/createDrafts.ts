@@ -69,8 +69,10 @@ export function createDrafts(
       sourceLine: getSentenceText(statement.clause),
       highlights: listHighlights(statement),
       warnings,
-      isSchoolClosure: isEvent && statement.type === 'closure',
-      scheduleChange: isEvent ? statement.change : null,
+      isSchoolClosure:
+        isEvent &&
+        (statement.type === 'closure' || statement.type === 'holiday'),
+      scheduleChange: statement.change,
     };
   });
 }

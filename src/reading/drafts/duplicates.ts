@@ -140,15 +140,11 @@ export function mergeGroup(group: Candidate[]): Candidate {
   const statement = {
     ...best.statement,
     time: statements.find(({ time }) => time)?.time ?? null,
+    change: statements.find(({ change }) => change)?.change ?? null,
     date:
       statements.find(({ date }) => date?.endDate)?.date ?? best.statement.date,
   };
-  if (statement.kind === 'event') {
-    statement.change =
-      statements
-        .filter(other => other.kind === 'event')
-        .find(other => other.change)?.change ?? null;
-  } else if (statement.kind === 'kit') {
+  if (statement.kind === 'kit') {
     const requests = statements.filter(other => other.kind !== 'event');
     const list = requests.find(other => other.action === 'pack');
     const stated = requests.filter(other => !other.isImplied);

@@ -41,8 +41,9 @@ export function createEventTitle(event: EventStatement): string {
   switch (type) {
     case 'closure':
       return createClosureTitle(event, name);
+    case 'holiday':
     case 'termStart':
-      return name ?? fillTemplate('drafts.event.termStart');
+      return name ?? fillTemplate(`drafts.event.${type}`);
     case 'earlyFinish':
     case 'termEnd': {
       const title =

@@ -64,7 +64,11 @@ export function markNegation(sentence: Token[]): void {
     } else if (token.tags.waiver) {
       negateSubject(sentence, index, scopeStart);
     } else {
-      token.isNegated = isNegating;
+      // "No swimming for Year 4" still addresses Year 4.
+      token.isNegated =
+        isNegating &&
+        (!token.tags.audience ||
+          getToken(sentence, index - 1).tags.negator === true);
       isNegating ||= Boolean(token.tags.negator || token.tags.provision);
     }
   });

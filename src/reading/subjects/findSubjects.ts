@@ -3,6 +3,7 @@ import type { LetterMentions } from '../mentions/types';
 import { applyScheduleChanges } from './events/changes';
 import { isSchoolDayType } from './events/events';
 import { classifyTags } from './events/eventTypes';
+import { addHolidays } from './events/holidays';
 import { mergeReturnDates } from './events/returns';
 import { linkDeadlines } from './links/linkDeadlines';
 import { linkEvents } from './links/linkEvents';
@@ -81,14 +82,17 @@ export function findSubjects({
   baseDate,
 }: LetterMentions): LetterSubjects {
   const outline = buildOutline(removeBoilerplate(clauses));
-  const stated = applyScheduleChanges(findStatements(outline));
+  const stated = applyScheduleChanges(
+    findStatements(outline, baseDate),
+    baseDate,
+  );
   const current = mergeReturnDates(
     removeScheduleBounds(removeNews(stated, baseDate)),
   );
   adoptSections(outline, current);
   const linked = linkDeadlines(linkEvents(current));
   return {
-    statements: removeRedundancies(linked),
+    statements: addHolidays(removeRedundancies(linked)),
     audience: outline.audience,
   };
 }

@@ -1,6 +1,7 @@
 import type { IsoDate, Weekday } from '../../types/dates';
 import { addDaysToDate, getWeekday } from '../../utils/dates';
 import { findNextWeekday } from '../mentions/dates/calendarDates';
+import { getNextWeekStart } from '../mentions/dates/resolveDate';
 import { findTagIndex, getToken, hasKey } from '../mentions/tokens';
 import type { Clause, DateMention, Repeat } from '../mentions/types';
 import { getDateIntroducer, hasDeadline } from './mood';
@@ -182,7 +183,10 @@ function getCourseEnd(
 }
 
 /** Returns the repeat of a clause, with the start and end that its section states. */
-export function findSchedule(source: Source): Schedule | null {
+export function findSchedule(
+  source: Source,
+  baseDate: IsoDate,
+): Schedule | null {
   const { clause, section, index } = source;
   const isOneClosure = clause.tags.closed && clause.dates.length > 0;
   const repeat = isOneClosure ? null : findRepeat(source);
@@ -216,6 +220,14 @@ export function findSchedule(source: Source): Schedule | null {
       schedule.endDate ??= isEnd ? date.date : date.endDate;
       schedule.boundClauses.push(other);
     }
+  }
+  if (
+    clauses.some(
+      ({ tags, tokens }) =>
+        tags.nextWeek && (tags.start || hasKey(tokens, 'from')),
+    )
+  ) {
+    schedule.startDate ??= getNextWeekStart(baseDate);
   }
   const weekCount = clauses
     .filter(other => !other.tags.amount)

@@ -1,3 +1,4 @@
+import type { IsoDate } from '../../types/dates';
 import { FRIDAY } from '../mentions/dates/resolveDate';
 import { findTagIndex, getToken, isContentWord } from '../mentions/tokens';
 import type { Clause, Line, Token } from '../mentions/types';
@@ -99,7 +100,11 @@ function impliesSportsKit(
   );
 }
 
-function readClause(source: Source, kitList: Line[]): Statement[] {
+function readClause(
+  source: Source,
+  kitList: Line[],
+  baseDate: IsoDate,
+): Statement[] {
   const { clause, section } = source;
   const { tags, tokens, line } = clause;
   const isDated = clause.dates.length > 0 || tags.repeat;
@@ -124,7 +129,7 @@ function readClause(source: Source, kitList: Line[]): Statement[] {
       },
     ];
   }
-  const schedule = isDated ? findSchedule(source) : null;
+  const schedule = isDated ? findSchedule(source, baseDate) : null;
   const hasEvent =
     (isDated || tags.cancelled) &&
     !isDeadline &&
@@ -157,7 +162,10 @@ function readClause(source: Source, kitList: Line[]): Statement[] {
 }
 
 /** Returns the events and requests that each clause states, in reading order. */
-export function findStatements({ sources }: Outline): Statement[] {
+export function findStatements(
+  { sources }: Outline,
+  baseDate: IsoDate,
+): Statement[] {
   const statements: Statement[] = [];
   let listEndIndex = -1;
   sources.forEach((source, index) => {
@@ -173,7 +181,7 @@ export function findStatements({ sources }: Outline): Statement[] {
       const kitList = findKitList(sources, index);
       listEndIndex =
         kitList.length > 0 ? kitList[kitList.length - 1]!.index : listEndIndex;
-      statements.push(...readClause(resolveSameDay(source), kitList));
+      statements.push(...readClause(resolveSameDay(source), kitList, baseDate));
     }
   });
   return statements;

@@ -58,6 +58,7 @@ interface StatementFields extends Source {
   date: DateMention | null;
   time: TimeOfDay | null;
   schedule: Schedule | null;
+  change: ScheduleChange | null;
   /** `null` if the statement is for the audience of the whole letter. */
   audience: Audience | null;
   /** False if the wording may not be an event or a request at all. */
@@ -69,6 +70,7 @@ export type EventType =
   | 'occasion'
   | 'routine'
   | 'closure'
+  | 'holiday' // Implied by a last day of term and a first day back.
   | 'earlyFinish'
   | 'termEnd'
   | 'termStart';
@@ -92,7 +94,6 @@ export interface EventStatement extends StatementFields {
   topic: string | null;
   /** The stems of `name` and `topic`, by which other sentences refer to it. */
   stems: string[];
-  change: ScheduleChange | null;
 }
 
 export type Action =

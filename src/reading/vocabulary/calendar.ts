@@ -74,7 +74,10 @@ export const CALENDAR = {
   moved: `moved, moving to, moves to, postponed, postpone, rescheduled,
     reschedule, rearranged, rearrange, brought forward, put back, pushed back,
     new date, change of date, date change, changed to, changed from, will now,
-    is now on, revised date, switched, extended`,
+    is now on, revised date, switched, extended, from now on`,
+  /** An event keeps its date and changes its time. */
+  retimed: `now starts, now begins, now start at, new time, new start time,
+    change of time, time change, is now at`,
   cancelled: `cancelled, canceled, cancel, cancelling, canceling, called off,
     not go ahead, not be going ahead, not going ahead, no longer take place,
     no longer going ahead, not be running, not running, not take place,

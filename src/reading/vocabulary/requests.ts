@@ -54,10 +54,12 @@ export const AMOUNT_CUES = {
     last years, was, were, spent, paid so far, come through, rrp, in the shops,
     less, budget, has paid, have paid, you paid, income, earn, late fee,
     late collection, contributed, subsidised, subsidized, off, lost, cleared,
-    gift of, valued, refunds, reimbursed, rise, rising, increase, increased,
-    increasing, remains, put, receives, we get, likely, estimated, replacement,
-    to replace, comes back, token, who paid, already paid, already received,
-    rather than, received`,
+    gift of, valued, refunds, reimbursed, remains, put, receives, we get,
+    likely, estimated, replacement, to replace, comes back, token, who paid,
+    already paid, already received, rather than, received`,
+  /** The amount is a new price, and a charge only if it has a deadline. */
+  priceChange: `rise, rises, rising, increase, increases, increased, increasing,
+    go up to, goes up to, going up to`,
   /** The amount applies to some families only. */
   concession: `pupil premium, free school meals, fsm, concession, concessions,
     reduced, sibling, siblings, additional, extra, adults, adult`,

@@ -1,3 +1,6 @@
+import type { IsoDate } from '../../../types/dates';
+import type { ScheduleChange } from '../../../types/drafts';
+import { findNextWeekday } from '../../mentions/dates/calendarDates';
 import { intersects } from '../../mentions/stems';
 import { getToken, hasKey } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
@@ -131,15 +134,46 @@ function extendDeadline(
       clause !== request.clause &&
       clause.sentence === request.clause.sentence,
   );
-  request.date = successor?.date ?? request.date;
-  return successor ? [successor] : [];
+  if (!successor) {
+    return [];
+  }
+  request.change = { type: 'moved', previousDate: request.date?.date ?? null };
+  request.date = successor.date;
+  return [successor];
+}
+
+/** Returns the move that a statement with no former date of its own announces. */
+function findMove(
+  { clause, date, schedule, kind }: Statement,
+  baseDate: IsoDate,
+): ScheduleChange | null {
+  const { moved, retimed, condition } = clause.tags;
+  // "Wednesdays instead of Tuesdays" negates the former repeat.
+  const formerWeekday =
+    schedule &&
+    clause.tokens.find(token => token.tags.repeat && token.isNegated)?.mention
+      ?.repeat?.weekdays[0];
+  if (formerWeekday) {
+    return {
+      type: 'moved',
+      previousDate: findNextWeekday(baseDate, formerWeekday),
+    };
+  }
+  const isMoved =
+    (moved || retimed) && !condition && (kind === 'event' || date || schedule);
+  return isMoved
+    ? { type: 'moved', previousDate: retimed ? date?.date ?? null : null }
+    : null;
 }
 
 /**
  * Applies what the letter moves or cancels. The former date of a moved event is
  * removed, and recorded on the new one.
  */
-export function applyScheduleChanges(statements: Statement[]): Statement[] {
+export function applyScheduleChanges(
+  statements: Statement[],
+  baseDate: IsoDate,
+): Statement[] {
   const formers = new Set(
     statements.filter(
       statement =>
@@ -153,7 +187,6 @@ export function applyScheduleChanges(statements: Statement[]): Statement[] {
   );
   const obsolete = new Set<Statement>();
   statements.forEach((statement, index) => {
-    const { moved, condition } = statement.clause.tags;
     if (formers.has(statement)) {
       const neighbours = [
         ...listAfter(statements, index),
@@ -166,13 +199,8 @@ export function applyScheduleChanges(statements: Statement[]): Statement[] {
           ? changeEvent(statement, neighbours)
           : extendDeadline(statement, neighbours);
       replaced.forEach(other => obsolete.add(other));
-    } else if (
-      statement.kind === 'event' &&
-      moved &&
-      !condition &&
-      !statement.schedule
-    ) {
-      statement.change ??= { type: 'moved', previousDate: null };
+    } else {
+      statement.change ??= findMove(statement, baseDate);
     }
   });
   return statements.filter(statement => !obsolete.has(statement));

@@ -96,7 +96,16 @@ export function classifySchoolDay(clause: Clause): EventType | null {
     !tags.everyone &&
     !tags.schoolType &&
     hasKey(tokens, 'returns');
-  if (tags.termStart && !classifyTags(tags) && !isOtherReturn) {
+  const { termEnd, closed } = clause.sentence.tags;
+  const isReturnFromBreak =
+    (termEnd || closed) &&
+    !tags.closureName &&
+    hasKey(tokens, 'return', 'returning', 'back', 'come back', 'be back');
+  if (
+    (tags.termStart || isReturnFromBreak) &&
+    !classifyTags(tags) &&
+    !isOtherReturn
+  ) {
     return 'termStart';
   }
   return findClosureName(clause) ? 'closure' : null;

@@ -16,6 +16,7 @@ import { findClauseTime, findEventTime, listSittings } from './times';
 const NON_EVENT_INTRODUCERS = new Set(['until', 'since', 'after', 'before']);
 const SCHOOL_DAY_TYPES = new Set<EventType>([
   'closure',
+  'holiday',
   'earlyFinish',
   'termEnd',
   'termStart',

@@ -12,6 +12,10 @@ export function attachEvent(
   return {
     ...request,
     event,
+    // Kit stands in for its repeating event, so it carries the event's change.
+    change:
+      request.change ??
+      (event.schedule && request.kind === 'kit' ? event.change : null),
     audience:
       hasOwnAudience || isSchoolDayType(event.type)
         ? request.audience

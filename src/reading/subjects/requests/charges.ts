@@ -31,6 +31,9 @@ function isExcusedBefore(tokens: Token[], index: number): boolean {
     if (tags.nonCharge && previous.key !== 'be') {
       return true;
     }
+    if (tags.priceChange) {
+      return !hasTag(tokens, 'deadline');
+    }
     const isRequest =
       tags.obligation ||
       tags.need ||

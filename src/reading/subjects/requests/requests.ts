@@ -38,6 +38,7 @@ function createRequest(
         : null,
     schedule: kind === 'form' && !clause.tags.deliverVerb ? null : schedule,
     audience: inheritAudience(source),
+    change: null,
     isClear: true,
     action,
     objects,

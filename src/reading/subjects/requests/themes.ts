@@ -13,7 +13,10 @@ import type { Source } from '../types';
 
 function isThemeNoun({ tags, isNegated }: Token): boolean {
   return (
-    !isNegated && Boolean(tags.kitNoun || tags.clothingNoun || tags.workNoun)
+    !isNegated &&
+    Boolean(
+      tags.outingNoun || tags.kitNoun || tags.clothingNoun || tags.workNoun,
+    )
   );
 }
 
@@ -51,7 +54,13 @@ export function findTheme(source: Source): string | null {
     const theme =
       (name?.endsWith('session') ? null : name) ??
       (nounIndex >= 0
-        ? renderPhrase(clause.line, getNounPhrase(clause.tokens, nounIndex))
+        ? renderPhrase(
+            clause.line,
+            getNounPhrase(clause.tokens, nounIndex).filter(
+              ({ tags }) =>
+                !tags.moneyNoun && !tags.instalmentNoun && !tags.formNoun,
+            ),
+          )
         : null);
     if (theme) {
       return theme;
