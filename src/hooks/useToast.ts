@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { SPACING } from '../constants/theme';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface ToastOptions {
@@ -16,7 +17,8 @@ export function useToast() {
   return useRequiredContext(ToastContext, 'ToastContext');
 }
 
-/** Returns the visible toast's height, or 0 when there is none. */
-export function useToastHeight(): number {
-  return useContext(ToastHeightContext);
+/** Returns the `bottom` at which a floating control clears any toast. */
+export function useFloatingOffset(): number {
+  const toastHeight = useContext(ToastHeightContext);
+  return toastHeight > 0 ? toastHeight + SPACING.xxl : SPACING.lg;
 }

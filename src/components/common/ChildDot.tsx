@@ -1,3 +1,4 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 
@@ -13,6 +14,19 @@ export function ChildDot({ colour, size = 8 }: ChildDotProps) {
         styles.dot,
         { width: size, height: size, backgroundColor: colour },
       ]}
+    />
+  );
+}
+
+/** A glyph for use inside text, where it follows the baseline and text size. */
+export function InlineChildDot({ colour }: Pick<ChildDotProps, 'colour'>) {
+  return (
+    <Ionicons
+      aria-hidden
+      allowFontScaling
+      name="ellipse"
+      size={10}
+      color={colour}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { type Palette, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useTheme';
-import { useToastHeight } from '../../hooks/useToast';
+import { useFloatingOffset } from '../../hooks/useToast';
 import { SpringPressable } from '../animations/SpringPressable';
 import { Icon } from './Icon';
 
@@ -18,8 +18,7 @@ interface FloatingButtonProps {
 /** The "+" button of a tab screen. It moves above a visible toast. */
 export function FloatingButton({ label, onPress }: FloatingButtonProps) {
   const styles = useThemedStyles(createStyles);
-  const toastHeight = useToastHeight();
-  const bottom = toastHeight > 0 ? toastHeight + SPACING.xxl : SPACING.lg;
+  const bottom = useFloatingOffset();
   return (
     <SpringPressable
       role="button"

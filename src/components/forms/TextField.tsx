@@ -41,8 +41,9 @@ export function TextField({
           styles.input,
           { color: palette.text },
           inputProps.multiline && styles.multiline,
-          isFocused && boxStyles.focused,
-          error !== undefined && boxStyles.invalid,
+          error === undefined
+            ? isFocused && boxStyles.focused
+            : boxStyles.invalid,
           style,
         ]}
       />

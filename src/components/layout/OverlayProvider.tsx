@@ -108,5 +108,6 @@ export function OverlayProvider({ children }: OverlayProviderProps) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  closing: { pointerEvents: 'none' },
+  // Absorbs the second tap of a double tap, which would hit the screen below.
+  closing: { pointerEvents: 'box-only' },
 });

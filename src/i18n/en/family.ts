@@ -50,7 +50,6 @@ export const family = {
   school: {
     rename: 'Rename school',
     noHolidays: 'No holidays coming up',
-    nextHoliday: '{{name}}: {{dates}}',
     holidaysHint:
       'Term-time jobs, like PE kit, skip the days when this school is shut.',
     upcomingHolidays: 'Holidays',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { ListSection } from '../../../components/common/ListSection';
 import { useAppState, useToday } from '../../../hooks/useCore';
-import { formatDateRange } from '../../../i18n/format';
+import { formatDateRange, joinDetails } from '../../../i18n/format';
 import { partitionHolidays } from '../../../planner/schoolHolidays';
 
 export function SchoolsSection() {
@@ -16,10 +16,10 @@ export function SchoolsSection() {
   function describeNextHoliday(schoolId: string): string {
     const [next] = partitionHolidays(holidays, schoolId, today).upcoming;
     return next
-      ? t('family.school.nextHoliday', {
-          name: next.name,
-          dates: formatDateRange(next.startDate, next.endDate, today),
-        })
+      ? joinDetails([
+          next.name,
+          formatDateRange(next.startDate, next.endDate, today),
+        ])
       : t('family.school.noHolidays');
   }
 

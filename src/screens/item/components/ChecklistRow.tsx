@@ -6,6 +6,7 @@ import { Checkbox } from '../../../components/common/Checkbox';
 import { KindTile } from '../../../components/common/KindIcon';
 import { Touchable } from '../../../components/common/Touchable';
 import { DISABLED_OPACITY, SPACING } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { ItemKind } from '../../../types/items';
 import { compactDetails, DetailLine, type Details } from './DetailLine';
 import { ICON_BY_ACTION } from './ItemActionList';
@@ -47,6 +48,7 @@ export function ChecklistRow({
   onReschedule,
 }: ChecklistRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [isRemoving, setIsRemoving] = useState(false);
   const isChecked = state === 'done' || isRemoving;
   const isMuted = isChecked || state === 'projected';
@@ -120,9 +122,11 @@ export function ChecklistRow({
             onLongPress={onLongPress}
             style={styles.body}
           >
-            <View style={isMuted && styles.mutedTile}>
-              <KindTile kind={kind} />
-            </View>
+            {!isLargeText && (
+              <View style={[styles.tile, isMuted && styles.mutedTile]}>
+                <KindTile kind={kind} />
+              </View>
+            )}
             <View style={styles.text}>
               <AppText
                 variant={isMuted ? 'body' : 'bodyStrong'}
@@ -158,7 +162,8 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1, marginLeft: SPACING.md, marginRight: SPACING.xs },
+  tile: { marginRight: SPACING.md },
+  text: { flex: 1, marginRight: SPACING.xs },
   mutedTile: { opacity: DISABLED_OPACITY },
   checkedTitle: { textDecorationLine: 'line-through' },
 });

@@ -46,11 +46,11 @@ export function KindField({ kind, onChange }: KindFieldProps) {
 
 interface ChildFieldProps {
   childId: string;
-  error?: string;
+  isInvalid: boolean;
   onChange(childId: string): void;
 }
 
-export function ChildField({ childId, error, onChange }: ChildFieldProps) {
+export function ChildField({ childId, isInvalid, onChange }: ChildFieldProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const children = useAppState(state => state.children);
@@ -58,7 +58,7 @@ export function ChildField({ childId, error, onChange }: ChildFieldProps) {
     <>
       <RadioField
         label={t('item.fields.child')}
-        error={error}
+        error={isInvalid ? t('item.editor.childRequired') : undefined}
         options={children.map(({ id, name, colour }) => ({
           value: id,
           label: name,
@@ -69,7 +69,7 @@ export function ChildField({ childId, error, onChange }: ChildFieldProps) {
       />
       {children.length === 0 && (
         <Button
-          label={t('item.editor.addChild')}
+          label={t('family.child.add')}
           variant="tinted"
           onPress={() => navigation.navigate('ChildEditor', {})}
         />

@@ -1,10 +1,12 @@
 import { Fragment } from 'react';
 import { AppText } from '../../../components/common/AppText';
-import { ChildDot } from '../../../components/common/ChildDot';
+import { InlineChildDot } from '../../../components/common/ChildDot';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import type { Child } from '../../../types/family';
 
 const NO_BREAK_SPACE = '\u00a0';
+/** A detail up to this long, such as a date, stays on one line. */
+const MAX_UNBROKEN_LENGTH = 14;
 
 export interface Detail {
   text: string;
@@ -24,6 +26,12 @@ export function compactDetails(details: Details): Detail[] {
   return details.flatMap(detail => detail || []);
 }
 
+function preventBreaks(text: string): string {
+  return text.length > MAX_UNBROKEN_LENGTH
+    ? text
+    : text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 /** The wrapping line under a title: "● Mia · £12.00 · 8 days late". */
 export function DetailLine({ details }: { details: Details }) {
   return (
@@ -32,15 +40,15 @@ export function DetailLine({ details }: { details: Details }) {
         ({ text, dotColour, icon, isLate }, index) => (
           <Fragment key={index}>
             {index > 0 && `${NO_BREAK_SPACE}· `}
-            {dotColour && <ChildDot colour={dotColour} />}
+            {dotColour && <InlineChildDot colour={dotColour} />}
             {icon && <Icon name={icon} size={13} colour="textSecondary" />}
             {(dotColour ?? icon) && NO_BREAK_SPACE}
             {isLate ? (
               <AppText variant="label" colour="danger">
-                {text.replaceAll(' ', NO_BREAK_SPACE)}
+                {preventBreaks(text)}
               </AppText>
             ) : (
-              text
+              preventBreaks(text)
             )}
           </Fragment>
         ),

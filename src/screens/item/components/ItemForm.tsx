@@ -6,7 +6,6 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useLocale } from '../../../hooks/useCore';
 import { formatMoney } from '../../../i18n/format';
-import { translateValidationError } from '../../../i18n/validation';
 import { getDefaultCurrency } from '../../../utils/locale';
 import { type ItemFormOptions, useItemForm } from '../hooks/useItemForm';
 import { AssigneeField, ChildField, KindField } from './ChoiceFields';
@@ -52,7 +51,7 @@ export function ItemForm(options: ItemFormOptions) {
         render={({ field, fieldState }) => (
           <ChildField
             childId={field.value}
-            error={translateValidationError(fieldState.error)}
+            isInvalid={fieldState.invalid}
             onChange={field.onChange}
           />
         )}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { KindTile } from '../../../components/common/KindIcon';
 import { SPACING } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { isOpen } from '../../../planner/week';
 import type { Item } from '../../../types/items';
 import { useItemPeople } from '../hooks/useItemPeople';
@@ -20,9 +21,10 @@ export function ItemHeading({
   maxTitleLines,
 }: ItemHeadingProps) {
   const { child } = useItemPeople(item);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.heading}>
-      <KindTile kind={item.kind} />
+      {!isLargeText && <KindTile kind={item.kind} />}
       <View style={styles.text}>
         <AppText
           role="heading"

@@ -1,10 +1,9 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { DateField } from '../../../components/forms/DateField';
+import { FieldColumns } from '../../../components/forms/FieldColumns';
 import { TimeField } from '../../../components/forms/TimeField';
 import { RecurrenceField } from '../../../components/recurrence/RecurrenceField';
-import { SPACING } from '../../../constants/theme';
 import { translateValidationError } from '../../../i18n/validation';
 import { alignRecurrencesToDate } from '../../../planner/recurrenceEditing';
 import type { IsoDate } from '../../../types/dates';
@@ -54,19 +53,15 @@ export function ScheduleFields({ form, item, scope }: ScheduleFieldsProps) {
 
   return (
     <>
-      <View style={styles.columns}>
-        <View style={styles.column}>
-          <DateField
-            label={t('item.fields.dueDate')}
-            date={dueDate.value}
-            error={translateValidationError(errors.dueDate)}
-            onChange={changeDueDate}
-          />
-        </View>
-        <View style={styles.column}>
-          <TimeField time={dueTime.value} onChange={dueTime.onChange} />
-        </View>
-      </View>
+      <FieldColumns>
+        <DateField
+          label={t('item.fields.dueDate')}
+          date={dueDate.value}
+          error={translateValidationError(errors.dueDate)}
+          onChange={changeDueDate}
+        />
+        <TimeField time={dueTime.value} onChange={dueTime.onChange} />
+      </FieldColumns>
       {hasEndDateField && (
         <DateField
           label={t('item.fields.endDate')}
@@ -89,8 +84,3 @@ export function ScheduleFields({ form, item, scope }: ScheduleFieldsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  column: { flexGrow: 1, flexBasis: 150 },
-});

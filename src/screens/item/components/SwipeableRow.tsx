@@ -15,6 +15,8 @@ import { useThemedStyles } from '../../../hooks/useTheme';
 const ACTIVATION_DISTANCE = 12;
 const TRIGGER_DISTANCE = 72;
 const ACTION_WIDTH = 104;
+/** The leading strip that is left to the system's back gesture. */
+const BACK_GESTURE_WIDTH = 16;
 const RETURN_TIMING = { duration: 180 };
 
 export interface SwipeAction {
@@ -70,6 +72,7 @@ export function SwipeableRow({
   const panGesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    hitSlop: { left: -BACK_GESTURE_WIDTH },
     onActivate: () => {
       'worklet';
       scheduleOnRN(setIsSwiping, true);

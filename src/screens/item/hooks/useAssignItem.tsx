@@ -32,8 +32,8 @@ export function useAssignItem() {
         { value: null, title: t('item.nobody'), icon: 'remove-circle-outline' },
         {
           value: 'addAdult',
-          title: t('item.assign.addAdult'),
-          icon: 'person-add-outline',
+          title: t('family.adult.add'),
+          icon: 'add-circle-outline',
           colour: 'primary',
         },
       ];

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { ChildDot } from '../../../components/common/ChildDot';
-import { Chip } from '../../../components/common/Chip';
-import { SPACING } from '../../../constants/theme';
+import { Chip, ChipScroller } from '../../../components/common/Chip';
 import { useAppState } from '../../../hooks/useCore';
 import { useWeekActions } from '../hooks/useWeekActions';
 
@@ -13,14 +11,7 @@ export function ChildFilter() {
   const { filterByChild } = useWeekActions();
 
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('week.childFilter')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScroller role="radiogroup" aria-label={t('week.childFilter')}>
       <Chip
         label={t('week.allChildren')}
         isSelected={childFilterId === null}
@@ -35,11 +26,6 @@ export function ChildFilter() {
           onPress={() => filterByChild(id)}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});

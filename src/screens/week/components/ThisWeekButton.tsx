@@ -8,7 +8,7 @@ import { Button } from '../../../components/common/Button';
 import { type Palette, RADIUS, SPACING } from '../../../constants/theme';
 import { useAppState, useToday } from '../../../hooks/useCore';
 import { useThemedStyles } from '../../../hooks/useTheme';
-import { useToastHeight } from '../../../hooks/useToast';
+import { useFloatingOffset } from '../../../hooks/useToast';
 import type { TabParamList } from '../../../types/navigation';
 import { getWeekStart } from '../../../utils/dates';
 import { useWeekActions } from '../hooks/useWeekActions';
@@ -20,7 +20,7 @@ export function ThisWeekButton() {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
   const today = useToday();
   const weekStart = useAppState(state => state.weekStart);
-  const toastHeight = useToastHeight();
+  const bottom = useFloatingOffset();
   const { showWeek } = useWeekActions();
 
   const handleTabPress = useEffectEvent(
@@ -34,9 +34,8 @@ export function ThisWeekButton() {
   if (weekStart === getWeekStart(today)) {
     return null;
   }
-  const marginBottom = toastHeight > 0 ? toastHeight + SPACING.lg : 0;
   return (
-    <FadeUp style={[styles.position, { marginBottom }]}>
+    <FadeUp style={[styles.position, { bottom }]}>
       <Button
         label={t('week.backToThisWeek')}
         icon={weekStart > today ? 'return-up-back' : 'return-up-forward'}
@@ -53,7 +52,6 @@ const createStyles = (palette: Palette) =>
     position: {
       position: 'absolute',
       left: SPACING.lg,
-      bottom: SPACING.lg,
       maxWidth: '68%',
     },
     button: { borderRadius: RADIUS.pill, boxShadow: palette.floatingShadow },

@@ -5,6 +5,7 @@ import { GradientCard } from '../../../components/common/GradientCard';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
 import { type Palette, RADIUS, SPACING } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppState, useLocale, useToday } from '../../../hooks/useCore';
 import { useThemedStyles } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/format';
@@ -50,6 +51,8 @@ export function WeekHero({ sections, onSelectDate }: WeekHeroProps) {
   const weekItems = useFilteredItems('weekItems');
   const hasOverdueItems = useFilteredItems('overdueItems').length > 0;
   const { shiftWeek, sendWeek } = useWeekActions();
+  const title = formatWeekRange(weekStart, today);
+  useAnnouncement(title);
 
   const openItems = weekItems.filter(isOpen);
   const summary = joinDetails([
@@ -65,13 +68,12 @@ export function WeekHero({ sections, onSelectDate }: WeekHeroProps) {
       <View style={styles.titleRow}>
         <AppText
           role="heading"
-          aria-live="polite"
           variant="heading"
           colour="onHero"
           maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
           style={styles.title}
         >
-          {formatWeekRange(weekStart, today)}
+          {title}
         </AppText>
         <HeroButton
           icon="chevron-back"

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChildDot } from '../../../components/common/ChildDot';
+import { getChildRowProps } from '../../../components/common/childRow';
 import { useCore } from '../../../hooks/useCore';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useRunCommand } from '../../../hooks/useRunCommand';
@@ -23,8 +23,7 @@ export function useCopyItem() {
         message: item.title,
         options: siblings.map(child => ({
           value: child,
-          title: child.name,
-          leading: <ChildDot colour={child.colour} size={12} />,
+          ...getChildRowProps(child),
         })),
         initialValues: siblings.length === 1 ? siblings : [],
         confirmLabel: t('item.copy.confirm'),
