@@ -1,26 +1,21 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from '../../App';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestCore } from '../support/createTestCore';
+import { renderApp } from '../support/renderApp';
 
-// Keeps the list's batch timer from rendering outside act().
 jest.useFakeTimers();
 
 async function renderWeek() {
   const haptics = { playSuccess: jest.fn() };
-  const links = { subscribeToDeepLinks: () => () => {} };
-  const app = await createTestCore({ haptics, links });
+  const app = await createTestCore({ haptics });
   await app.addItem({ title: 'PE kit', dueDate: '2027-01-08' });
   await app.core.settings.updateSettings({ isOnboardingComplete: true });
-  render(<App getCore={async () => app.core} />);
-  await act(() => app.core.waitUntilIdle());
+  const { runAndSettle } = await renderApp(app);
   const row = screen.getByRole('button', { name: /^PE kit/ });
 
-  async function runAccessibilityAction(actionName) {
-    await act(async () => {
-      fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
-      await app.core.waitUntilIdle();
-    });
-  }
+  const runAccessibilityAction = actionName =>
+    runAndSettle(() =>
+      fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }),
+    );
   return { haptics, runAccessibilityAction };
 }
 
