@@ -25,7 +25,7 @@ export type DraftFields = Pick<
 export interface DraftEdit {
   fields?: Partial<DraftFields>;
   isChecked?: boolean;
-  isMoveDeclined?: boolean;
+  isUpdateDeclined?: boolean;
   isHolidayAccepted?: boolean;
 }
 
@@ -45,7 +45,8 @@ export interface SavedSource {
 /** Selects the stored data that a letter's drafts are compared with. */
 export interface ComparisonQuery {
   letterHash: string;
-  dates: IsoDate[];
+  /** Formatted `YYYY-MM`, in order. */
+  months: string[];
   /** Also selects every open one-off item. */
   hasScheduleChange: boolean;
 }
@@ -69,11 +70,13 @@ export interface ReviewContext extends ComparisonData {
   series: SeriesSummary[];
 }
 
-/** The effect of a moved or cancelled event on one existing item. */
+/** The effect of a letter on one existing item. */
 export interface ScheduleUpdate {
   item: Item;
   /** `null` deletes the item. */
   changes: Partial<ItemFields> | null;
+  /** Present when the update also applies to the later occurrences of a series. */
+  recurrences?: Recurrence[];
 }
 
 export type ReviewWarning =
@@ -99,7 +102,7 @@ export interface ReviewEntry {
   newChildIds: string[];
   updates: ScheduleUpdate[];
   /** Saves a new item and ignores `updates`. */
-  isMoveDeclined: boolean;
+  isUpdateDeclined: boolean;
   holidays: HolidayInput[];
   isHolidayAccepted: boolean;
 }

@@ -1,4 +1,4 @@
-import type { IsoDate } from '../types/dates';
+import type { DateRange, IsoDate } from '../types/dates';
 
 /** Bounds for open-ended ranges. For comparison only, not for arithmetic. */
 export const MIN_DATE: IsoDate = '1900-01-01';
@@ -16,4 +16,8 @@ export function getLatestDate(dates: readonly IsoDate[]): IsoDate {
     (latest, date) => (date > latest ? date : latest),
     MIN_DATE,
   );
+}
+
+export function containsRange(outer: DateRange, inner: DateRange): boolean {
+  return outer.startDate <= inner.startDate && outer.endDate >= inner.endDate;
 }

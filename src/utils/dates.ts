@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -55,4 +56,10 @@ export function getWeekStart(date: IsoDate): IsoDate {
 export function getWeekRange(date: IsoDate): DateRange {
   const startDate = getWeekStart(date);
   return { startDate, endDate: addDaysToDate(startDate, 6) };
+}
+
+/** `month` is formatted `YYYY-MM`. */
+export function getMonthRange(month: string): DateRange {
+  const startDate = `${month}-01`;
+  return { startDate, endDate: toIsoDate(endOfMonth(toLocalDate(startDate))) };
 }

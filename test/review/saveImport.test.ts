@@ -1,4 +1,3 @@
-import { NO_EDITS } from '../../src/planner/review/edits';
 import { createCore } from '../../src/store/createCore';
 import { ReadOnlyError, ValidationError } from '../../src/store/errors';
 import { buildWeekly } from '../support/builders';
@@ -33,30 +32,9 @@ const buildClosure = () =>
   });
 const listMarchItems = () => app.listItems('2027-03-01', '2027-03-31');
 
-function saveShare(
-  { id, receivedAt },
-  guesses,
-  { edits = NO_EDITS, letterHash = 'hash' } = {},
-) {
-  const details = {
-    id,
-    receivedAt,
-    fileName: 'Trip.pdf',
-    mimeType: 'application/pdf',
-    readerMode: 'rules',
-  };
-  return app.core.imports.saveImport(details, { letterHash, guesses, edits });
-}
-
-async function saveLetter(guesses, options = {}) {
-  const share = await app.shareText('A letter');
-  await saveShare(share, guesses, options);
-  return share.id;
-}
-
 describe('saveImport', () => {
   test('creates one item for each child, with its source', async () => {
-    const importId = await saveLetter([
+    const importId = await app.saveLetter([
       buildTrip({ childIds, sourceLine: 'We visit the farm.' }),
     ]);
     const source = { importId, sourceSnippet: 'We visit the farm.' };
@@ -67,19 +45,19 @@ describe('saveImport', () => {
   });
 
   test('records the import under its share id', async () => {
-    const id = await saveLetter([buildTrip({ childIds })]);
+    const id = await app.saveLetter([buildTrip({ childIds })]);
     expect(await app.core.imports.listImports(10)).toMatchObject([
       { id, itemCount: 2 },
     ]);
   });
 
   test('deletes the document', async () => {
-    await saveLetter([buildTrip()]);
+    await app.saveLetter([buildTrip()]);
     expect(app.letters.listStoredPaths()).toEqual([]);
   });
 
   test('saves a repeat as a series that skips the letter’s closure', async () => {
-    await saveLetter([buildKit(), buildClosure()]);
+    await app.saveLetter([buildKit(), buildClosure()]);
     const occurrences = (await listMarchItems()).filter(item => item.seriesId);
     expect(occurrences.map(item => item.dueDate.slice(8))).toEqual([
       '02',
@@ -93,13 +71,13 @@ describe('saveImport', () => {
     const share = await app.shareText('A letter');
     const edits = buildEdits(buildTrip(), { isChecked: true });
     await Promise.all(
-      [1, 2].map(() => saveShare(share, [buildTrip()], { edits })),
+      [1, 2].map(() => app.saveShare(share, [buildTrip()], { edits })),
     );
     expect(await listMarchItems()).toHaveLength(1);
   });
 
   test('rejects a checked draft that has no child', async () => {
-    await expect(saveLetter([buildTrip({ childIds: [] })])).rejects.toThrow(
+    await expect(app.saveLetter([buildTrip({ childIds: [] })])).rejects.toThrow(
       ValidationError,
     );
   });
@@ -107,7 +85,7 @@ describe('saveImport', () => {
   test('keeps the share waiting in read-only mode', async () => {
     app = await createImportsApp({ isPurchased: false });
     await app.enterForeground('2027-02-01T09:00');
-    await expect(saveLetter([])).rejects.toThrow(ReadOnlyError);
+    await expect(app.saveLetter([])).rejects.toThrow(ReadOnlyError);
     expect(app.getState().imports.waitingShares).toHaveLength(1);
   });
 
@@ -120,7 +98,7 @@ describe('saveImport', () => {
       app.database.failStatements(
         sql => isWriteStatement(sql) && writeCount++ === failureCount,
       );
-      const summary = await saveShare(share, guesses).catch(() => null);
+      const summary = await app.saveShare(share, guesses).catch(() => null);
       app.database.stopFailing();
       if (summary) {
         break;
@@ -141,7 +119,7 @@ describe('saveImport', () => {
       jest
         .spyOn(app.services.incomingShares, 'deleteShare')
         .mockImplementationOnce(() => new Promise(() => stopApp()));
-      saveLetter([buildTrip()]);
+      app.saveLetter([buildTrip()]);
     });
     const core = await createCore(app.services);
     await core.waitUntilIdle();
@@ -155,7 +133,7 @@ describe('saveImport', () => {
     jest
       .spyOn(app.services.incomingShares, 'deleteShare')
       .mockRejectedValueOnce(new Error('EBUSY'));
-    await saveLetter([buildTrip()]);
+    await app.saveLetter([buildTrip()]);
     await app.enterForeground();
     expect(app.letters.listStoredPaths()).toEqual([]);
   });
@@ -163,13 +141,13 @@ describe('saveImport', () => {
 
 describe('a later letter', () => {
   test('adds nothing if it is the same one and its item was renamed and moved', async () => {
-    await saveLetter([buildTrip()]);
+    await app.saveLetter([buildTrip()]);
     const [item] = await listMarchItems();
     await app.core.items.updateItem(item.id, {
       changes: { title: 'Lambs', dueDate: '2027-03-18' },
       scope: 'occurrence',
     });
-    await saveLetter([buildTrip()]);
+    await app.saveLetter([buildTrip()]);
     expect(await listMarchItems()).toHaveLength(1);
   });
 
@@ -177,27 +155,30 @@ describe('a later letter', () => {
     ['the same repeat', {}],
     ['one projected occurrence', { recurrence: null, dueDate: '2027-03-23' }],
   ])('adds nothing for %s of a series', async (_name, overrides) => {
-    await saveLetter([buildKit()]);
-    await saveLetter([buildKit(overrides)], { letterHash: 'other' });
+    await app.saveLetter([buildKit()]);
+    await app.saveLetter([buildKit(overrides)], { letterHash: 'other' });
     expect(await listMarchItems()).toHaveLength(5);
   });
 
   test('moves a trip and keeps its id', async () => {
-    await saveLetter([buildTrip()]);
+    await app.saveLetter([buildTrip()]);
     const [{ id }] = await listMarchItems();
     const scheduleChange = { type: 'moved', previousDate: null };
-    await saveLetter([buildTrip({ dueDate: '2027-03-24', scheduleChange })], {
-      letterHash: 'other',
-    });
+    await app.saveLetter(
+      [buildTrip({ dueDate: '2027-03-24', scheduleChange })],
+      {
+        letterHash: 'other',
+      },
+    );
     expect(await listMarchItems()).toMatchObject([
       { id, dueDate: '2027-03-24' },
     ]);
   });
 
   test('records how many items it changed', async () => {
-    await saveLetter([buildTrip()]);
+    await app.saveLetter([buildTrip()]);
     const scheduleChange = { type: 'moved', previousDate: null };
-    const importId = await saveLetter(
+    const importId = await app.saveLetter(
       [buildTrip({ dueDate: '2027-03-24', scheduleChange })],
       { letterHash: 'other' },
     );
@@ -208,14 +189,14 @@ describe('a later letter', () => {
   });
 
   test('cancels one projected occurrence', async () => {
-    await saveLetter([buildKit()]);
+    await app.saveLetter([buildKit()]);
     const scheduleChange = { type: 'cancelled', previousDate: '2027-03-23' };
     const guess = buildTrip({
       subject: 'PE',
       dueDate: '2027-03-23',
       scheduleChange,
     });
-    await saveLetter([guess], {
+    await app.saveLetter([guess], {
       letterHash: 'other',
       edits: buildEdits(guess, { isChecked: true }),
     });
@@ -226,8 +207,8 @@ describe('a later letter', () => {
 });
 
 test('listImports returns the newest imports up to the limit', async () => {
-  await saveLetter([]);
+  await app.saveLetter([]);
   await app.setTime('2027-01-08T09:00');
-  const id = await saveLetter([]);
+  const id = await app.saveLetter([]);
   expect(await app.core.imports.listImports(1)).toMatchObject([{ id }]);
 });

@@ -181,7 +181,7 @@ describe('a moved event', () => {
   });
 
   test('is not applied by a second review after it was declined', () => {
-    const edits = buildEdits(buildMove(), { isMoveDeclined: true });
+    const edits = buildEdits(buildMove(), { isUpdateDeclined: true });
     const savedSources = toSavedSources(
       reviewDrafts([buildMove()], { edits, items: ITEMS }),
     );
@@ -191,7 +191,7 @@ describe('a moved event', () => {
   });
 
   test('saves a new event when the move is declined', () => {
-    const edits = buildEdits(buildMove(), { isMoveDeclined: true });
+    const edits = buildEdits(buildMove(), { isUpdateDeclined: true });
     expect(reviewDrafts([buildMove()], { edits, items: ITEMS })).toMatchObject({
       updates: [],
       creations: [{ fields: { dueDate: '2027-03-24' } }],

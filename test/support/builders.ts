@@ -57,3 +57,7 @@ export function buildFortnightly(weekday, overrides = {}) {
 export function buildMonthly(monthDay, overrides = {}) {
   return buildRecurrence({ frequency: 'monthly', monthDay }, overrides);
 }
+
+export function toPounds(minorUnits) {
+  return { minorUnits, currency: 'GBP' };
+}

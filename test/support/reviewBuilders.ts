@@ -40,9 +40,9 @@ export function reviewDrafts(guesses, { edits = NO_EDITS, ...overrides } = {}) {
   const context = {
     today: '2027-03-01',
     children: [
-      { id: 'sam', schoolId: 'oak' },
-      { id: 'mia', schoolId: 'oak' },
-      { id: 'theo', schoolId: 'elm' },
+      { id: 'sam', name: 'Sam', schoolId: 'oak' },
+      { id: 'mia', name: 'Mia', schoolId: 'oak' },
+      { id: 'theo', name: 'Theo', schoolId: 'elm' },
     ],
     holidays: [],
     series: [],

@@ -8,8 +8,8 @@ import type {
   ComparisonQuery,
   SavedSource,
 } from '../../types/review';
-import { groupBy, indexById } from '../../utils/collections';
-import { getEarliestDate, getLatestDate } from '../../utils/dateOrder';
+import { indexById } from '../../utils/collections';
+import { getMonthRange } from '../../utils/dates';
 import type { Database } from '../schema';
 import { listRecordsWhere } from './itemRecords';
 import { listItemsInRange, loadProjection } from './projection';
@@ -69,17 +69,14 @@ function listSavedSources(
 
 export async function loadComparisonData(
   database: Database,
-  { letterHash, dates, hasScheduleChange }: ComparisonQuery,
+  { letterHash, months, hasScheduleChange }: ComparisonQuery,
   today: IsoDate,
 ): Promise<ComparisonData> {
   const projection = await loadProjection(database);
   const itemLists: Item[][] = [];
   // One range for each month bounds both the query count and the projection.
-  for (const monthDates of groupBy(dates, date => date.slice(0, 7)).values()) {
-    const range = {
-      startDate: getEarliestDate(monthDates),
-      endDate: getLatestDate(monthDates),
-    };
+  for (const month of months) {
+    const range = getMonthRange(month);
     itemLists.push(await listItemsInRange(database, range, projection));
   }
   if (hasScheduleChange) {

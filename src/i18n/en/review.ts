@@ -98,11 +98,19 @@ export const review = {
   },
   changes: {
     quotedTitle: '“{{title}}”',
-    move: 'Moves {{titles}} from {{date}}',
-    moveOffer: 'Tick to move {{titles}} from {{date}}',
-    keep: 'Leaves {{titles}} on {{date}}',
-    declineMove: 'Keep both',
-    acceptMove: 'Move instead',
+    move: {
+      accepted: 'Moves {{titles}} from {{previous}}',
+      offered: 'Tick to move {{titles}} from {{previous}}',
+      declined: 'Leaves {{titles}} on {{previous}}',
+      accept: 'Move instead',
+    },
+    replace: {
+      accepted: 'Replaces {{titles}} ({{previous}})',
+      offered: 'Tick to replace {{titles}} ({{previous}})',
+      declined: 'You also have {{titles}} ({{previous}})',
+      accept: 'Replace it',
+    },
+    decline: 'Keep both',
     removal: 'Cancelled: removes {{titles}} from your list',
     removalOffer: 'Cancelled: tick to remove {{titles}} from your list',
     cancelled: 'The letter says this is cancelled',
@@ -124,7 +132,7 @@ export const review = {
   saved: {
     added_one: '{{count}} item added for {{dates}}',
     added_other: '{{count}} items added: {{dates}}',
-    moved: 'Moved to {{dates}}',
+    moved: 'Your list is updated for {{dates}}',
     updated: 'Your list is up to date',
     show: 'Show',
   },

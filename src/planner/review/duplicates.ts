@@ -3,6 +3,7 @@ import type {
   Item,
   ItemTemplate,
   Recurrence,
+  RecurrenceRule,
   SeriesSummary,
 } from '../../types/items';
 import type { ReviewDraft } from '../../types/review';
@@ -14,6 +15,11 @@ import {
   extractKeywords,
   isSpecificKeyword,
 } from './keywords';
+
+type RunningSeries = Pick<
+  SeriesSummary,
+  'template' | 'recurrence' | 'nextDate'
+>;
 
 function areValuesCompatible<Value>(first: Value | null, second: Value | null) {
   return first === null || second === null || isDeepEqual(first, second);
@@ -32,6 +38,16 @@ function areTitlesEquivalent(draft: ReviewDraft, item: ItemTemplate): boolean {
   }
   const specificKeywords = draftKeywords.filter(isSpecificKeyword);
   const subjectKeywords = extractKeywords(draft.subject ?? '');
+  if (specificKeywords.length === 0) {
+    // "Return consent form" matches only if its sentence says what it is for.
+    const sourceKeywords = extractKeywords(draft.sourceLine);
+    return (
+      containsKeywords(itemKeywords, draftKeywords) &&
+      itemKeywords
+        .filter(isSpecificKeyword)
+        .some(keyword => sourceKeywords.includes(keyword))
+    );
+  }
   return (
     containsKeywords(itemKeywords, specificKeywords) ||
     (containsKeywords(draftKeywords, itemKeywords.filter(isSpecificKeyword)) &&
@@ -39,12 +55,18 @@ function areTitlesEquivalent(draft: ReviewDraft, item: ItemTemplate): boolean {
   );
 }
 
+export function hasSameTitle(draft: ReviewDraft, item: ItemTemplate): boolean {
+  return (
+    draft.title.trim().toLowerCase() === item.title.toLowerCase() ||
+    (draft.kind === item.kind && areTitlesEquivalent(draft, item))
+  );
+}
+
 function isSameTask(draft: ReviewDraft, item: ItemTemplate): boolean {
   return (
     areValuesCompatible(draft.amount, item.amount) &&
     areValuesCompatible(draft.dueTime, item.dueTime) &&
-    (draft.title.trim().toLowerCase() === item.title.toLowerCase() ||
-      (draft.kind === item.kind && areTitlesEquivalent(draft, item)))
+    hasSameTitle(draft, item)
   );
 }
 
@@ -52,21 +74,38 @@ function coversDates(item: Item, { dueDate, endDate }: ReviewDraft): boolean {
   return item.dueDate === dueDate && getLastDate(item) >= (endDate ?? dueDate);
 }
 
-function coversRecurrence(
-  series: SeriesSummary,
-  { rule, endDate }: Recurrence,
+/** True if `rule`, counted from `startDate`, falls on the dates of `series`. */
+export function hasSameDates(
+  series: Omit<RunningSeries, 'template'>,
+  rule: RecurrenceRule,
   startDate: IsoDate,
 ): boolean {
-  const seriesEndDate = series.recurrence.endDate;
   const dayCount = countDaysBetween(
     getWeekStart(series.nextDate),
     getWeekStart(startDate),
   );
   return (
     isDeepEqual(series.recurrence.rule, rule) &&
-    (rule.frequency !== 'fortnightly' || dayCount % 14 === 0) &&
+    (rule.frequency !== 'fortnightly' || dayCount % 14 === 0)
+  );
+}
+
+function coversRecurrence(
+  series: RunningSeries,
+  { rule, endDate }: Recurrence,
+  startDate: IsoDate,
+): boolean {
+  const seriesEndDate = series.recurrence.endDate;
+  return (
+    hasSameDates(series, rule, startDate) &&
     (seriesEndDate === null || seriesEndDate >= (endDate ?? startDate))
   );
+}
+
+/** Unlike a `SeriesSummary`, an occurrence reflects a version that starts later. */
+function toRunningSeries(item: Item): RunningSeries[] {
+  const { recurrence, dueDate } = item;
+  return recurrence ? [{ template: item, recurrence, nextDate: dueDate }] : [];
 }
 
 /** Returns the children whose list already holds `draft`, open or done. */
@@ -84,7 +123,10 @@ export function findDuplicateChildIds(
       .filter(item => coversDates(item, draft) && isSameTask(draft, item))
       .map(item => item.childId);
   }
-  const matches = seriesList.filter(series =>
+  const laterSeries = items
+    .filter(item => item.dueDate >= dueDate)
+    .flatMap(toRunningSeries);
+  const matches = [...seriesList, ...laterSeries].filter(series =>
     isSameTask(draft, series.template),
   );
   return matches

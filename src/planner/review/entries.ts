@@ -1,21 +1,31 @@
+import type { IsoDate } from '../../types/dates';
 import type { Draft } from '../../types/drafts';
 import type {
   ComparisonQuery,
   Review,
   ReviewContext,
   ReviewEntry,
-  ReviewWarning,
   ScheduleUpdate,
 } from '../../types/review';
+import { addDaysToDate } from '../../utils/dates';
 import { isCancellation } from './affectedItems';
-import { concernsOneSchool, listHolidayOffers } from './closures';
-import { findDuplicateChildIds } from './duplicates';
-import { listGuesses, toReviewDraft } from './edits';
-import { applyScheduleUpdates, planScheduleUpdates } from './scheduleChanges';
-import { getDraftHistory } from './sourceKeys';
-import { listInvalidFields, listUnresolvedWarnings } from './warnings';
+import { compareDraft } from './comparison';
+import { listGuesses } from './edits';
+import { differsOnlyInAmount } from './revisions';
+import { applyScheduleUpdates } from './scheduleChanges';
+import { listHolidayOffers } from './schools';
+import { listInvalidFields } from './warnings';
 
 const MIN_CHECKED_CONFIDENCE = 0.5;
+
+/** A repeat is compared with the occurrences this many days from its first date. */
+const REPEAT_DAY_OFFSETS = [-7, 28];
+
+function listNearbyRepeatDates({ recurrence, dueDate }: Draft): IsoDate[] {
+  return recurrence && dueDate
+    ? REPEAT_DAY_OFFSETS.map(offset => addDaysToDate(dueDate, offset))
+    : [];
+}
 
 export function createComparisonQuery(review: Review): ComparisonQuery {
   const guesses = listGuesses(review);
@@ -23,79 +33,18 @@ export function createComparisonQuery(review: Review): ComparisonQuery {
     guess.dueDate,
     guess.scheduleChange?.previousDate,
     review.edits.byDraftId.get(guess.id)?.fields?.dueDate,
+    ...listNearbyRepeatDates(guess),
   ]);
+  const months = dates.flatMap(date => date?.slice(0, 7) ?? []);
   return {
     letterHash: review.letterHash,
-    dates: [...new Set(dates.flatMap(date => date ?? []))].sort(),
+    months: [...new Set(months)].sort(),
     hasScheduleChange: guesses.some(guess => guess.scheduleChange),
   };
 }
 
 export function getAcceptedUpdates(entry: ReviewEntry): ScheduleUpdate[] {
-  return entry.isChecked && !entry.isMoveDeclined ? entry.updates : [];
-}
-
-export function hasWarning(
-  { warnings }: Pick<ReviewEntry, 'warnings'>,
-  type: ReviewWarning['type'],
-): boolean {
-  return warnings.some(warning => warning.type === type);
-}
-
-/** Applies the user's field edits to `guess` and compares it with the list. */
-function compareDraft(
-  guess: Draft,
-  { letterHash, edits }: Review,
-  context: ReviewContext,
-) {
-  const history = getDraftHistory(letterHash, guess, context.savedSources);
-  const fields = {
-    ...(edits.childIdsForAll && { childIds: edits.childIdsForAll }),
-    ...edits.byDraftId.get(guess.id)?.fields,
-  };
-  const draft = {
-    ...toReviewDraft(guess),
-    childIds: history.childIds,
-    ...fields,
-  };
-  const warnings: ReviewWarning[] = listUnresolvedWarnings(
-    guess.warnings,
-    fields,
-  );
-
-  const isForOthers =
-    draft.childIds.length === 0 && hasWarning({ warnings }, 'otherAudience');
-  // A change that was saved as a new item is not applied by a second review.
-  const changeableItems = draft.scheduleChange
-    ? context.items.filter(
-        item => !history.savedChildIds.includes(item.childId),
-      )
-    : [];
-  const updates = isForOthers
-    ? []
-    : planScheduleUpdates(draft, changeableItems, fields);
-  const listedIds = findDuplicateChildIds(draft, context.items, context.series);
-
-  // A change that names no child concerns the children who have the event.
-  const candidateIds =
-    draft.scheduleChange && draft.childIds.length === 0 && !isForOthers
-      ? [...listedIds, ...updates.map(({ item }) => item.childId)]
-      : draft.childIds;
-  const childIds = context.children
-    .map(child => child.id)
-    .filter(childId => candidateIds.includes(childId));
-  const duplicateIds = childIds.filter(
-    id => listedIds.includes(id) || history.savedChildIds.includes(id),
-  );
-
-  return {
-    draft: { ...draft, childIds },
-    warnings,
-    updates,
-    duplicateIds:
-      isCancellation(draft) && updates.length > 0 ? [] : duplicateIds,
-    isPreviouslyOmitted: history.isPreviouslyOmitted,
-  };
+  return entry.isChecked && !entry.isUpdateDeclined ? entry.updates : [];
 }
 
 function buildEntry(
@@ -106,8 +55,12 @@ function buildEntry(
   const edit = review.edits.byDraftId.get(guess.id);
   const { draft, warnings, updates, duplicateIds, isPreviouslyOmitted } =
     compareDraft(guess, review, context);
-  const isMoveDeclined = edit?.isMoveDeclined ?? false;
-  const updatedIds = isMoveDeclined
+  // Another time or weekday may be a second session, unless the letter says not.
+  const isUpdateCertain =
+    draft.scheduleChange !== null ||
+    updates.every(({ item }) => differsOnlyInAmount(draft, item));
+  const isUpdateDeclined = edit?.isUpdateDeclined ?? !isUpdateCertain;
+  const updatedIds = isUpdateDeclined
     ? []
     : updates.map(({ item }) => item.childId);
   const isRemoval = isCancellation(draft) && updates.length > 0;
@@ -144,11 +97,9 @@ function buildEntry(
     // Checking a complete duplicate adds it again.
     newChildIds: isDuplicate ? draft.childIds : missingIds,
     updates,
-    isMoveDeclined,
+    isUpdateDeclined,
     holidays: listHolidayOffers(draft, context),
-    isHolidayAccepted:
-      edit?.isHolidayAccepted ??
-      (isChecked && concernsOneSchool(draft, context.children)),
+    isHolidayAccepted: edit?.isHolidayAccepted ?? isChecked,
   };
 }
 

@@ -1,5 +1,5 @@
 import type { ReviewEntry, ReviewGroup } from '../../types/review';
-import { hasWarning } from './entries';
+import { hasWarning } from './warnings';
 
 function getGroup(entry: ReviewEntry): ReviewGroup {
   if (entry.isChecked) {

@@ -42,14 +42,14 @@ function listCreations(
 const getAcceptedHolidays = (entry: ReviewEntry) =>
   entry.isHolidayAccepted ? entry.holidays : [];
 
-/** Counts one item for each child whose item `entry` creates or moves. */
+/** Counts one item for each child whose item `entry` creates or updates. */
 function countItems(entry: ReviewEntry): number {
-  const movedChildIds = getAcceptedUpdates(entry).flatMap(update =>
+  const updatedChildIds = getAcceptedUpdates(entry).flatMap(update =>
     update.changes ? update.item.childId : [],
   );
   return entry.draft.childIds.length === 0
     ? 1
-    : entry.newChildIds.length + new Set(movedChildIds).size;
+    : entry.newChildIds.length + new Set(updatedChildIds).size;
 }
 
 export function summarizeEntries(entries: readonly ReviewEntry[]) {

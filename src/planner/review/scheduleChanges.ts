@@ -6,14 +6,18 @@ import type {
   ScheduleUpdate,
 } from '../../types/review';
 import { addDaysToDate, countDaysBetween } from '../../utils/dates';
-import { isOpen } from '../week';
+import { isDeepEqual } from '../../utils/equality';
 import {
   findDependents,
   findTargets,
   includesDate,
   isCancellation,
 } from './affectedItems';
+import { hasSameDates } from './duplicates';
 import { shiftEndDate } from './edits';
+
+/** An update that changes none of these is not offered. */
+const SCHEDULE_FIELDS = ['dueDate', 'endDate', 'dueTime', 'amount'] as const;
 
 /** Returns the user's corrections, and the notes of both letters. */
 function getDetailChanges(
@@ -26,6 +30,7 @@ function getDetailChanges(
     title: title ?? target.title,
     kind: kind ?? target.kind,
     amount: amount === undefined ? draft.amount ?? target.amount : amount,
+    dueTime: draft.dueTime ?? target.dueTime,
     notes: notes.join('\n').slice(0, MAX_NOTES_LENGTH) || null,
   };
 }
@@ -38,13 +43,20 @@ function planMove(
   editedFields: Partial<DraftFields>,
 ): ScheduleUpdate[] {
   const { dueDate } = draft;
-  const dueTime = draft.dueTime ?? target.dueTime;
-  if (!dueDate || (dueDate === target.dueDate && dueTime === target.dueTime)) {
+  if (!dueDate) {
+    return [];
+  }
+  const changes = {
+    ...getDetailChanges(draft, target, editedFields),
+    dueDate,
+    endDate: draft.endDate ?? shiftEndDate(target, dueDate),
+  };
+  if (
+    SCHEDULE_FIELDS.every(field => isDeepEqual(changes[field], target[field]))
+  ) {
     return [];
   }
   const dayCount = countDaysBetween(target.dueDate, dueDate);
-  const endDate = draft.endDate ?? shiftEndDate(target, dueDate);
-  const details = getDetailChanges(draft, target, editedFields);
   const dependentUpdates = dependents
     .filter(item => dayCount !== 0 && includesDate(target, item.dueDate))
     .map(item => {
@@ -58,29 +70,41 @@ function planMove(
         },
       };
     });
-  return [
-    { item: target, changes: { ...details, dueDate, endDate, dueTime } },
-    ...dependentUpdates,
-  ];
+  return [{ item: target, changes }, ...dependentUpdates];
 }
 
-/**
- * Returns the updates to open items that `draft` announces. A draft with no
- * children is matched against every child's items.
- */
-export function planScheduleUpdates(
+/** Applies to `target` and all later occurrences. The series keeps its end date. */
+function planSeriesUpdate(
   draft: ReviewDraft,
-  items: readonly Item[],
+  target: Item,
+  editedFields: Partial<DraftFields>,
+): ScheduleUpdate[] {
+  const { dueDate } = draft;
+  const { recurrence } = target;
+  if (!dueDate || !recurrence) {
+    return [];
+  }
+  const keepsDates = draft.recurrences.every(({ rule }) =>
+    hasSameDates({ recurrence, nextDate: target.dueDate }, rule, dueDate),
+  );
+  const details = getDetailChanges(draft, target, editedFields);
+  const changes = keepsDates ? details : { ...details, dueDate };
+  const recurrences = draft.recurrences.map(next => ({
+    ...next,
+    endDate: next.endDate ?? recurrence.endDate,
+  }));
+  return [{ item: target, changes, recurrences }];
+}
+
+/** Returns the updates for a letter that says an item has moved or is cancelled. */
+export function planAnnouncedUpdates(
+  draft: ReviewDraft,
+  openItems: Item[],
   editedFields: Partial<DraftFields>,
 ): ScheduleUpdate[] {
   if (!draft.scheduleChange || draft.recurrences.length > 0) {
     return [];
   }
-  const openItems = items.filter(
-    item =>
-      isOpen(item) &&
-      (draft.childIds.length === 0 || draft.childIds.includes(item.childId)),
-  );
   const updates = findTargets(draft, openItems).flatMap(target => {
     const dependents =
       target.kind === 'event' ? findDependents(target, openItems) : [];
@@ -89,6 +113,17 @@ export function planScheduleUpdates(
       : planMove(draft, target, dependents, editedFields);
   });
   return [...new Map(updates.map(update => [update.item.id, update])).values()];
+}
+
+/** Returns the update that gives `target`, or its series, the values of `draft`. */
+export function planRevision(
+  draft: ReviewDraft,
+  target: Item,
+  editedFields: Partial<DraftFields>,
+): ScheduleUpdate[] {
+  return draft.recurrences.length > 0
+    ? planSeriesUpdate(draft, target, editedFields)
+    : planMove(draft, target, [], editedFields);
 }
 
 /** Returns `items` as they will be after `updates`. */

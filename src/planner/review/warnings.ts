@@ -3,6 +3,8 @@ import type {
   DraftFields,
   InvalidField,
   ReviewDraft,
+  ReviewEntry,
+  ReviewWarning,
 } from '../../types/review';
 import { itemFieldSchemas } from '../validation';
 
@@ -45,4 +47,11 @@ export function listInvalidFields(draft: ReviewDraft): InvalidField[] {
       ? draft.childIds.length === 0
       : !itemFieldSchemas[field].safeParse(draft[field]).success,
   );
+}
+
+export function hasWarning(
+  { warnings }: Pick<ReviewEntry, 'warnings'>,
+  type: ReviewWarning['type'],
+): boolean {
+  return warnings.some(warning => warning.type === type);
 }

@@ -26,11 +26,11 @@ export type ImportDetails = Omit<ImportRecord, 'itemCount' | 'updatedCount'>;
 
 export interface SaveSummary {
   createdCount: number;
-  /** The due dates of the created and moved items, in order. */
+  /** The due dates of the created and updated items, in order. */
   dueDates: IsoDate[];
 }
 
-/** Returns the ids of the created and moved items. */
+/** Returns the ids of the created and updated items. */
 async function applySavePlan(
   transaction: Transaction,
   importId: string,
@@ -38,10 +38,14 @@ async function applySavePlan(
 ): Promise<string[]> {
   const itemIds: string[] = [];
   // A holiday can withdraw an occurrence, so updates precede holidays.
-  for (const { item, changes } of updates) {
+  for (const { item, changes, recurrences } of updates) {
     if (changes) {
-      await updateItem(transaction, item.id, { changes, scope: 'occurrence' });
-      itemIds.push(item.id);
+      const { itemId } = await updateItem(transaction, item.id, {
+        changes,
+        recurrences,
+        scope: recurrences ? 'future' : 'occurrence',
+      });
+      itemIds.push(itemId);
     } else {
       await deleteItem(transaction, item.id, 'occurrence');
     }

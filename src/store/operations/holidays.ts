@@ -2,6 +2,7 @@ import { listHolidays } from '../../database/queries/family';
 import { listSeriesByVersionColumn } from '../../database/queries/series';
 import { holidayInputSchema } from '../../planner/validation';
 import type { Holiday, HolidayInput } from '../../types/family';
+import { containsRange } from '../../utils/dateOrder';
 import { createId } from '../../utils/ids';
 import { NotFoundError, ValidationError } from '../errors';
 import { parseInput } from '../parseInput';
@@ -9,11 +10,7 @@ import { materializeSeries } from './changeSets';
 import type { Transaction } from './transaction';
 
 function containsHoliday(outer: HolidayInput, inner: HolidayInput): boolean {
-  return (
-    outer.schoolId === inner.schoolId &&
-    outer.startDate <= inner.startDate &&
-    outer.endDate >= inner.endDate
-  );
+  return outer.schoolId === inner.schoolId && containsRange(outer, inner);
 }
 
 async function loadHoliday(

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { useLocale, useToday } from '../../../hooks/useCore';
-import { formatDate, formatTime } from '../../../i18n/format';
+import {
+  formatDate,
+  formatMoney,
+  formatRecurrence,
+  formatTime,
+  joinDetails,
+} from '../../../i18n/format';
 import { isCancellation } from '../../../planner/review/affectedItems';
 import type { DraftEdit, ReviewEntry } from '../../../types/review';
 import { formatUpdatedTitles } from '../reviewText';
@@ -11,7 +17,7 @@ interface ScheduleChangeNoticeProps {
   onEdit(edit: DraftEdit): void;
 }
 
-/** Says which existing items a moved or cancelled event will change. */
+/** Says which existing items a draft will move, replace or remove. */
 export function ScheduleChangeNotice({
   entry,
   onEdit,
@@ -19,7 +25,7 @@ export function ScheduleChangeNotice({
   const { t } = useTranslation();
   const today = useToday();
   const locale = useLocale();
-  const { draft, updates, isChecked, isMoveDeclined } = entry;
+  const { draft, updates, isChecked, isUpdateDeclined } = entry;
   const target = updates[0]?.item;
   const titles = formatUpdatedTitles(updates);
 
@@ -37,23 +43,32 @@ export function ScheduleChangeNotice({
     return null;
   }
 
-  const date =
-    target.dueDate === draft.dueDate && target.dueTime
-      ? formatTime(target.dueTime, locale)
-      : formatDate(target.dueDate, today);
-  const key = isChecked ? 'move' : 'moveOffer';
+  const isRepeat = draft.recurrences.length > 0;
+  const isMove = !isRepeat && target.dueDate !== draft.dueDate;
+  const { recurrence, dueTime, amount } = target;
+  const date = formatDate(target.dueDate, today);
+  const details = joinDetails([
+    isRepeat && recurrence ? formatRecurrence(recurrence, today) : date,
+    dueTime && formatTime(dueTime, locale),
+    amount && formatMoney(amount, locale),
+  ]);
+  const type = isMove ? 'move' : 'replace';
+  const state = isChecked ? 'accepted' : 'offered';
   return (
     <Notice
       icon="swap-horizontal"
-      message={t(`review.changes.${isMoveDeclined ? 'keep' : key}`, {
-        titles,
-        date,
-      })}
+      message={t(
+        `review.changes.${type}.${isUpdateDeclined ? 'declined' : state}`,
+        {
+          titles,
+          previous: isMove ? date : details,
+        },
+      )}
       action={{
-        label: t(
-          `review.changes.${isMoveDeclined ? 'acceptMove' : 'declineMove'}`,
-        ),
-        onPress: () => onEdit({ isMoveDeclined: !isMoveDeclined }),
+        label: isUpdateDeclined
+          ? t(`review.changes.${type}.accept`)
+          : t('review.changes.decline'),
+        onPress: () => onEdit({ isUpdateDeclined: !isUpdateDeclined }),
       }}
     />
   );
