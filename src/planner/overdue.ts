@@ -1,5 +1,5 @@
 import type { Item } from '../types/items';
-import { groupBy } from '../utils/collections';
+import { compareStrings, groupBy } from '../utils/collections';
 import { getLastDate } from './week';
 
 export const MAX_COLLAPSED_GROUPS = 5;
@@ -12,9 +12,11 @@ export interface OverdueGroup {
   items: [Item, ...Item[]];
 }
 
-function compareLastDates(left: Item, right: Item): number {
-  const [leftDate, rightDate] = [getLastDate(left), getLastDate(right)];
-  return leftDate === rightDate ? 0 : leftDate < rightDate ? -1 : 1;
+/** Returns `items` from the most overdue to the least. */
+export function sortByLastDate(items: readonly Item[]): Item[] {
+  return [...items].sort((left, right) =>
+    compareStrings(getLastDate(left), getLastDate(right)),
+  );
 }
 
 /**
@@ -33,7 +35,7 @@ export function groupOverdueItems(
     return kind === 'event' ? EVENTS_KEY : id;
   }
 
-  const sortedItems = [...overdueItems].sort(compareLastDates);
+  const sortedItems = sortByLastDate(overdueItems);
   return Array.from(groupBy(sortedItems, getGroupKey), ([key, items]) => ({
     key,
     type:

@@ -6,11 +6,12 @@ import type { Child } from '../types/family';
 import type { Item } from '../types/items';
 import { getLatestDate } from '../utils/dateOrder';
 import { addDaysToDate, countDaysBetween } from '../utils/dates';
+import { sortByLastDate } from './overdue';
 import { getLastDate, isOverdue } from './week';
 
 export const WIDGET_ROW_COUNT = 5;
 
-/** One for each day, so the widget stays right for nine weeks with the app shut. */
+/** One for each day, so the widget stays correct for nine weeks without a launch. */
 const ENTRY_COUNT = 63;
 
 /** How far past the last entry a series' next occurrence is looked for. */
@@ -51,7 +52,7 @@ function listItemsOpenOn(date: IsoDate, items: Item[]): Item[] {
       upcomingSeriesIds.add(item.seriesId);
     }
   }
-  return overdue.concat(upcoming);
+  return sortByLastDate(overdue).concat(upcoming);
 }
 
 function formatRelativeLabel(

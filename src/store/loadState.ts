@@ -13,6 +13,7 @@ import {
   type Projection,
 } from '../database/queries/projection';
 import type { Database } from '../database/schema';
+import { sortByLastDate } from '../planner/overdue';
 import { summarizeSeries } from '../planner/recurrence/projection';
 import { isOverdue } from '../planner/week';
 import type { IsoDate } from '../types/dates';
@@ -125,6 +126,9 @@ export async function loadDataState(
     schools: reuseEntities(previous.schools, schools),
     holidays: reuseEntities(previous.holidays, holidays),
     series: reuseEntities(previous.series, series),
-    overdueItems: reuseEntities(previous.overdueItems, overdueItems),
+    overdueItems: reuseEntities(
+      previous.overdueItems,
+      sortByLastDate(overdueItems),
+    ),
   };
 }

@@ -31,3 +31,8 @@ export function splitIntoChunks<Value>(
   }
   return chunks;
 }
+
+/** Orders by code unit, which needs no `Intl` and suits ISO dates and times. */
+export function compareStrings(left: string, right: string): number {
+  return left === right ? 0 : left < right ? -1 : 1;
+}

@@ -81,6 +81,17 @@ test('an event in progress is due today, after the overdue items', async () => {
   expect(await listLabels()).toEqual(['2 days late', 'Today']);
 });
 
+test('a past multi-day event is ordered by its last day', async () => {
+  await app.addItem({
+    kind: 'event',
+    dueDate: '2027-01-02',
+    endDate: '2027-01-06',
+  });
+  await app.addItem({ dueDate: '2027-01-05' });
+
+  expect(await listLabels()).toEqual(['2 days late', '1 day late']);
+});
+
 test('a series counts only its next occurrence', async () => {
   await app.addItem({}, [buildWeekly(2)]);
 

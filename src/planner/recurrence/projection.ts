@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate } from '../../types/dates';
 import type { Item, SeriesSummary } from '../../types/items';
 import type { ItemRecord, Series } from '../../types/records';
-import { indexById } from '../../utils/collections';
+import { compareStrings, indexById } from '../../utils/collections';
 import { getLatestDate, MAX_DATE } from '../../utils/dateOrder';
 import { iterateOccurrences, type Holidays } from './occurrences';
 import { getCurrentVersion } from './versions';
@@ -66,10 +66,6 @@ export function projectFirstRecord(
     }
   }
   return null;
-}
-
-function compareStrings(left: string, right: string): number {
-  return left === right ? 0 : left < right ? -1 : 1;
 }
 
 /** Orders by date, then time (untimed first), then title. */
