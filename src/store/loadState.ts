@@ -90,7 +90,18 @@ export async function loadWeekState(
   };
 }
 
-/** If the current week was in view, the view follows `today` to its week. */
+/** When a new week begins, only a view of a later week is kept. */
+function getVisibleWeekStart(previous: DataState, today: IsoDate): IsoDate {
+  const oldWeekStart = getWeekStart(previous.today);
+  const newWeekStart = getWeekStart(today);
+  if (newWeekStart === oldWeekStart) {
+    return previous.weekStart;
+  }
+  return previous.weekStart === oldWeekStart
+    ? newWeekStart
+    : getLatestDate([previous.weekStart, newWeekStart]);
+}
+
 export async function loadDataState(
   database: Database,
   previous: DataState,
@@ -112,10 +123,9 @@ export async function loadDataState(
   const overdueItems = (
     await listOpenItems(database, addDaysToDate(today, -1), projection)
   ).filter(item => isOverdue(item, today));
-  const wasCurrentWeek = previous.weekStart === getWeekStart(previous.today);
   const view: WeekView = {
     today,
-    weekStart: wasCurrentWeek ? getWeekStart(today) : previous.weekStart,
+    weekStart: getVisibleWeekStart(previous, today),
     childFilterId:
       children.find(child => child.id === previous.childFilterId)?.id ?? null,
   };

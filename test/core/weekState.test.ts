@@ -111,10 +111,16 @@ describe('when the date changes', () => {
     },
   );
 
-  test('another week that is in view stays in view', async () => {
+  test('a later week that is in view stays in view', async () => {
     await app.core.week.showWeek('2027-03-03');
     await app.setTime('2027-01-11');
     expect(app.getState().weekStart).toBe('2027-03-01');
+  });
+
+  test('a week in view that has passed gives way to the current week', async () => {
+    await app.core.week.showWeek('2027-01-11');
+    await app.enterForeground('2027-01-26');
+    expect(app.getState().weekStart).toBe('2027-01-25');
   });
 
   test('occurrences missed while the app was closed are overdue', async () => {
