@@ -10,6 +10,7 @@ import { WeekScreen } from '../screens/week/WeekScreen';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
 import { useHideToastOnPush } from './useHideToastOnPush';
+import { useSettingsWarning } from './useSettingsWarning';
 import { useWeekDeepLink } from './useWeekDeepLink';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -18,6 +19,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
   useWeekDeepLink();
+  useSettingsWarning();
   useHideToastOnPush();
 
   return (

@@ -27,15 +27,15 @@ import {
 async function loadStore(services: Services, tracker: TaskTracker) {
   const database = await openDatabase(await services.openDatabase());
   const now = services.clock.now();
-  const settings = await initializeSettings(
+  const settingsState = await initializeSettings(
     services.keyValueStore,
     await listChildren(database),
     now,
   );
   const store = createStore<AppState>(() => ({
     ...createEmptyDataState(toIsoDate(now)),
+    ...settingsState,
     revision: 0,
-    settings,
     imports: initialImportsState,
     calendar: initialCalendarState,
     reminders: initialRemindersState,

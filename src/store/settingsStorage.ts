@@ -3,8 +3,14 @@ import type { KeyValueStore } from '../services/storage';
 import type { Child } from '../types/family';
 import type { Settings } from '../types/settings';
 import { toIsoDate } from '../utils/dates';
+import type { AppState } from './state';
 
 export const SETTINGS_KEY = 'settings';
+
+/** Allows missing fields, which an earlier release did not store. */
+const intactSettingsSchema = settingsSchema
+  .partial()
+  .required({ firstLaunchAt: true });
 
 /** A family that has children has launched the app and been onboarded before. */
 function createDefaultSettings(children: Child[], now: Date): Settings {
@@ -30,16 +36,26 @@ function parseJsonObject(json: string | null): Record<string, unknown> {
   }
 }
 
+async function readStoredSettings(keyValueStore: KeyValueStore) {
+  return parseJsonObject(await keyValueStore.getItem(SETTINGS_KEY));
+}
+
 /** A field that is missing or invalid takes its value from `fallback`. */
-export async function readSettings(
-  keyValueStore: KeyValueStore,
+function mergeSettings(
+  stored: Record<string, unknown>,
   fallback: Settings,
-): Promise<Settings> {
-  const stored = parseJsonObject(await keyValueStore.getItem(SETTINGS_KEY));
+): Settings {
   const validEntries = Object.entries(settingsSchema.shape)
     .filter(([key, schema]) => schema.safeParse(stored[key]).success)
     .map(([key]) => [key, stored[key]]);
   return { ...fallback, ...Object.fromEntries(validEntries) };
+}
+
+export async function readSettings(
+  keyValueStore: KeyValueStore,
+  fallback: Settings,
+): Promise<Settings> {
+  return mergeSettings(await readStoredSettings(keyValueStore), fallback);
 }
 
 export function writeSettings(
@@ -49,18 +65,21 @@ export function writeSettings(
   return keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
 }
 
-/** Never rejects, and never overwrites settings that it could not read. */
+/** Never rejects, and writes nothing after a storage error. */
 export async function initializeSettings(
   keyValueStore: KeyValueStore,
   children: Child[],
   now: Date,
-): Promise<Settings> {
+): Promise<Pick<AppState, 'settings' | 'hadUnreadableSettings'>> {
   let settings = createDefaultSettings(children, now);
+  let isIntact = false;
   try {
-    settings = await readSettings(keyValueStore, settings);
+    const stored = await readStoredSettings(keyValueStore);
+    isIntact = intactSettingsSchema.safeParse(stored).success;
+    settings = mergeSettings(stored, settings);
     await writeSettings(keyValueStore, settings);
   } catch {
     // The list is usable without stored settings; the next update retries.
   }
-  return settings;
+  return { settings, hadUnreadableSettings: children.length > 0 && !isIntact };
 }

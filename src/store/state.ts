@@ -32,6 +32,8 @@ export interface AppState extends DataState {
   /** Incremented after each commit, so that screens can repeat their queries. */
   revision: number;
   settings: Settings;
+  /** A stored setting could not be read at launch, and took its default. */
+  hadUnreadableSettings: boolean;
   imports: ImportsState;
   calendar: CalendarState;
   reminders: RemindersState;

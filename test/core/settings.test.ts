@@ -38,6 +38,14 @@ test('a damaged field takes its default and the others are kept', async () => {
   expect(app.getState().settings).toEqual(settings);
 });
 
+test('a field that an earlier release did not store is not reported as damage', async () => {
+  await app.addChild();
+  const settings = { ...app.getState().settings, messageFormat: undefined };
+  keyValueStore.values.set(SETTINGS_KEY, JSON.stringify(settings));
+  await app.restart();
+  expect(app.getState().hadUnreadableSettings).toBe(false);
+});
+
 describe.each([
   '',
   '{"sundayTi',
@@ -54,6 +62,10 @@ describe.each([
 
   test('a family with children skips onboarding', () => {
     expect(app.getState().settings.isOnboardingComplete).toBe(true);
+  });
+
+  test('the damage is reported', () => {
+    expect(app.getState().hadUnreadableSettings).toBe(true);
   });
 
   test('the introduction does not start again', () => {

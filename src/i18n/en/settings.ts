@@ -1,4 +1,6 @@
 export const settings = {
+  unreadable:
+    'Some settings couldn’t be read. Please check your reminders and calendar in Settings.',
   messages: 'Messages',
   messageFormat: 'Default message format',
   messageFormats: {
