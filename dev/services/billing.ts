@@ -13,7 +13,7 @@ import {
   REFUSED_PURCHASE,
   type VerifiedPurchase,
 } from '../../src/services/purchaseVerifier';
-import { createEmitter } from '../../src/utils/emitter';
+import { createEmitter } from './emitter';
 import { encodeFakeReceipt } from './fakeReceipt';
 
 const STORAGE_KEY = 'dev.billing';

@@ -7,7 +7,7 @@ import type {
   ScreenReader,
   ShareSheet,
 } from '../../src/services/device';
-import { createEmitter } from '../../src/utils/emitter';
+import { createEmitter } from './emitter';
 
 interface Outbox {
   lastMessage: string | null;

@@ -5,7 +5,7 @@ import type {
   IncomingShare,
   IncomingShares,
 } from '../../src/services/incomingShares';
-import { createEmitter } from '../../src/utils/emitter';
+import { createEmitter } from './emitter';
 
 const TEMPORARY_DIRECTORY = '/temporary/';
 const INBOX_DIRECTORY = '/inbox/';

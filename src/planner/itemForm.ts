@@ -3,6 +3,7 @@ import type { ItemUpdate } from '../store/commandTypes';
 import type { IsoDate } from '../types/dates';
 import type { Item, ItemFields, Recurrence } from '../types/items';
 import { isDeepEqual } from '../utils/equality';
+import { createBlankFields } from './changes/creation';
 import { formatAmountInput, parseAmount } from './money';
 import {
   itemFieldSchemas,
@@ -28,18 +29,7 @@ export function toItemInput(item: Item): ItemInput {
 }
 
 export function createBlankInput(childId: string, dueDate: IsoDate): ItemInput {
-  return {
-    childId,
-    dueDate,
-    title: '',
-    kind: 'other',
-    endDate: null,
-    dueTime: null,
-    amount: null,
-    notes: null,
-    assigneeId: null,
-    recurrences: [],
-  };
+  return { ...createBlankFields(childId, dueDate), recurrences: [] };
 }
 
 export function toFormValues(input: ItemInput): ItemFormValues {
@@ -51,7 +41,7 @@ export function toFormValues(input: ItemInput): ItemFormValues {
 }
 
 /** Parses typed text to `Money`, and blank text to `null`. */
-export function createAmountTextSchema(defaultCurrency: string) {
+function createAmountTextSchema(defaultCurrency: string) {
   const parseText = (text: string) => parseAmount(text, defaultCurrency);
   return z
     .string()

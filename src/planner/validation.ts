@@ -22,8 +22,8 @@ export type ValidationCode =
   | 'duplicateName'
   | 'holidayEnded';
 
-export const MAX_AMOUNT_MINOR_UNITS = 99_999_999;
-export const MAX_HOLIDAY_DAYS = 366;
+const MAX_AMOUNT_MINOR_UNITS = 99_999_999;
+const MAX_HOLIDAY_DAYS = 366;
 
 function withCode(code: ValidationCode, field?: string) {
   return { error: code, path: field ? [field] : undefined };
@@ -56,7 +56,7 @@ export const dateSchema = z
   .regex(z.regexes.date, { ...withCode('invalidDate'), abort: true })
   .startsWith('20', withCode('invalidDate'));
 
-export const timeSchema = z.iso.time({
+const timeSchema = z.iso.time({
   precision: -1,
   ...withCode('invalidTime'),
 });

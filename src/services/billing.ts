@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../utils/emitter';
+import type { Unsubscribe } from '../types/subscriptions';
 
 export interface StoreProduct {
   productId: string;

@@ -36,6 +36,6 @@ export interface DeviceCalendar {
   createEvent(calendarId: string, event: CalendarEvent): Promise<string>;
   updateEvent(eventId: string, event: CalendarEvent): Promise<void>;
   deleteEvent(eventId: string): Promise<void>;
-  /** Resolves to `null` only if the event is gone. Rejects on any failure. */
+  /** Resolves to `null` only if the event does not exist. Rejects on any failure. */
   findEventId(query: EventQuery): Promise<string | null>;
 }

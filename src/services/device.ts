@@ -1,5 +1,5 @@
 import type { HostInstance } from 'react-native';
-import type { Unsubscribe } from '../utils/emitter';
+import type { Unsubscribe } from '../types/subscriptions';
 
 export interface Clock {
   now(): Date;

@@ -1,5 +1,5 @@
 import type { IsoDateTime } from '../types/dates';
-import type { Unsubscribe } from '../utils/emitter';
+import type { Unsubscribe } from '../types/subscriptions';
 import type { LocalFile } from './files';
 
 /** One letter awaiting review. Several files are the parts of that letter. */

@@ -5,13 +5,6 @@ import type { CommandQueue } from './commandQueue';
 import type { ItemCommands, SettingsCommands } from './commandTypes';
 import type { AppState } from './state';
 
-export type FeatureName =
-  | 'imports'
-  | 'calendar'
-  | 'reminders'
-  | 'widget'
-  | 'purchases';
-
 export interface CoreContext
   extends Pick<CommandQueue, 'runCommand' | 'runQuery'> {
   services: Services;
@@ -23,8 +16,6 @@ export interface CoreContext
   database: Database;
   items: ItemCommands;
   settings: SettingsCommands;
-  /** Settles with a `reconcile` pass of the feature that starts after this call. */
-  requestReconcile(featureName: FeatureName): Promise<void>;
   /** Makes `waitUntilIdle` wait for `task`, and ignores its rejection. */
   runInBackground(task: Promise<unknown>): void;
 }

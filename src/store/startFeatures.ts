@@ -1,21 +1,12 @@
 import { createCalendarFeature } from './calendar';
 import type { CommandQueue } from './commandQueue';
-import type { CoreContext, FeatureName } from './feature';
+import type { CoreContext } from './feature';
 import { createImportsFeature } from './imports';
 import { createPurchasesFeature } from './purchases';
 import { createReconcilerRunner } from './reconcilerRunner';
 import { createRemindersFeature } from './reminders';
 import type { TaskTracker } from './taskTracker';
 import { createWidgetFeature } from './widget';
-
-/** In order of initialization: the others may read `purchases.isReadOnly`. */
-const FEATURE_NAMES: FeatureName[] = [
-  'purchases',
-  'imports',
-  'calendar',
-  'reminders',
-  'widget',
-];
 
 /** Initializes the features, and connects them to the store, clock and lifecycle. */
 export async function startFeatures(
@@ -27,22 +18,13 @@ export async function startFeatures(
   tracker: TaskTracker,
 ) {
   const { services, store } = dependencies;
-  const runners = new Map(
-    FEATURE_NAMES.map(name => [
-      name,
-      createReconcilerRunner(
-        async (): Promise<void> => features[name].reconcile?.(),
-        tracker,
-      ),
-    ]),
-  );
   const context: CoreContext = {
     ...dependencies,
     runCommand,
     runQuery,
-    requestReconcile: async name => runners.get(name)?.(),
     runInBackground: tracker.track,
   };
+  // In order of initialization: the others may read `purchases.isReadOnly`.
   const features = {
     purchases: createPurchasesFeature(context),
     imports: createImportsFeature(context),
@@ -50,22 +32,25 @@ export async function startFeatures(
     reminders: createRemindersFeature(context),
     widget: createWidgetFeature(context),
   };
-
-  async function resumeFeature(name: FeatureName): Promise<void> {
-    try {
-      await features[name].handleForeground?.();
-    } finally {
-      await context.requestReconcile(name);
-    }
-  }
+  const runners = Object.values(features).map(feature => ({
+    feature,
+    requestPass: createReconcilerRunner(
+      async () => feature.reconcile?.(),
+      tracker,
+    ),
+  }));
 
   // Each feature resumes on its own, so that a slow one delays no other.
   function resumeFeatures(): void {
-    FEATURE_NAMES.forEach(name => tracker.track(resumeFeature(name)));
+    for (const { feature, requestPass } of runners) {
+      tracker.track(
+        Promise.resolve(feature.handleForeground?.()).finally(requestPass),
+      );
+    }
   }
 
-  for (const name of FEATURE_NAMES) {
-    await features[name].initialize?.();
+  for (const { feature } of runners) {
+    await feature.initialize?.();
   }
   const subscriptions = [
     store.subscribe((state, previous) => {
@@ -73,7 +58,7 @@ export async function startFeatures(
         state.revision !== previous.revision ||
         state.settings !== previous.settings
       ) {
-        runners.forEach(requestPass => requestPass());
+        runners.forEach(({ requestPass }) => requestPass());
       }
     }),
     services.clock.subscribe(refreshDate),
@@ -85,7 +70,7 @@ export async function startFeatures(
 
   function dispose(): void {
     subscriptions.forEach(unsubscribe => unsubscribe());
-    FEATURE_NAMES.forEach(name => features[name].dispose?.());
+    runners.forEach(({ feature }) => feature.dispose?.());
   }
 
   return { features, dispose };

@@ -25,7 +25,7 @@ export function createTaskTracker(): TaskTracker {
 export type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that starts each task after the previous one has settled. */
-export function createSerialQueue(tracker: TaskTracker): Enqueue {
+export function createSerialQueue(tracker = createTaskTracker()): Enqueue {
   let lastTask: Promise<unknown> = Promise.resolve();
   return task => {
     const result = tracker.track(lastTask.then(task, task));

@@ -46,7 +46,7 @@ describe('without permission', () => {
   });
 });
 
-test('nothing is written when the chosen calendar is gone', async () => {
+test('nothing is written when the chosen calendar no longer exists', async () => {
   const createEvent = jest.spyOn(app.calendar, 'createEvent');
   app.calendar.store.setState({ writableCalendars: [] });
 

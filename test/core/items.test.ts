@@ -64,7 +64,7 @@ test('moving a multi-day event keeps its length', async () => {
   });
 });
 
-test('an edit and a completion that run side by side both apply', async () => {
+test('an edit and a completion that run concurrently both apply', async () => {
   const { id } = await app.addItem();
   await Promise.all([
     items.updateItem(id, { changes: { title: 'Boots' }, scope: 'occurrence' }),

@@ -16,7 +16,7 @@ test('the first launch time survives a restart', async () => {
   );
 });
 
-test('updates that run side by side are both stored', async () => {
+test('updates that run concurrently are both stored', async () => {
   await Promise.all([
     app.core.settings.updateSettings({ sundayTime: '18:00' }),
     app.core.settings.updateSettings({ messageFormat: 'byChild' }),

@@ -1,4 +1,5 @@
-import { CONSENT_FORM, openWithItems, toPounds } from './support/items';
+import { toPounds } from '../support/builders';
+import { CONSENT_FORM, openWithItems } from './support/items';
 import { saveReview, shareFile } from './support/letters';
 import { expect, test } from './support/preview';
 import {

@@ -1,5 +1,5 @@
-import { buildWeekly } from '../support/builders';
-import { openWithItems, toPounds } from './support/items';
+import { buildWeekly, toPounds } from '../support/builders';
+import { openWithItems } from './support/items';
 import { expect, test } from './support/preview';
 import {
   addItem,

@@ -1,9 +1,5 @@
-import {
-  CONSENT_FORM,
-  FRIDAY_PE_KIT,
-  openWithItems,
-  toPounds,
-} from './support/items';
+import { toPounds } from '../support/builders';
+import { CONSENT_FORM, FRIDAY_PE_KIT, openWithItems } from './support/items';
 import { expect, test } from './support/preview';
 import {
   completeItem,

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/utils/emitter';
+import { createEmitter } from '../../dev/services/emitter';
 
 /** Times are local, as in "2027-01-07T18:00". A date alone means 12:00. */
 export function createFakeClock(initialTime) {

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/utils/emitter';
+import { createEmitter } from '../../dev/services/emitter';
 
 export function createFakeLifecycle() {
   const { subscribe, emit } = createEmitter();

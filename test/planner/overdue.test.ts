@@ -10,9 +10,8 @@ import { getLastDate } from '../../src/planner/week';
 import { listOverdueRows, MORE_ROW_KEY } from '../../src/planner/weekRows';
 import { ITEM_KINDS } from '../../src/types/items';
 import { addDaysToDate } from '../../src/utils/dates';
-import { buildItem } from '../support/builders';
+import { buildItem, toPounds } from '../support/builders';
 
-const toPounds = minorUnits => ({ minorUnits, currency: 'GBP' });
 const buildItems = overridesList =>
   overridesList.map((overrides, index) =>
     buildItem({ id: `item-${index}`, ...overrides }),

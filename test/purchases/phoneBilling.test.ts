@@ -3,7 +3,7 @@ import {
   disableSales,
 } from '../../src/services/phone/billing';
 import type { Spec } from '../../src/services/phone/specs/NativeBilling';
-import { createEmitter } from '../../src/utils/emitter';
+import { createEmitter } from '../../dev/services/emitter';
 
 const NATIVE_PURCHASE = { productId: 'app.coatpeg.weekly', receipt: 'token' };
 const PURCHASE = { ...NATIVE_PURCHASE, platform: 'android' };

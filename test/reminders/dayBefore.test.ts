@@ -94,7 +94,7 @@ describe('for a series', () => {
     expect(await app.listScheduled()).toEqual(expected);
   });
 
-  test('they keep arriving while the app stays shut', async () => {
+  test('they keep arriving while the app is not running', async () => {
     await app.addItem({ dueDate: '2027-02-01' }, [buildMonthly(1)]);
 
     app.services.clock.setTime('2027-03-03');

@@ -232,7 +232,7 @@ describe('a press that iOS queued', () => {
     expect(await app.getStatus(item)).toBe('open');
   });
 
-  test('is discarded when its item is gone', async () => {
+  test('is discarded when its item is deleted', async () => {
     const { app, item, queueFiles } = await setUpQueuedPress();
     await app.core.items.deleteItem(item.id, 'occurrence');
 

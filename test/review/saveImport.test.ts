@@ -98,11 +98,14 @@ describe('saveImport', () => {
       app.database.failStatements(
         sql => isWriteStatement(sql) && writeCount++ === failureCount,
       );
-      const summary = await app.saveShare(share, guesses).catch(() => null);
+      const [result] = await Promise.allSettled([
+        app.saveShare(share, guesses),
+      ]);
       app.database.stopFailing();
-      if (summary) {
+      if (result.status === 'fulfilled') {
         break;
       }
+      expect(result.reason.message).toBe('database or disk is full');
       failureCount += 1;
       await app.restart();
       expect(await listMarchItems()).toEqual([]);

@@ -112,7 +112,7 @@ test('reopening an occurrence restores the snapshot', async () => {
 });
 
 describeEachTimeZone(() => {
-  describe('with the app shut', () => {
+  describe('while the app is not running', () => {
     test("today's item is overdue after midnight", async () => {
       await app.addItem({ dueDate: '2027-01-07' });
 

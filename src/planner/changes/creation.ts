@@ -31,6 +31,23 @@ export interface CreationPlan extends ChangeSet {
   itemIds: [string, ...string[]];
 }
 
+export function createBlankFields(
+  childId: string,
+  dueDate: IsoDate,
+): ItemFields {
+  return {
+    childId,
+    dueDate,
+    title: '',
+    kind: 'other',
+    endDate: null,
+    dueTime: null,
+    amount: null,
+    notes: null,
+    assigneeId: null,
+  };
+}
+
 /** Recurrences that are chosen together share an anchor, and so their A and B weeks. */
 export function getAnchorDate(
   recurrences: readonly Recurrence[],

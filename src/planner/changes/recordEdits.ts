@@ -38,10 +38,18 @@ export function editRecord(
     : { ...edited, isModified: record.occurrence !== null };
 }
 
-/** A multi-day event keeps its length. */
+/** Returns the last date that keeps a range's length when it starts on `dueDate`. */
+export function shiftEndDate(
+  range: { dueDate: IsoDate | null; endDate: IsoDate | null },
+  dueDate: IsoDate,
+): IsoDate | null {
+  return range.dueDate && range.endDate
+    ? addDaysToDate(dueDate, countDaysBetween(range.dueDate, range.endDate))
+    : null;
+}
+
 export function moveRecord(record: ItemRecord, dueDate: IsoDate): ItemRecord {
-  const dayCount = countDaysBetween(record.dueDate, dueDate);
-  const endDate = record.endDate && addDaysToDate(record.endDate, dayCount);
+  const endDate = shiftEndDate(record, dueDate);
   return editRecord(record, { dueDate, endDate });
 }
 

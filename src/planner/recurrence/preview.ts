@@ -1,9 +1,14 @@
 import type { IsoDate } from '../../types/dates';
-import type { Item, ItemFields, Recurrence } from '../../types/items';
+import type { Item, Recurrence } from '../../types/items';
 import type { ChangeSet, ItemRecord } from '../../types/records';
 import { MAX_DATE } from '../../utils/dateOrder';
 import type { PlanContext } from '../changes/changeSet';
-import { createSeries, NO_SOURCE, planCreation } from '../changes/creation';
+import {
+  createBlankFields,
+  createSeries,
+  NO_SOURCE,
+  planCreation,
+} from '../changes/creation';
 import {
   planConversionToSeries,
   planFutureUpdate,
@@ -19,16 +24,6 @@ interface PreviewInput extends Omit<PlanContext, 'createId'> {
   item?: Item | null;
 }
 
-const BLANK_FIELDS: Omit<ItemFields, 'childId' | 'dueDate'> = {
-  title: '',
-  kind: 'other',
-  endDate: null,
-  dueTime: null,
-  amount: null,
-  notes: null,
-  assigneeId: null,
-};
-
 /** Plans what `createItem` or `updateItem` would write. */
 function planSave({
   childId,
@@ -41,7 +36,7 @@ function planSave({
   const context = { ...inputs, createId: () => `preview-${idCount++}` };
   if (!item) {
     return planCreation(
-      { ...BLANK_FIELDS, childId, dueDate },
+      createBlankFields(childId, dueDate),
       recurrences,
       NO_SOURCE,
       context,

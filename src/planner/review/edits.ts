@@ -8,7 +8,7 @@ import type {
   ReviewDraft,
   ReviewEdits,
 } from '../../types/review';
-import { addDaysToDate, countDaysBetween } from '../../utils/dates';
+import { shiftEndDate } from '../changes/recordEdits';
 import { alignRecurrencesToDate } from '../recurrenceEditing';
 
 const MANUAL_ID_PREFIX = 'manual-';
@@ -94,16 +94,6 @@ export function toReviewDraft({ recurrence, ...guess }: Draft): ReviewDraft {
     notes: guess.notes?.slice(0, MAX_NOTES_LENGTH) ?? null,
     recurrences: recurrence ? [recurrence] : [],
   };
-}
-
-/** Returns the last date that keeps a range's length when it starts on `dueDate`. */
-export function shiftEndDate(
-  range: Pick<DraftFields, 'dueDate' | 'endDate'>,
-  dueDate: IsoDate,
-): IsoDate | null {
-  return range.dueDate && range.endDate
-    ? addDaysToDate(dueDate, countDaysBetween(range.dueDate, range.endDate))
-    : null;
 }
 
 /** Returns `dueDate` with the fields that depend on it. */

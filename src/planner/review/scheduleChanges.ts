@@ -7,6 +7,7 @@ import type {
 } from '../../types/review';
 import { addDaysToDate, countDaysBetween } from '../../utils/dates';
 import { isDeepEqual } from '../../utils/equality';
+import { shiftEndDate } from '../changes/recordEdits';
 import {
   findDependents,
   findTargets,
@@ -14,7 +15,6 @@ import {
   isCancellation,
 } from './affectedItems';
 import { hasSameDates } from './duplicates';
-import { shiftEndDate } from './edits';
 
 /** An update that changes none of these is not offered. */
 const SCHEDULE_FIELDS = ['dueDate', 'endDate', 'dueTime', 'amount'] as const;

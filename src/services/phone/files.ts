@@ -1,6 +1,6 @@
 import type * as ReactNativeFs from '@dr.pogodin/react-native-fs';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import uuid from 'react-native-uuid';
+import { createId } from '../../utils/ids';
 import type { FileStore } from '../files';
 
 export type FileSystem = Pick<
@@ -55,7 +55,7 @@ export function createPhoneFiles(fileSystem: FileSystem): FileStore {
     },
     async writeTemporaryFile(bytes) {
       const directory = getTemporaryDirectory(fileSystem);
-      const path = `${directory}/${uuid.v4()}`;
+      const path = `${directory}/${createId()}`;
       await fileSystem.mkdir(directory);
       await fileSystem.writeFile(path, toBase64(bytes), 'base64');
       return path;

@@ -1,5 +1,5 @@
-import uuid from 'react-native-uuid';
 import { z } from 'zod';
+import { createId } from '../../utils/ids';
 import type { Clock } from '../device';
 import type { LocalFile } from '../files';
 import type { IncomingShare, IncomingShares } from '../incomingShares';
@@ -78,7 +78,7 @@ export function createPhoneIncomingShares(
   }
 
   async function storeShare(files: PendingFile[]): Promise<IncomingShare> {
-    const id = uuid.v4();
+    const id = createId();
     const directory = await getShareDirectory(id);
     const manifestPath = `${directory}/${MANIFEST_NAME}`;
     const manifest: Manifest = {

@@ -5,7 +5,7 @@ import {
 import type { WritableCalendar } from '../../services/calendar';
 import type { Item } from '../../types/items';
 import type { CoreContext, Feature } from '../feature';
-import { createSerialQueue, createTaskTracker } from '../taskTracker';
+import { createSerialQueue } from '../taskTracker';
 import {
   addItems,
   addItemsWithSeries,
@@ -43,7 +43,7 @@ export function createCalendarFeature(
 ): Feature<CalendarCommands> {
   const { database, services, store } = context;
   // Commands, verification and reconciliation all write the calendar tables.
-  const enqueue = createSerialQueue(createTaskTracker());
+  const enqueue = createSerialQueue();
 
   function runChange<Result>(change: () => Promise<Result>): Promise<Result> {
     const task = enqueue(async () => {

@@ -13,7 +13,7 @@ import type {
   ComparisonQuery,
   Review,
 } from '../../types/review';
-import type { Unsubscribe } from '../../utils/emitter';
+import type { Unsubscribe } from '../../types/subscriptions';
 import type { CoreContext, Feature } from '../feature';
 import {
   readShare,

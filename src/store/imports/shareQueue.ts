@@ -2,7 +2,7 @@ import { findImport } from '../../database/queries/imports';
 import type { IncomingShare } from '../../services/incomingShares';
 import { NotFoundError } from '../errors';
 import type { CoreContext } from '../feature';
-import { createSerialQueue, createTaskTracker } from '../taskTracker';
+import { createSerialQueue } from '../taskTracker';
 import { createShareLog } from './shareLog';
 
 export type ShareQueue = ReturnType<typeof createShareQueue>;
@@ -16,7 +16,7 @@ export function createShareQueue({
 }: CoreContext) {
   const log = createShareLog(keyValueStore);
   // Serialized so that a stale listing cannot restore a deleted share.
-  const enqueue = createSerialQueue(createTaskTracker());
+  const enqueue = createSerialQueue();
 
   const getShares = () => store.getState().imports.waitingShares;
 

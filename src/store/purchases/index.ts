@@ -9,9 +9,9 @@ import {
 } from '../../planner/access';
 import type { StorePurchase } from '../../services/billing';
 import type { IsoDateTime } from '../../types/dates';
-import type { Unsubscribe } from '../../utils/emitter';
+import type { Unsubscribe } from '../../types/subscriptions';
 import type { CoreContext, Feature } from '../feature';
-import { createSerialQueue, createTaskTracker } from '../taskTracker';
+import { createSerialQueue } from '../taskTracker';
 import {
   EMPTY_ACCESS_CACHE,
   loadAccessCache,
@@ -66,7 +66,7 @@ export function createPurchasesFeature({
   runInBackground,
 }: CoreContext): Feature<PurchasesCommands> {
   const { billing, clock, keyValueStore, purchaseVerifier } = services;
-  const enqueue = createSerialQueue(createTaskTracker());
+  const enqueue = createSerialQueue();
   let cache = EMPTY_ACCESS_CACHE;
   let lastStorePurchases: StorePurchase[] = [];
   let hasUnfinishedPurchase = false;

@@ -1,6 +1,6 @@
 import { createLazyPromise } from '../../utils/lazyPromise';
 import type { CoreContext, Feature } from '../feature';
-import { createSerialQueue, createTaskTracker } from '../taskTracker';
+import { createSerialQueue } from '../taskTracker';
 import { reconcileReminders } from './reconcileReminders';
 
 export type ReminderKind = 'sunday' | 'dayBefore';
@@ -14,7 +14,7 @@ export interface RemindersCommands {
   enableReminders(): Promise<boolean>;
   /** Asks for permission and turns `kind` on, to take effect once granted. */
   enableReminder(kind: ReminderKind): Promise<void>;
-  /** Completes the item. Idempotent, and ignores an item that is gone. */
+  /** Completes the item. Idempotent, and ignores a deleted item. */
   handleDonePress(itemId: string): Promise<void>;
 }
 
@@ -27,7 +27,7 @@ export function createRemindersFeature(
   const { store, items, settings } = context;
   const { reminders } = context.services;
   const initializeService = createLazyPromise(() => reminders.initialize());
-  const enqueueDrain = createSerialQueue(createTaskTracker());
+  const enqueueDrain = createSerialQueue();
 
   const completeItem = (itemId: string) => items.setItemsDone([itemId], true);
   const drainDoneQueue = () =>
@@ -59,7 +59,7 @@ export function createRemindersFeature(
       },
       async handleDonePress(itemId) {
         await completeItem(itemId);
-        // iOS also queued this press, which must not undo a later untick.
+        // iOS also queued this press, which must not complete a reopened item.
         await drainDoneQueue();
       },
     },

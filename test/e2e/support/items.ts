@@ -1,9 +1,5 @@
 import { buildWeekly } from '../../support/builders';
 
-export function toPounds(minorUnits) {
-  return { minorUnits, currency: 'GBP' };
-}
-
 /** Opens Week with the sample family and `items`, as `seedItem` takes them. */
 export async function openWithItems(preview, items, options) {
   await preview.openWithFamily(options);

@@ -1,4 +1,5 @@
-import { CONSENT_FORM, FRIDAY_PE_KIT, openWithItems, toPounds } from './items';
+import { toPounds } from '../../support/builders';
+import { CONSENT_FORM, FRIDAY_PE_KIT, openWithItems } from './items';
 import {
   getDraft,
   getDraftField,

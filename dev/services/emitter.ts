@@ -1,4 +1,4 @@
-export type Unsubscribe = () => void;
+import type { Unsubscribe } from '../../src/types/subscriptions';
 
 export interface Emitter {
   subscribe(listener: () => void): Unsubscribe;
