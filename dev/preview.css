@@ -13,7 +13,7 @@ body {
 }
 body {
   display: flex;
-  font: 14px/20px system-ui, Roboto, sans-serif;
+  font: 14px/20px -apple-system, 'Segoe UI', Roboto, system-ui, sans-serif;
 }
 #phone {
   display: flex;
@@ -38,7 +38,7 @@ body {
     width: 390px;
     height: min(844px, 100vh - 40px);
     border: 10px solid light-dark(#0f172a, #334155);
-    border-radius: 40px;
+    border-radius: 32px;
   }
   #panel {
     display: flex;

@@ -18,8 +18,8 @@ interface PanelProps {
 export function Panel({ services, getCore }: PanelProps) {
   return (
     <>
-      <LettersSection letters={services.letters} />
       <DataSection getCore={getCore} />
+      <LettersSection letters={services.letters} />
       <ClockSection
         clock={services.clock}
         onReopenApp={services.emitForeground}

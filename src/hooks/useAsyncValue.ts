@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-export type AsyncValue<Value> =
+type AsyncValue<Value> =
   | { status: 'loading' }
   | { status: 'failed'; error: unknown }
   | { status: 'loaded'; value: Value };

@@ -6,7 +6,7 @@ import { ReadOnlyError, ValidationError } from '../store/errors';
 import { useCore } from './useCore';
 import { useToast } from './useToast';
 
-export type CommandResult<Value> = { ok: true; value: Value } | { ok: false };
+type CommandResult<Value> = { ok: true; value: Value } | { ok: false };
 
 /** Runs core commands and reports their outcome to the user. */
 export function useRunCommand() {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { createTestCore } from '../support/createTestCore';
 import { renderApp } from '../support/renderApp';
 
@@ -16,7 +17,8 @@ async function renderWeek() {
     runAndSettle(() =>
       fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }),
     );
-  return { haptics, runAccessibilityAction };
+  const setTime = time => runAndSettle(() => app.setTime(time));
+  return { haptics, runAccessibilityAction, setTime };
 }
 
 test('the "complete" accessibility action completes the item', async () => {
@@ -44,3 +46,16 @@ test.each([
     ).toBeOnTheScreen();
   },
 );
+
+test('a past date counts its overdue items instead of saying nothing is due', async () => {
+  const { setTime } = await renderWeek();
+  await setTime('2027-01-09T08:00');
+  expect(screen.getByText('1 overdue')).toBeOnTheScreen();
+});
+
+test('the list returns to the top on a new day', async () => {
+  const { setTime } = await renderWeek();
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  await setTime('2027-01-09T08:00');
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
+});

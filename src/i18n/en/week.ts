@@ -16,6 +16,7 @@ export const week = {
   childFilter: 'Show one child’s week',
   allChildren: 'All',
   nothingDue: 'Nothing due',
+  overdueCount: '{{count}} overdue',
   empty: {
     message: 'Nothing due this week. Share a school letter to get started.',
     import: 'Import a letter',

@@ -19,7 +19,7 @@ const ACTION_WIDTH = 104;
 const BACK_GESTURE_WIDTH = 16;
 const RETURN_TIMING = { duration: 180 };
 
-export interface SwipeAction {
+interface SwipeAction {
   label: string;
   icon: IconName;
   onTrigger(): void;

@@ -24,6 +24,8 @@ export function LetterText({ blocks }: LetterTextProps) {
       data={blocks}
       renderItem={renderBlock}
       initialNumToRender={20}
+      // On Android, text that clipping has detached can no longer be selected.
+      removeClippedSubviews={false}
       tabIndex={0}
       contentContainerStyle={styles.content}
     />

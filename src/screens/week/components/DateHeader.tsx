@@ -6,6 +6,7 @@ import { useToday } from '../../../hooks/useCore';
 import { useThemedStyles } from '../../../hooks/useTheme';
 import { formatDatePattern } from '../../../i18n/format';
 import type { IsoDate } from '../../../types/dates';
+import { useFilteredItems } from '../hooks/useFilteredItems';
 
 interface DateHeaderProps {
   date: IsoDate;
@@ -17,6 +18,10 @@ export function DateHeader({ date, isEmpty }: DateHeaderProps) {
   const styles = useThemedStyles(createStyles);
   const isToday = date === useToday();
   const isMuted = isEmpty && !isToday;
+  // These are listed under Overdue, which leaves their own date empty.
+  const overdueCount = useFilteredItems('overdueItems').filter(
+    item => item.dueDate === date,
+  ).length;
 
   return (
     <View style={styles.header}>
@@ -36,7 +41,9 @@ export function DateHeader({ date, isEmpty }: DateHeaderProps) {
       )}
       {isEmpty && (
         <AppText variant="detail" colour="textSecondary" style={styles.note}>
-          {t('week.nothingDue')}
+          {overdueCount > 0
+            ? t('week.overdueCount', { count: overdueCount })
+            : t('week.nothingDue')}
         </AppText>
       )}
     </View>
