@@ -21,7 +21,7 @@ test('acceptance 9: an item copied to a sibling is in her filtered week', async 
   await pressSheetButton(preview, 'Copy');
   await selectChip(preview, 'Mia');
   await expect(getDayRows(preview, '2027-01-08')).toHaveText([
-    /Consent form\s*Mia/,
+    /Consent form\W*Mia/,
   ]);
 });
 

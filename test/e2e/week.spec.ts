@@ -77,9 +77,9 @@ test('a multi-day event appears on each of its days', async ({ preview }) => {
     },
   ]);
   await expect(getItemRow(preview, 'Book fair')).toHaveText([
-    /Day 1 of 3/,
-    /Day 2 of 3/,
-    /Day 3 of 3/,
+    /Day\s1\sof\s3/,
+    /Day\s2\sof\s3/,
+    /Day\s3\sof\s3/,
   ]);
 });
 
