@@ -1,6 +1,7 @@
 import { imageSize } from 'image-size';
 import type { PSM, Word } from 'tesseract.js';
 import type { TextPage, TextRun } from '../../src/services/reader';
+import { eraseRuledLines } from './ruledLines';
 import type { ReaderRuntime } from './runtime';
 
 /** An A4 page at about 200 dpi. */
@@ -16,6 +17,9 @@ const MAX_IMAGE_PIXELS = 40_000_000;
 
 /** From 0 to 100. Below this, a line is usually a picture or a ruled line. */
 const MIN_LINE_CONFIDENCE = 30;
+
+/** Recognized in the gutter between two columns, which it would join. */
+const SPECK = /^[~=`.]+$/;
 
 /** Scales by area, so that a long screenshot stays legible. */
 export function getRecognitionScale(width: number, height: number): number {
@@ -52,10 +56,18 @@ export async function recognizeText(
   canvas: HTMLCanvasElement,
   runtime: ReaderRuntime,
 ): Promise<TextPage> {
+  eraseRuledLines(canvas);
   const page = await runTesseract(canvas, SINGLE_BLOCK_MODE, runtime);
-  return page.runs.length > MAX_POSTER_WORDS
-    ? page
-    : runTesseract(canvas, AUTOMATIC_MODE, runtime);
+  if (page.runs.length > MAX_POSTER_WORDS) {
+    return page;
+  }
+  const posterPage = await runTesseract(canvas, AUTOMATIC_MODE, runtime);
+  return countWords(posterPage) >= countWords(page) ? posterPage : page;
+}
+
+/** Leaves out the stray characters that pictures are recognized as. */
+function countWords({ runs }: TextPage): number {
+  return runs.filter(({ text }) => /\w{3}|\d/.test(text)).length;
 }
 
 async function runTesseract(
@@ -79,6 +91,7 @@ async function runTesseract(
     .flatMap(paragraph => paragraph.lines)
     .filter(line => line.confidence >= MIN_LINE_CONFIDENCE)
     .flatMap(line => line.words)
+    .filter(word => !SPECK.test(word.text))
     .map(toTextRun);
   return { width: canvas.width, height: canvas.height, runs };
 }

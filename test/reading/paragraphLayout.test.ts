@@ -68,6 +68,17 @@ test('a raised ordinal rejoins its number', async () => {
 test.each([
   ['It is on Tuesday 2"! March.', 'It is on Tuesday 2nd March.'],
   ['Tests are on 10"-13™ May.', 'Tests are on 10th-13th May.'],
+  ['Pay by 215! January.', 'Pay by 21st January.'],
+  ['Pay by 15! March.', 'Pay by 1st March.'],
+  ['We go from 215t - 25t June.', 'We go from 21st - 25th June.'],
+  ['We close on Mon 229 Feb.', 'We close on Mon 22nd Feb.'],
+  ['We go on Tuesday 2"4 February.', 'We go on Tuesday 2nd February.'],
+  [
+    'Book from 2s" January to sth February.',
+    'Book from 25th January to 5th February.',
+  ],
+  ['Pay by Ist May or lOth June.', 'Pay by 1st May or 10th June.'],
+  ['Room 214 may be used.', 'Room 214 may be used.'],
   ['Bring a 12" ruler.', 'Bring a 12" ruler.'],
   ['In March 12% were late.', 'In March 12% were late.'],
 ])('recognized text %s reads as %s', async (text, expected) => {

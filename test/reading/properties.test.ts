@@ -6,9 +6,13 @@ import { parsePlainText } from '../../src/reading/formats/plainText';
 import { deskewPage } from '../../src/reading/layout/deskew';
 import { layOutPages } from '../../src/reading/layout/layOutPages';
 import { getFragmentText } from '../../src/reading/structure/fragments';
+import {
+  createScriptedImage,
+  createScriptedPdf,
+} from '../fakes/scriptedReader';
 import { CONTEXT, loadContents, readSample } from './support/letters';
 import { createMutations } from './support/mutations';
-import { createPage, placeLines } from './support/pages';
+import { createPage, placeLines, splitIntoWords } from './support/pages';
 
 const SEED = 20270107;
 const skipCheckpoint = async () => {};
@@ -25,13 +29,61 @@ test.each([
     for (const content of createMutations(readSample(name), 250)) {
       outcomes.add(
         await loadContents(content).then(
-          letter => extractDrafts(letter, CONTEXT).readerMode,
+          async letter => (await extractDrafts(letter, CONTEXT)).readerMode,
           error =>
             error instanceof UnreadableFileError ? 'unreadable' : error,
         ),
       );
     }
     expect(outcomes).toEqual(new Set(['rules', 'unreadable']));
+  },
+);
+
+test.each([
+  ['PDF', page => createScriptedPdf({ pages: [{ extracted: page }] })],
+  ['photo', createScriptedImage],
+])(
+  'a %s whose engine returns damaged runs is still read',
+  async (_, createFile) => {
+    const runs = splitIntoWords([
+      ...placeLines(50, 100, [
+        'Year 4 visit the farm on Tuesday 2nd',
+        'February. Please pay £12.50 by 15/01.',
+      ]),
+      ...placeLines(50, 160, ['Wed 20 Jan', '15 - 19 Feb', 'w/c 1 March']),
+      ...placeLines(200, 160, ['Disco, 6pm', 'Half term', 'Book week']),
+    ]);
+    const coordinate = fc.oneof(
+      fc.integer({ min: -50, max: 900 }),
+      fc.double(),
+    );
+    const damage = fc.record(
+      {
+        text: fc.string({ unit: 'binary' }),
+        x: coordinate,
+        y: coordinate,
+        width: coordinate,
+        height: coordinate,
+      },
+      { requiredKeys: [] },
+    );
+    await fc.assert(
+      fc.asyncProperty(
+        fc.sparseArray(damage, {
+          maxLength: runs.length,
+          maxNumElements: 8,
+          size: 'max',
+        }),
+        async damages => {
+          const page = createPage(
+            runs.map((run, index) => ({ ...run, ...damages[index] })),
+          );
+          const letter = await loadContents(createFile(page));
+          expect((await extractDrafts(letter, CONTEXT)).drafts).not.toEqual([]);
+        },
+      ),
+      { seed: SEED, numRuns: 250 },
+    );
   },
 );
 

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createCanvas } from '@napi-rs/canvas';
 import { readSample, SAMPLES_DIRECTORY } from './support/letters';
 import { createMutations } from './support/mutations';
 
@@ -137,11 +138,36 @@ test('a batch names the cause for each unreadable file', () => {
   );
 });
 
-test('mutations of a PDF are each read or rejected', () => {
-  const results = runBatch(createMutations(readSample('farm-trip.pdf'), 10));
+test('mutations of PDFs and a photo are each read or rejected with a cause', () => {
+  const results = runBatch([
+    ...createMutations(readSample('farm-trip.pdf'), 15),
+    ...createMutations(readSample('newsletter.pdf'), 15),
+    ...createMutations(readSample('book-day-photo.jpg'), 4),
+  ]);
   expect(
-    results.filter(({ drafts, error }) => drafts.length > 0 || error),
-  ).toHaveLength(10);
+    new Set(results.map(({ error }) => error?.split(':')[0] ?? 'read')),
+  ).toEqual(new Set(['read', "This file couldn't be read"]));
+});
+
+test('a photo of a ruled table on a tilted page gives every row', () => {
+  const canvas = createCanvas(1700, 2400);
+  const context = canvas.getContext('2d');
+  context.rotate(-0.03);
+  context.font = '30px sans-serif';
+  context.lineWidth = 2;
+  [
+    ['Payment', 'Amount', 'Due by'],
+    ['Deposit', '£70', '22 January'],
+    ['Final payment', '£175', '4 May'],
+  ].forEach((cells, row) =>
+    cells.forEach((cell, column) => {
+      context.strokeRect(200 + 420 * column, 400 + 56 * row, 420, 56);
+      context.fillText(cell, 212 + 420 * column, 438 + 56 * row);
+    }),
+  );
+  expect(
+    runBatch([canvas.toBuffer('image/png')]).map(summarizeChecked),
+  ).toEqual([['01-22 money Sam Mia Theo 70', '05-04 money Sam Mia Theo 175']]);
 });
 
 test('a single letter is printed as a table', () => {

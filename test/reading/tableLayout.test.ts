@@ -135,3 +135,19 @@ test("a year planner's number grids are left out", async () => {
     ]),
   ).toEqual(['| Aug 18 | First day', '| Sept 6 | No school']);
 });
+
+test('a header row with less padding than the others stays a row of its own', async () => {
+  const rows = [
+    [200, 'Payment', 'Amount', 'Due by'],
+    [213, 'Deposit', '£70', '22 January'],
+    [233, 'Second', '£90', '1 March'],
+    [253, 'Third', '£90', '3 May'],
+    [273, 'Final', '£90', '7 June'],
+  ];
+  const runs = rows.flatMap(([y, ...cells]) =>
+    cells.flatMap((cell, column) => placeLines(50 + 150 * column, y, [cell])),
+  );
+  expect(await layOutRuns(runs)).toEqual(
+    rows.map(([, ...cells]) => `| ${cells.join(' | ')}`),
+  );
+});

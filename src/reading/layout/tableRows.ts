@@ -64,6 +64,7 @@ export function buildRows(
       band.isSeparated ||
       repeatsKey(band, row, key => key.endsWith(':')) ||
       repeatsDatedEntry(band, row) ||
+      (index === 1 && followsHeader(band, row)) ||
       (!hasPadding &&
         !isCenteredKey(bands, index) &&
         (startsRow(band, row) || startsCenteredRow(band, bands[index + 1])))
@@ -150,6 +151,17 @@ function repeatsDatedEntry({ cells, states }: Band, row: TableRow): boolean {
     cells.some((cell, index) =>
       [cell, row[index]!].every(lines => MONTH.test(lines[0]?.text ?? '')),
     )
+  );
+}
+
+/** True if `band` has figures in two columns whose cells in `row` have none. */
+function followsHeader({ cells, states }: Band, row: TableRow): boolean {
+  const hasFigure = (cell: Segment[]) =>
+    cell.some(({ text }) => /\d/.test(text));
+  return (
+    states[0] === 'new' &&
+    !row.some(hasFigure) &&
+    cells.filter(hasFigure).length > 1
   );
 }
 
