@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   MAX_IMPORT_CHARACTERS,
   MAX_IMPORT_MEGABYTES,
+  MIN_CHECKED_CONFIDENCE,
 } from '../../src/constants/limits';
 import type { UnreadableFileError } from '../../src/reading/errors';
 import { extractDrafts } from '../../src/reading/extractDrafts';
@@ -42,8 +43,8 @@ const CAUSES: Record<UnreadableReason, string> = {
   empty: 'it has no text',
   locked: 'it is password-protected',
   corrupt: 'it is damaged or missing',
-  unknownFormat:
-    'it is not a PDF, image, .docx, email, HTML or Unicode text file',
+  unknownFormat: 'it is not a PDF, image, .docx, email, HTML or text file',
+  unknownEncoding: 'its text is not valid UTF-8 or UTF-16',
   tooLarge: `it is over ${MAX_IMPORT_MEGABYTES} MB or has too many pixels`,
   tooMuchText: `it has over ${MAX_IMPORT_CHARACTERS} characters`,
   linkOnly: 'it holds only a link',
@@ -110,7 +111,7 @@ function toDraftRecord(draft: Draft) {
       : null,
     repeatEndDate: draft.recurrence?.endDate ?? null,
     notes: draft.notes,
-    checked: draft.confidence >= 0.5,
+    checked: draft.confidence >= MIN_CHECKED_CONFIDENCE,
     confidence: draft.confidence,
     sourceLine: draft.sourceLine,
     warnings: draft.warnings.map(warning => warning.type),

@@ -12,6 +12,7 @@ export type UnreadableReason =
   | 'locked'
   | 'corrupt'
   | 'unknownFormat'
+  | 'unknownEncoding'
   | 'tooLarge'
   | 'tooMuchText'
   | 'linkOnly';

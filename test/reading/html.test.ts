@@ -62,3 +62,10 @@ test('the declared encoding is used', async () => {
   );
   expect(await loadBlocks(html)).toEqual(['Pay £5 or €6.']);
 });
+
+test('embedded pictures do not count towards the markup limit', async () => {
+  const picture = `<img src="data:image/png;base64,${'A'.repeat(6_000_000)}">`;
+  expect(await loadBlocks(`<p>Bring a hat.${picture}</p>`)).toEqual([
+    'Bring a hat.',
+  ]);
+});

@@ -87,8 +87,9 @@ test.each([
   [
     'text that is not Unicode',
     () => Buffer.from('Pay £5 today.', 'latin1'),
-    'unknownFormat',
+    'unknownEncoding',
   ],
+  ['too much markup', () => `<p>Hello${' '.repeat(6_000_000)}`, 'tooMuchText'],
   ['a bare link', () => 'https://example.org/newsletter\n', 'linkOnly'],
   ['too much text', () => 'a'.repeat(MAX_IMPORT_CHARACTERS + 1), 'tooMuchText'],
   [

@@ -26,6 +26,8 @@ export const review = {
     corrupt: 'It seems to be damaged. Try downloading it again.',
     unknownFormat:
       'Coatpeg reads PDFs, photos, Word documents (.docx), emails and text. Try a screenshot of it instead.',
+    unknownEncoding:
+      'Its text is damaged, or wasn’t saved as Unicode (UTF-8). Open it, then copy and paste the text.',
     tooLarge:
       'It’s too big: the limit is {{megabytes}} MB. Try sharing just the pages you need.',
     tooMuchText: 'It holds too much text. Try sharing just the part you need.',

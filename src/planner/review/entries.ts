@@ -1,3 +1,4 @@
+import { MIN_CHECKED_CONFIDENCE } from '../../constants/limits';
 import type { IsoDate } from '../../types/dates';
 import type { Draft } from '../../types/drafts';
 import type {
@@ -15,8 +16,6 @@ import { differsOnlyInAmount } from './revisions';
 import { applyScheduleUpdates } from './scheduleChanges';
 import { listHolidayOffers } from './schools';
 import { listInvalidFields } from './warnings';
-
-const MIN_CHECKED_CONFIDENCE = 0.5;
 
 /** A repeat is compared with the occurrences this many days from its first date. */
 const REPEAT_DAY_OFFSETS = [-7, 28];

@@ -8,6 +8,6 @@ export function decodeText(bytes: Uint8Array, encoding = 'utf-8'): string {
       fatal: true,
     }).decode(bytes);
   } catch {
-    throw new UnreadableFileError('unknownFormat');
+    throw new UnreadableFileError('unknownEncoding');
   }
 }

@@ -1,5 +1,7 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
+import { MAX_IMPORT_CHARACTERS } from '../../constants/limits';
 import type { Checkpoint } from '../checkpoint';
+import { UnreadableFileError } from '../errors';
 import type { Fragment, TextFragment } from '../structure/fragments';
 import { decodeText } from './decodeText';
 import { FragmentBuilder } from './FragmentBuilder';
@@ -25,6 +27,9 @@ const HIDDEN_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden|line-through/i;
 const BOLD_STYLE = /font-weight\s*:\s*(?:bold|[6-9]00)/i;
 const NORMAL_STYLE = /font-weight\s*:\s*(?:normal|400)/i;
 
+/** Ten characters of markup for each one of text that an import allows. */
+const MAX_MARKUP_LENGTH = 10 * MAX_IMPORT_CHARACTERS;
+
 /** Decodes an HTML file in the encoding that its `meta` element declares. */
 export function decodeHtml(bytes: Uint8Array): string {
   const head = isomorphicDecode(bytes.subarray(0, 1024));
@@ -35,9 +40,18 @@ export async function parseHtml(
   html: string,
   checkpoint: Checkpoint,
 ): Promise<Fragment[]> {
+  const markup = removeDataUrls(html);
+  if (markup.length > MAX_MARKUP_LENGTH) {
+    throw new UnreadableFileError('tooMuchText');
+  }
   const handler = new HtmlHandler();
-  await parseMarkup(html, 'html', handler, checkpoint);
+  await parseMarkup(markup, 'html', handler, checkpoint);
   return handler.builder.finish();
+}
+
+/** Embedded pictures and fonts can be most of a saved page. */
+function removeDataUrls(html: string): string {
+  return html.replace(/;base64,[\w+/=]+/g, '');
 }
 
 interface InheritedStyle {

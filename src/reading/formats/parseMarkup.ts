@@ -18,7 +18,7 @@ const CHARACTERS_PER_SLICE = 32 * 1024;
 const MAX_DEPTH = 500;
 
 /** Bounds the work on markup that holds little or no text. */
-const MAX_ELEMENTS = 500_000;
+const MAX_ELEMENT_COUNTS = { html: 100_000, xml: 500_000 };
 
 /** Streams `markup` to `handler`. Every opened element is closed. */
 export async function parseMarkup(
@@ -37,7 +37,7 @@ export async function parseMarkup(
           throw new UnreadableFileError('corrupt');
         }
         elementCount += 1;
-        if (elementCount > MAX_ELEMENTS) {
+        if (elementCount > MAX_ELEMENT_COUNTS[syntax]) {
           throw new UnreadableFileError('tooMuchText');
         }
         const isSkipped =
