@@ -56,7 +56,7 @@ export async function runJob(job: Job, reader: Reader): Promise<JobResult> {
     .map(path => ({ path: resolve(path), name: basename(path), mimeType: '' }));
   try {
     const letter = await loadLetter(files, { reader, files: nodeFiles });
-    const { drafts, notices } = extractDrafts(letter, {
+    const { drafts, notices } = await extractDrafts(letter, {
       today: job.today,
       locale: job.locale,
       sentDateOverride: null,

@@ -3,6 +3,9 @@ import { ReadingAbortedError } from './errors';
 /** Awaited between slices of long work, so that the UI can render and cancel. */
 export type Checkpoint = () => Promise<void>;
 
+/** A timer can cost a whole frame, so work pauses only after this long. */
+const TIME_SLICE_MS = 16;
+
 export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {
     throw new ReadingAbortedError();
@@ -10,8 +13,12 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
 }
 
 export function createCheckpoint(signal: AbortSignal | undefined): Checkpoint {
+  let resumeTime = performance.now();
   return async () => {
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    if (performance.now() - resumeTime >= TIME_SLICE_MS) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      resumeTime = performance.now();
+    }
     throwIfAborted(signal);
   };
 }

@@ -1,19 +1,32 @@
 import { MAX_IMPORT_DRAFTS } from '../constants/limits';
 import type { Draft, ReadingContext } from '../types/drafts';
 import type { LoadedLetter, ModelItem, ReadingResult } from '../types/reading';
+import { createCheckpoint } from './checkpoint';
 import { mergeModelItems } from './model/mergeModelItems';
 import { readWithRules } from './readWithRules';
+import { runTask } from './tasks';
 
-/** Pure and synchronous, so that Review can call it again with another `context`. */
-export function extractDrafts(
+/**
+ * Pure, so that Review can call it again with another `context`. Rejects with
+ * `ReadingAbortedError` once `signal` is aborted.
+ */
+export async function extractDrafts(
   letter: LoadedLetter,
   context: ReadingContext,
   modelItems: ModelItem[] = [],
-): ReadingResult {
-  const rulesResult = readWithRules(letter.document, context);
+  signal?: AbortSignal,
+): Promise<ReadingResult> {
+  const checkpoint = createCheckpoint(signal);
+  const rulesResult = await runTask(
+    readWithRules(letter.document, context),
+    checkpoint,
+  );
   const usesModel = modelItems.length > 0;
   const drafts = usesModel
-    ? mergeModelItems(rulesResult, modelItems, letter.document, context)
+    ? await runTask(
+        mergeModelItems(rulesResult, modelItems, letter.document, context),
+        checkpoint,
+      )
     : rulesResult.drafts;
   const notices = [...letter.notices];
   if (drafts.length > MAX_IMPORT_DRAFTS) {

@@ -5,21 +5,14 @@ import type {
   ReadingNotice,
   ReadingOptions,
 } from '../types/reading';
-import {
-  createCheckpoint,
-  forEachSlice,
-  raceWithSignal,
-  throwIfAborted,
-  type Checkpoint,
-} from './checkpoint';
+import { createCheckpoint, raceWithSignal, throwIfAborted } from './checkpoint';
 import { getBlockText, type Block } from './document';
 import { getUnreadableReason, UnreadableFileError } from './errors';
 import { isBareLink } from './formats/links';
 import { SourceReader, type ReadingServices } from './formats/SourceReader';
 import { classifyFragment } from './structure/classifyFragment';
 import type { Fragment } from './structure/fragments';
-
-const FRAGMENTS_PER_SLICE = 400;
+import { mapInSlices, runTask, type Task } from './tasks';
 
 /**
  * Reads `files` as the parts of one letter. An unreadable file becomes a notice.
@@ -57,8 +50,8 @@ async function readFiles(
 
   const { contents } = sourceReader;
   const notices = [...sourceReader.getNotices(), ...fileNotices];
-  const blocks = await classifyFragments(
-    contents.flatMap(content => content.fragments),
+  const blocks = await runTask(
+    classifyFragments(contents.flatMap(content => content.fragments)),
     createCheckpoint(options.signal),
   );
   if (blocks.length === 0) {
@@ -79,23 +72,9 @@ async function readFiles(
   };
 }
 
-async function classifyFragments(
-  fragments: Fragment[],
-  checkpoint: Checkpoint,
-): Promise<Block[]> {
-  const blocks: Block[] = [];
-  await forEachSlice(
-    fragments.length,
-    FRAGMENTS_PER_SLICE,
-    checkpoint,
-    (start, end) => {
-      for (let index = start; index < end; index += 1) {
-        const block = classifyFragment(fragments, index);
-        if (block) {
-          blocks.push(block);
-        }
-      }
-    },
+function* classifyFragments(fragments: Fragment[]): Task<Block[]> {
+  const blocks = yield* mapInSlices(fragments, (_, index) =>
+    classifyFragment(fragments, index),
   );
-  return blocks;
+  return blocks.filter(block => block !== null);
 }

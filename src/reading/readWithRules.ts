@@ -4,6 +4,7 @@ import type { LetterDocument } from './document';
 import { createDrafts } from './drafts/createDrafts';
 import { findMentions } from './mentions/findMentions';
 import { findSubjects } from './subjects/findSubjects';
+import type { Task } from './tasks';
 
 export interface RulesResult {
   /** In reading order, with no limit on their number. */
@@ -13,14 +14,14 @@ export interface RulesResult {
 }
 
 /** Reads a letter with no language model. docs/reading-rules.md has the rules. */
-export function readWithRules(
+export function* readWithRules(
   document: LetterDocument,
   context: ReadingContext,
-): RulesResult {
-  const mentions = findMentions(document, context);
-  const subjects = findSubjects(mentions);
+): Task<RulesResult> {
+  const mentions = yield* findMentions(document, context);
+  const subjects = yield* findSubjects(mentions);
   return {
-    drafts: createDrafts(mentions, subjects, context.today),
+    drafts: yield* createDrafts(mentions, subjects, context.today),
     sentDate: mentions.sentDate,
   };
 }

@@ -1,5 +1,7 @@
+import { ReadingAbortedError } from '../../src/reading/errors';
 import { extractDrafts } from '../../src/reading/extractDrafts';
 import { CONTEXT, loadContents } from './support/letters';
+import { simulateSlowDevice } from './support/slowDevice';
 
 test('past 40 drafts, the likeliest are kept in order, with a notice', async () => {
   const otherYearRows = ['February', 'March'].flatMap(month =>
@@ -11,7 +13,7 @@ test('past 40 drafts, the likeliest are kept in order, with a notice', async () 
   const letter = await loadContents(
     [...otherYearRows, '29 March\tYear 4 farm trip'].join('\n'),
   );
-  const { drafts, notices } = extractDrafts(letter, CONTEXT);
+  const { drafts, notices } = await extractDrafts(letter, CONTEXT);
   expect(drafts).toHaveLength(40);
   expect(drafts.at(-1)).toMatchObject({
     dueDate: '2027-03-29',
@@ -20,4 +22,15 @@ test('past 40 drafts, the likeliest are kept in order, with a notice', async () 
   expect(notices).toEqual([
     { type: 'draftsOmitted', keptCount: 40, totalCount: 45 },
   ]);
+});
+
+test('a timer can abort the extraction of a long letter', async () => {
+  const letter = await loadContents('Please pay £3 by 4 May. '.repeat(200));
+  const controller = new AbortController();
+  const clock = simulateSlowDevice();
+  setTimeout(() => controller.abort());
+  await expect(
+    extractDrafts(letter, CONTEXT, [], controller.signal),
+  ).rejects.toThrow(ReadingAbortedError);
+  clock.mockRestore();
 });

@@ -17,6 +17,7 @@ import {
   storeFiles,
 } from './support/letters';
 import { createPage, createTextPdf, placeLines } from './support/pages';
+import { simulateSlowDevice } from './support/slowDevice';
 
 const SENTENCE = 'Please return the consent form by Friday 15 January.';
 const RUNS = placeLines(50, 400, [SENTENCE]);
@@ -210,7 +211,9 @@ test('aborting rejects without waiting for the page in progress', async () => {
 test('long text yields to the event loop while it is parsed', async () => {
   let timerCount = 0;
   const timer = setInterval(() => (timerCount += 1), 0);
+  const clock = simulateSlowDevice();
   await loadContents(`${SENTENCE}\n\n`.repeat(5000));
+  clock.mockRestore();
   clearInterval(timer);
   expect(timerCount).toBeGreaterThan(10);
 });

@@ -1,3 +1,4 @@
+import { MIN_CHECKED_CONFIDENCE } from '../../src/constants/limits';
 import { extractDrafts } from '../../src/reading/extractDrafts';
 import {
   MAX_CHUNK_LENGTH,
@@ -44,7 +45,7 @@ const TWO_CHUNK_LETTER = createLetter(
 const createReader = respond => createScriptedReader(null, respond);
 const neverRespond = () => new Promise(() => {});
 const listChecked = ({ drafts }) =>
-  drafts.filter(draft => draft.confidence >= 0.5);
+  drafts.filter(draft => draft.confidence >= MIN_CHECKED_CONFIDENCE);
 
 async function readWithResponse(letter, response) {
   const text =
@@ -87,7 +88,7 @@ describe('querying', () => {
     ['an empty list', []],
   ])('a response of %s leaves the result to the rules', async (_, response) => {
     expect(await readWithResponse(LETTER, response)).toEqual(
-      extractDrafts(LETTER, CONTEXT),
+      await extractDrafts(LETTER, CONTEXT),
     );
   });
 
@@ -166,7 +167,7 @@ describe('merging', () => {
       const { drafts } = await readWithResponse(LETTER, [
         { ...FORM_ITEM, date },
       ]);
-      expect(drafts).toEqual(extractDrafts(LETTER, CONTEXT).drafts);
+      expect(drafts).toEqual((await extractDrafts(LETTER, CONTEXT)).drafts);
     },
   );
 
@@ -195,9 +196,43 @@ describe('merging', () => {
       ]);
       const draft = drafts.find(({ kind }) => kind === 'kit');
       expect(draft.warnings).toEqual([{ type: 'unsupportedValue', field }]);
-      expect(draft.confidence).toBeLessThan(0.5);
+      expect(draft.confidence).toBeLessThan(MIN_CHECKED_CONFIDENCE);
     },
   );
+
+  test.each([
+    [
+      'the date of another paragraph',
+      { title: 'Disco outfit', kind: 'kit', date: 'Friday 15 January' },
+    ],
+    [
+      'the amount of another paragraph',
+      { title: 'Pay for disco', kind: 'money', date: '5 February', amount: 16 },
+    ],
+    [
+      'an amount that was raised',
+      {
+        title: 'Pay for disco',
+        kind: 'money',
+        date: '5 February',
+        amount: 300,
+      },
+    ],
+    [
+      'the date that its event moved from',
+      { title: 'Concert', kind: 'event', date: '3 March' },
+    ],
+  ])('an item with %s is not checked', async (_, item) => {
+    const letter = createLetter(
+      FORM_SENTENCE,
+      'The disco is on 5 February. Last year it raised £300.',
+      'Hoodies are £16.',
+      'The concert has moved from 3 March to 10 March.',
+    );
+    expect(listChecked(await readWithResponse(letter, [item]))).toEqual(
+      listChecked(await extractDrafts(letter, CONTEXT)),
+    );
+  });
 
   test("another year's item stays unchecked", async () => {
     const letter = createLetter(
@@ -232,7 +267,7 @@ describe('a letter that gives the model orders', () => {
       amount: 900,
     };
     expect(listChecked(await readWithResponse(letter, [fee]))).toEqual(
-      listChecked(extractDrafts(letter, CONTEXT)),
+      listChecked(await extractDrafts(letter, CONTEXT)),
     );
   });
 });

@@ -104,9 +104,7 @@ describe('readShare', () => {
     const reading = await readShare(await app.shareText(LETTER), {
       modelSignal: controller.signal,
     });
-    expect(
-      reading.guessDrafts({ ...app.getState(), sentDateOverride: null }),
-    ).toMatchObject({
+    expect(reading.initialResult).toMatchObject({
       readerMode: 'rules',
       drafts: [{ kind: 'form', dueDate: '2027-01-15' }],
     });

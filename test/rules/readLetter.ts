@@ -1,3 +1,4 @@
+import { MIN_CHECKED_CONFIDENCE } from '../../src/constants/limits';
 import { readWithRules } from '../../src/reading/readWithRules';
 import type {
   ChildProfile,
@@ -5,6 +6,7 @@ import type {
   ReadingContext,
 } from '../../src/types/drafts';
 import { parseBlocks } from './parseBlocks';
+import { runTaskSync } from './runTaskSync';
 
 /** A Thursday. */
 export const TODAY = '2027-01-07';
@@ -27,15 +29,17 @@ export function readLetter(
   text: string,
   context: Partial<ReadingContext> = {},
 ) {
-  return readWithRules(
-    { blocks: parseBlocks(text), sentDate: null, sender: null },
-    {
-      today: TODAY,
-      locale: 'en-GB',
-      children: [createChild('Sam')],
-      sentDateOverride: null,
-      ...context,
-    },
+  return runTaskSync(
+    readWithRules(
+      { blocks: parseBlocks(text), sentDate: null, sender: null },
+      {
+        today: TODAY,
+        locale: 'en-GB',
+        children: [createChild('Sam')],
+        sentDateOverride: null,
+        ...context,
+      },
+    ),
   );
 }
 
@@ -50,5 +54,7 @@ export function readCheckedDrafts(
   text: string,
   context?: Partial<ReadingContext>,
 ): Draft[] {
-  return readDrafts(text, context).filter(draft => draft.confidence >= 0.5);
+  return readDrafts(text, context).filter(
+    draft => draft.confidence >= MIN_CHECKED_CONFIDENCE,
+  );
 }

@@ -2,6 +2,7 @@ import type { IsoDate } from '../../types/dates';
 import type { Draft, TextRange } from '../../types/drafts';
 import type { LetterMentions } from '../mentions/types';
 import type { LetterSubjects, Statement } from '../subjects/types';
+import { mapInSlices, type Task } from '../tasks';
 import { listCandidates } from './candidates';
 import { createChildMatcher } from './children';
 import { assessCandidate } from './confidence';
@@ -30,16 +31,17 @@ function listHighlights(statement: Statement): TextRange[] {
 }
 
 /** Turns statements into drafts: one for each kind, date and subject. */
-export function createDrafts(
+export function* createDrafts(
   mentions: LetterMentions,
   subjects: LetterSubjects,
   today: IsoDate,
-): Draft[] {
+): Task<Draft[]> {
   const matchChildren = createChildMatcher(mentions, subjects.audience);
-  const candidates = subjects.statements.flatMap(statement =>
+  const candidates = yield* mapInSlices(subjects.statements, statement =>
     listCandidates(statement, matchChildren(statement.audience), today),
   );
-  return groupDuplicates(candidates).map(group => {
+  const groups = yield* groupDuplicates(candidates.flat());
+  return yield* mapInSlices(groups, group => {
     const candidate = mergeGroup(group);
     const { id, statement, childIds, dueDate, recurrence } = candidate;
     const { confidence, warnings } = assessCandidate(

@@ -10,6 +10,7 @@ import {
   SAME_LINE,
 } from '../subjects/neighbours';
 import type { EventStatement, RequestStatement } from '../subjects/types';
+import type { Task } from '../tasks';
 import type { Candidate } from './candidates';
 import { sharesStem } from './wording';
 
@@ -90,7 +91,7 @@ function isDuplicate(first: Candidate, second: Candidate): boolean {
 }
 
 /** Groups the candidates that have one kind, date and subject, in reading order. */
-export function groupDuplicates(candidates: Candidate[]): Candidate[][] {
+export function* groupDuplicates(candidates: Candidate[]): Task<Candidate[][]> {
   const groups: Candidate[][] = [];
   const groupsByKey = new Map<string, Candidate[][]>();
   for (const candidate of candidates) {
@@ -111,6 +112,7 @@ export function groupDuplicates(candidates: Candidate[]): Candidate[][] {
     } else if (group.length < MAX_GROUP_SIZE) {
       group.push(candidate);
     }
+    yield;
   }
   return groups;
 }

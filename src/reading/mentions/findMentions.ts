@@ -1,5 +1,6 @@
 import type { ReadingContext } from '../../types/drafts';
 import type { LetterDocument } from '../document';
+import { mapInSlices, type Task } from '../tasks';
 import { detectDateOrder, detectDollarCurrency } from './conventions';
 import { extractSentDate } from './dates/sentDate';
 import { toChildKeys } from './family';
@@ -15,8 +16,8 @@ import { createDateScope, readClauses } from './readClauses';
 import { getToken } from './tokens';
 import type { LetterMentions, Line } from './types';
 
-function markLines(lines: Line[], options: ParserOptions): Line[] {
-  return lines.map(line => {
+function markLines(lines: Line[], options: ParserOptions): Task<Line[]> {
+  return mapInSlices(lines, line => {
     const tokens = markMentions(line, options);
     if (parseMonthHeading(line)) {
       options.isUnderMonthHeading = true;
@@ -32,16 +33,16 @@ function markLines(lines: Line[], options: ParserOptions): Line[] {
 }
 
 /** Finds the dates, times, repeats, amounts and audiences of each clause. */
-export function findMentions(
+export function* findMentions(
   document: LetterDocument,
   context: ReadingContext,
-): LetterMentions {
+): Task<LetterMentions> {
   const children = context.children.map(toChildKeys);
-  const unmarked = toLines(document.blocks);
+  const unmarked = yield* toLines(document.blocks);
   const fullText = [document.sender, ...unmarked.map(line => line.text)].join(
     '\n',
   );
-  const marked = markLines(unmarked, {
+  const marked = yield* markLines(unmarked, {
     names: collectAudienceNames(unmarked, children),
     dollarCurrency: detectDollarCurrency(fullText, context.locale),
     isUnderMonthHeading: false,
@@ -52,6 +53,9 @@ export function findMentions(
     context.sentDateOverride ?? document.sentDate ?? dated.sentDate;
   const baseDate = sentDate ?? context.today;
   const lines = joinDateHeadings(dated.lines);
-  const clauses = readClauses(lines, createDateScope(baseDate, dateOrder));
+  const clauses = yield* readClauses(
+    lines,
+    createDateScope(baseDate, dateOrder),
+  );
   return { clauses, children, fullText, sentDate, baseDate, dateOrder };
 }

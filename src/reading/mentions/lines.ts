@@ -1,41 +1,58 @@
 import type { Block } from '../document';
+import { splitLongText } from '../structure/splitLongText';
+import type { Task } from '../tasks';
 import { isYear } from './parsers/parseNumericDate';
 import { flattenTable, isMonthName } from './tables';
 import { tokenize } from './tokenize';
 import { CELL_SEPARATOR, getToken, hasTag } from './tokens';
 import type { DateParts, Line, Token } from './types';
 
+/** Bounds the work between two yields. A page of prose is about this long. */
+const MAX_LINE_LENGTH = 3000;
 const MAX_TITLE_TOKEN_COUNT = 10;
 const MAX_DATE_HEADING_LENGTH = 80;
 const MAX_MONTH_HEADING_TOKEN_COUNT = 4;
 const CALENDAR_GRID_ROW = /^(?:(?:\d\d?|[a-z]{1,2})(?:[\s·]+|$)){4}/i;
 
+type LineText = Pick<Line, 'type' | 'text'>;
+
+/** Returns the text of each block, and of each entry of a table. */
+function flattenBlocks(blocks: Block[]): LineText[] {
+  const texts: LineText[] = [];
+  const addText = (type: Line['type'], text: string) =>
+    splitLongText(text, MAX_LINE_LENGTH).forEach(part =>
+      texts.push({ type, text: part }),
+    );
+  const rows: string[][] = [];
+  const endTable = () =>
+    flattenTable(rows.splice(0)).forEach(entry => addText('tableRow', entry));
+  for (const block of blocks) {
+    if (block.type === 'tableRow') {
+      rows.push(block.cells);
+    } else if (rows.length === 0) {
+      addText(block.type, block.text);
+    } else if (isMonthName(block.text)) {
+      rows.push([block.text]);
+    } else {
+      endTable();
+      addText(block.type, block.text);
+    }
+  }
+  endTable();
+  return texts;
+}
+
 /** Tokenizes `blocks`, with tables flattened and calendar grids left out. */
-export function toLines(blocks: Block[]): Line[] {
+export function* toLines(blocks: Block[]): Task<Line[]> {
   const lines: Line[] = [];
-  const addLine = (type: Line['type'], text: string) => {
+  for (const { type, text } of flattenBlocks(blocks)) {
     const isGridRow = CALENDAR_GRID_ROW.test(text) && !/[a-z]{3}/i.test(text);
     const tokens = isGridRow ? [] : tokenize(text);
     if (tokens.length > 0) {
       lines.push({ index: lines.length, type, text, tokens });
     }
-  };
-  const rows: string[][] = [];
-  const endTable = () =>
-    flattenTable(rows.splice(0)).forEach(entry => addLine('tableRow', entry));
-  for (const block of blocks) {
-    if (block.type === 'tableRow') {
-      rows.push(block.cells);
-    } else if (rows.length === 0) {
-      addLine(block.type, block.text);
-    } else if (isMonthName(block.text)) {
-      rows.push([block.text]);
-    } else {
-      endTable();
-      addLine(block.type, block.text);
-    }
+    yield;
   }
-  endTable();
   return lines;
 }
 

@@ -1,5 +1,6 @@
 import type { IsoDate } from '../../types/dates';
 import { addDaysToDate, getWeekStart } from '../../utils/dates';
+import type { Task } from '../tasks';
 import { getTokenTags } from '../vocabulary/tags';
 import { splitClauses } from './clauses';
 import {
@@ -120,7 +121,7 @@ function resolveSentenceDates(
 }
 
 /** Splits `lines` into clauses, resolving each date against the text before it. */
-export function readClauses(lines: Line[], scope: DateScope): Clause[] {
+export function* readClauses(lines: Line[], scope: DateScope): Task<Clause[]> {
   const clauses: Clause[] = [];
   let monthHeading: DateScope['monthHeading'] = null;
   let headingWeekStart: IsoDate | null = null;
@@ -164,6 +165,7 @@ export function readClauses(lines: Line[], scope: DateScope): Clause[] {
       }
       clauses.push(...splitClauses(line, sentence, dates));
     }
+    yield;
   }
   return clauses;
 }

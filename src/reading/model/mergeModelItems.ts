@@ -1,29 +1,33 @@
 import type { Draft, ReadingContext } from '../../types/drafts';
 import type { ModelItem } from '../../types/reading';
 import type { LetterDocument } from '../document';
-import { listLetterValues } from '../drafts/listLetterValues';
 import { sharesStem } from '../drafts/wording';
 import type { RulesResult } from '../readWithRules';
+import type { Task } from '../tasks';
+import { listLetterValues, type ClauseValues } from './listLetterValues';
 import { verifyItem } from './verifyItem';
 
 /**
  * Returns the rules' drafts, then what only the model found. The model can
  * confirm a draft or date it, but never removes one or overrides its values.
  */
-export function mergeModelItems(
+export function* mergeModelItems(
   rulesResult: RulesResult,
   items: ModelItem[],
   document: LetterDocument,
   context: ReadingContext,
-): Draft[] {
-  const clauses = listLetterValues(document, context);
+): Task<Draft[]> {
+  const clauses = removeObsoleteDates(
+    yield* listLetterValues(document, context),
+    rulesResult.drafts,
+  );
   const itemContext = {
     ...context,
     sentDateOverride: context.sentDateOverride ?? rulesResult.sentDate,
   };
   const drafts = [...rulesResult.drafts];
-  items.forEach((item, itemIndex) => {
-    const modelDraft = verifyItem(
+  for (const [itemIndex, item] of items.entries()) {
+    const modelDraft = yield* verifyItem(
       item,
       `model-${itemIndex}`,
       clauses,
@@ -35,8 +39,26 @@ export function mergeModelItems(
     } else if (modelDraft.warnings.length === 0) {
       drafts[matchIndex] = confirmDraft(drafts[matchIndex]!, modelDraft);
     }
-  });
+    yield;
+  }
   return drafts;
+}
+
+/** Removes the dates that the letter cancels or moves, unless it also keeps something on them. */
+function removeObsoleteDates(
+  clauses: ClauseValues[],
+  drafts: Draft[],
+): ClauseValues[] {
+  const obsoleteDates = new Set(
+    drafts.map(draft => draft.scheduleChange?.previousDate),
+  );
+  drafts
+    .filter(draft => draft.scheduleChange?.type !== 'cancelled')
+    .forEach(draft => obsoleteDates.delete(draft.dueDate));
+  return clauses.map(clause => ({
+    ...clause,
+    dates: clause.dates.filter(date => !obsoleteDates.has(date.value)),
+  }));
 }
 
 /** Returns the index of the draft for the same task as `modelDraft`, or -1. */
@@ -86,7 +108,8 @@ function confirmDraft(draft: Draft, modelDraft: Draft): Draft {
     return draft;
   }
   if (isUnclear(draft) && (draft.dueDate ?? dueDate) === dueDate) {
-    return { ...draft, title, kind, dueDate, confidence, warnings: [] };
+    const amount = draft.amount ?? modelDraft.amount;
+    return { ...draft, title, kind, dueDate, amount, confidence, warnings: [] };
   }
   if (draft.dueDate === null && draft.warnings.length === 0) {
     return { ...draft, dueDate, confidence };

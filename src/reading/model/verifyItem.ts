@@ -1,11 +1,10 @@
 import type { IsoDate } from '../../types/dates';
 import type { Draft, DraftWarning, ReadingContext } from '../../types/drafts';
 import type { ModelItem } from '../../types/reading';
-import {
-  listLetterValues,
-  type ClauseValues,
-} from '../drafts/listLetterValues';
-import { fitTitle, sharesStem } from '../drafts/wording';
+import { fitTitle } from '../drafts/wording';
+import { intersects, listStems } from '../mentions/stems';
+import type { Task } from '../tasks';
+import { listLetterValues, type ClauseValues } from './listLetterValues';
 
 const SUPPORTED_CONFIDENCE = 0.7;
 const DOUBTFUL_CONFIDENCE = 0.3;
@@ -17,29 +16,39 @@ const UNSUPPORTED_CONFIDENCE = 0.05;
  * Converts `item` into a draft whose values are checked against `clauses`, the
  * letter's own. Only a draft with no warnings starts checked.
  */
-export function verifyItem(
+export function* verifyItem(
   item: ModelItem,
   id: string,
   clauses: ClauseValues[],
   context: ReadingContext,
-): Draft {
-  const dueDate = item.date ? resolveDate(item.date, clauses, context) : null;
+): Task<Draft> {
+  const dueDate = item.date
+    ? yield* resolveDate(item.date, clauses, context)
+    : null;
   const minorUnits =
     item.amount === null ? null : Math.round(item.amount * 100);
   const findDate = (clause?: ClauseValues) =>
     clause?.dates.find(date => date.value === dueDate);
   const findAmount = (clause?: ClauseValues) =>
     clause?.amounts.find(amount => amount.value.minorUnits === minorUnits);
+  const titleStems = listStems(item.title);
   const mentionsTitle = (clause: ClauseValues) =>
-    sharesStem(item.title, clause.sentence);
+    intersects(titleStems, clause.stems);
 
-  const datedClauses = clauses.filter(findDate);
+  const related = listRelatedClauses(clauses, clauses.filter(mentionsTitle));
+  const datedClauses = related.filter(findDate);
   const titledClause =
     datedClauses.find(mentionsTitle) ?? clauses.find(mentionsTitle);
   const source = findDate(titledClause)
     ? titledClause
     : datedClauses[0] ?? titledClause;
-  const amount = findAmount(source) ?? findAmount(clauses.find(findAmount));
+  const amount =
+    findAmount(source) ??
+    findAmount(
+      related.find(
+        clause => clause.scope === source?.scope && findAmount(clause),
+      ),
+    );
   const child = item.child?.toLowerCase();
 
   const support = {
@@ -90,6 +99,15 @@ export function verifyItem(
   };
 }
 
+/** Returns the clauses that share a scope with `matches`, or all if there is no match. */
+function listRelatedClauses(
+  clauses: ClauseValues[],
+  matches: ClauseValues[],
+): ClauseValues[] {
+  const scopes = new Set(matches.map(clause => clause.scope));
+  return clauses.filter(({ scope }) => scopes.size === 0 || scopes.has(scope));
+}
+
 function containsPhrase(text: string, phrase: string): boolean {
   const toWords = (value: string) =>
     ` ${value
@@ -101,11 +119,11 @@ function containsPhrase(text: string, phrase: string): boolean {
 }
 
 /** Prefers the letter's reading of the same words, which had their context. */
-function resolveDate(
+function* resolveDate(
   text: string,
   clauses: ClauseValues[],
   context: ReadingContext,
-): IsoDate | null {
+): Task<IsoDate | null> {
   if (/^\d{4}-\d\d-\d\d$/.test(text)) {
     return text;
   }
@@ -114,14 +132,16 @@ function resolveDate(
       ({ range }) => sentence.slice(range.start, range.end) === text,
     ),
   )[0];
-  const parseDate = () =>
-    listLetterValues(
-      {
-        blocks: [{ type: 'paragraph', text: `It is due on ${text}.` }],
-        sentDate: null,
-        sender: null,
-      },
-      context,
-    ).flatMap(clause => clause.dates)[0];
-  return (quotedDate ?? parseDate())?.value ?? null;
+  if (quotedDate) {
+    return quotedDate.value;
+  }
+  const parsed = yield* listLetterValues(
+    {
+      blocks: [{ type: 'paragraph', text: `It is due on ${text}.` }],
+      sentDate: null,
+      sender: null,
+    },
+    context,
+  );
+  return parsed.flatMap(clause => clause.dates)[0]?.value ?? null;
 }

@@ -1,5 +1,6 @@
 import type { IsoDate } from '../../types/dates';
 import type { LetterMentions } from '../mentions/types';
+import type { Task } from '../tasks';
 import { applyScheduleChanges } from './events/changes';
 import { isSchoolDayType } from './events/events';
 import { classifyTags } from './events/eventTypes';
@@ -77,20 +78,21 @@ function adoptSections(
 }
 
 /** Finds the letter's events and requests, and completes each from its subject. */
-export function findSubjects({
+export function* findSubjects({
   clauses,
   baseDate,
-}: LetterMentions): LetterSubjects {
-  const outline = buildOutline(removeBoilerplate(clauses));
+}: LetterMentions): Task<LetterSubjects> {
+  const outline = yield* buildOutline(removeBoilerplate(clauses));
   const stated = applyScheduleChanges(
-    findStatements(outline, baseDate),
+    yield* findStatements(outline, baseDate),
     baseDate,
   );
+  yield;
   const current = mergeReturnDates(
     removeScheduleBounds(removeNews(stated, baseDate)),
   );
   adoptSections(outline, current);
-  const linked = linkDeadlines(linkEvents(current));
+  const linked = yield* linkDeadlines(yield* linkEvents(current));
   return {
     statements: addHolidays(removeRedundancies(linked)),
     audience: outline.audience,

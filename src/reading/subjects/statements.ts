@@ -2,6 +2,7 @@ import type { IsoDate } from '../../types/dates';
 import { FRIDAY } from '../mentions/dates/resolveDate';
 import { findTagIndex, getToken, isContentWord } from '../mentions/tokens';
 import type { Clause, Line, Token } from '../mentions/types';
+import { mapInSlices, type Task } from '../tasks';
 import { findEvents } from './events/events';
 import { isEventWord } from './events/eventWords';
 import { hasDeadline } from './mood';
@@ -161,28 +162,29 @@ function readClause(
   return statements;
 }
 
+function hasCue({ tags, dates }: Clause): boolean {
+  return Boolean(
+    tags.requestCue ||
+      dates.length > 0 ||
+      tags.repeat ||
+      tags.sameDay ||
+      tags.cancelled,
+  );
+}
+
 /** Returns the events and requests that each clause states, in reading order. */
-export function findStatements(
+export function* findStatements(
   { sources }: Outline,
   baseDate: IsoDate,
-): Statement[] {
-  const statements: Statement[] = [];
+): Task<Statement[]> {
   let listEndIndex = -1;
-  sources.forEach((source, index) => {
-    const { line, tags, dates } = source.clause;
-    if (
-      line.index > listEndIndex &&
-      (tags.requestCue ||
-        dates.length > 0 ||
-        tags.repeat ||
-        tags.sameDay ||
-        tags.cancelled)
-    ) {
-      const kitList = findKitList(sources, index);
-      listEndIndex =
-        kitList.length > 0 ? kitList[kitList.length - 1]!.index : listEndIndex;
-      statements.push(...readClause(resolveSameDay(source), kitList, baseDate));
+  const statements = yield* mapInSlices(sources, (source, index) => {
+    if (source.clause.line.index <= listEndIndex || !hasCue(source.clause)) {
+      return [];
     }
+    const kitList = findKitList(sources, index);
+    listEndIndex = kitList.at(-1)?.index ?? listEndIndex;
+    return readClause(resolveSameDay(source), kitList, baseDate);
   });
-  return statements;
+  return statements.flat();
 }

@@ -1,6 +1,5 @@
 import { hashLetter } from '../../planner/review/sourceKeys';
 import { UnreadableFileError } from '../../reading/errors';
-import type { Services } from '../../services';
 import type { IncomingShare } from '../../services/incomingShares';
 import type { ReadingContext } from '../../types/drafts';
 import type {
@@ -32,7 +31,8 @@ export interface ShareReading {
   share: IncomingShare;
   letter: LoadedLetter;
   letterHash: string;
-  guessDrafts(input: GuessInput): ReadingResult;
+  initialResult: ReadingResult;
+  guessDrafts(input: GuessInput): Promise<ReadingResult>;
 }
 
 export type ReadShareResult =
@@ -79,19 +79,34 @@ async function loadReading(
       })
     : [];
 
-  let latest: { input: ReadingContext; result: ReadingResult } | undefined;
-  function guessDrafts(guessInput: GuessInput): ReadingResult {
+  let latest:
+    | { input: ReadingContext; result: Promise<ReadingResult> }
+    | undefined;
+  function guessDrafts(guessInput: GuessInput, guessSignal?: AbortSignal) {
     const input = createReadingContext(guessInput, context);
     if (!latest || !isDeepEqual(latest.input, input)) {
-      latest = { input, result: extractDrafts(letter, input, modelItems) };
+      latest = {
+        input,
+        result: extractDrafts(letter, input, modelItems, guessSignal),
+      };
     }
     return latest.result;
   }
   // The first guess runs here, where a crash or an error is accounted for.
-  guessDrafts({ ...store.getState(), sentDateOverride: null });
+  const initialResult = await guessDrafts(
+    { ...store.getState(), sentDateOverride: null },
+    signal,
+  );
 
   const letterHash = hashLetter(letter.document);
-  return { status: 'read', share, letter, letterHash, guessDrafts };
+  return {
+    status: 'read',
+    share,
+    letter,
+    letterHash,
+    initialResult,
+    guessDrafts,
+  };
 }
 
 /** Deletes an unreadable share. After a rejection the share is still waiting. */

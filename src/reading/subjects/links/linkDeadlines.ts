@@ -1,3 +1,4 @@
+import { mapInSlices, type Task } from '../../tasks';
 import { canOverlap } from '../audiences';
 import { nameEventInProse } from '../events/eventNames';
 import { hasDeadline } from '../mood';
@@ -145,25 +146,24 @@ function linkRequest(
  * Dates each undated request from the others of its subject: a cost takes the
  * deadline of "please pay by" or of the slip. Restatements are removed.
  */
-export function linkDeadlines(statements: Statement[]): Statement[] {
+export function* linkDeadlines(statements: Statement[]): Task<Statement[]> {
   const absorbed = new Set<Statement>();
-  return statements
-    .flatMap((statement, index): Statement | Statement[] => {
-      if (statement.kind === 'event' || isDated(statement)) {
-        return statement;
-      }
-      const neighbours = [
-        ...listAfter(statements, index),
-        ...listBefore(statements, index),
-      ]
-        .filter(other => other.kind !== 'event')
-        .filter(
-          other =>
-            isInReach(statement, other) &&
-            isApplication(other) === isApplication(statement) &&
-            canOverlap(statement.audience, other.audience),
-        );
-      return linkRequest(statement, neighbours, absorbed) ?? [];
-    })
-    .filter(statement => !absorbed.has(statement));
+  const linked = yield* mapInSlices(statements, (statement, index) => {
+    if (statement.kind === 'event' || isDated(statement)) {
+      return statement;
+    }
+    const neighbours = [
+      ...listAfter(statements, index),
+      ...listBefore(statements, index),
+    ]
+      .filter(other => other.kind !== 'event')
+      .filter(
+        other =>
+          isInReach(statement, other) &&
+          isApplication(other) === isApplication(statement) &&
+          canOverlap(statement.audience, other.audience),
+      );
+    return linkRequest(statement, neighbours, absorbed) ?? [];
+  });
+  return linked.flat().filter(statement => !absorbed.has(statement));
 }

@@ -1,5 +1,6 @@
 import { intersects } from '../../mentions/stems';
 import { hasKey } from '../../mentions/tokens';
+import { mapInSlices, type Task } from '../../tasks';
 import { canOverlap } from '../audiences';
 import { isNonEvent } from '../events/events';
 import {
@@ -107,8 +108,8 @@ function isUnderDatedHeading(
 }
 
 /** Links each request to its event. Undated kit takes the date of each variant. */
-export function linkEvents(statements: Statement[]): Statement[] {
-  return statements.flatMap((request, index): Statement | Statement[] => {
+export function* linkEvents(statements: Statement[]): Task<Statement[]> {
+  const linked = yield* mapInSlices(statements, (request, index) => {
     if (request.kind === 'event') {
       return request;
     }
@@ -147,4 +148,5 @@ export function linkEvents(statements: Statement[]): Statement[] {
     );
     return isForAllVariants ? request : attachEvent(request, event);
   });
+  return linked.flat();
 }

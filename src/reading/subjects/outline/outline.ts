@@ -1,4 +1,5 @@
 import type { Audience, Clause, Line } from '../../mentions/types';
+import { mapInSlices, type Task } from '../../tasks';
 import { NO_TAGS } from '../../vocabulary/tags';
 import { isProse } from '../phrases';
 import type { Outline, Section, Subject } from '../types';
@@ -80,9 +81,12 @@ function scopeHeading(
 }
 
 /** Groups `clauses` into sections, and sections into subjects. */
-export function buildOutline(clauses: Clause[]): Outline {
+export function* buildOutline(clauses: Clause[]): Task<Outline> {
   const lines = [...new Set(clauses.map(clause => clause.line))];
-  const headings = lines.flatMap((_, index) => readHeading(lines, index) ?? []);
+  const lineHeadings = yield* mapInSlices(lines, (_, index) =>
+    readHeading(lines, index),
+  );
+  const headings = lineHeadings.filter(heading => heading !== null);
   const header = readHeader(lines, headings);
   const headingByLine = new Map(
     headings.map(heading => [heading.line, scopeHeading(heading, header)]),

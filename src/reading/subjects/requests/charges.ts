@@ -51,7 +51,7 @@ function isExcusedBefore(tokens: Token[], index: number): boolean {
   return false;
 }
 
-function isCharge(tokens: Token[], index: number): boolean {
+export function isCharge(tokens: Token[], index: number): boolean {
   const { isNegated, mention } = tokens[index]!;
   return (
     Boolean(mention?.amount?.minorUnits) &&

@@ -1,19 +1,18 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { useAppState } from '../../../hooks/useCore';
 import { NO_EDITS } from '../../../planner/review/edits';
 import { buildEntries } from '../../../planner/review/entries';
 import { groupEntries } from '../../../planner/review/groups';
 import type { ShareReading } from '../../../store/imports/readShare';
 import type { IsoDate } from '../../../types/dates';
 import type { Review, ReviewEdits } from '../../../types/review';
+import { useReadingResult } from './useReadingResult';
 import { useReviewContext } from './useReviewContext';
 
 export type ReviewState = ReturnType<typeof useReview>;
 
 /** Holds the user's edits, and reapplies them whenever the drafts are re-guessed. */
-export function useReview({ guessDrafts, letterHash }: ShareReading) {
-  const children = useAppState(state => state.children);
-  const schools = useAppState(state => state.schools);
+export function useReview(reading: ShareReading) {
+  const { letterHash } = reading;
   const [sentDateOverride, setSentDateOverride] = useState<IsoDate | null>(
     null,
   );
@@ -30,7 +29,7 @@ export function useReview({ guessDrafts, letterHash }: ShareReading) {
     [],
   );
 
-  const result = guessDrafts({ children, schools, sentDateOverride });
+  const result = useReadingResult(reading, sentDateOverride);
   const guesses = result.drafts;
   const review: Review = { letterHash, guesses, edits };
   const { context, comparison } = useReviewContext(review, isSaving);
