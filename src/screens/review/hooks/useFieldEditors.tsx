@@ -54,12 +54,10 @@ export function useFieldEditors(): FieldEditors {
 
     async function chooseChildren({ childIds }: ReviewDraft) {
       const title = t('review.children.title');
-      const options = store
-        .getState()
-        .children.map(child => ({
-          value: child.id,
-          ...getChildRowProps(child),
-        }));
+      const options = store.getState().children.map(child => ({
+        value: child.id,
+        ...getChildRowProps(child),
+      }));
       const severalOption = {
         value: SEVERAL_CHILDREN,
         title: t('review.children.several'),
