@@ -40,6 +40,7 @@ describe('an item from another source', () => {
     ['form', 'Return flu consent form', 'Return consent form'],
     ['form', 'Return consent form', 'Return flu consent form'],
     ['kit', 'Packed lunch and wellies', 'Packed lunch'],
+    ['money', 'Pay for football club', 'Pay for football shirts'],
     ['kit', 'Swimming kit', 'PE kit'],
   ])('%s "%s" does not duplicate "%s"', (kind, title, itemTitle) => {
     const items = [buildTrip({ kind, title: itemTitle })];

@@ -30,7 +30,7 @@ describe('a one-off item that a later letter restates', () => {
       ...overrides,
     });
 
-  beforeEach(() => app.saveLetter([buildDisco({ title: 'Spring disco' })]));
+  beforeEach(() => app.saveLetter([buildDisco()]));
 
   test('takes a new amount', async () => {
     await saveLaterLetter([buildDisco({ amount: toPounds(400) })]);
@@ -64,6 +64,46 @@ describe('a one-off item that a later letter restates', () => {
       buildDisco({ id: 'adult', amount: toPounds(400) }),
     ]);
     expect((await listMarchAmounts()).sort()).toEqual([350, 400]);
+  });
+});
+
+test.each([
+  ['Pay for swimming hats', 'Pay for swimming'],
+  ['Pay for football club', 'Pay for football trip'],
+  ['Send money to school', 'Send money to school'],
+])(
+  '"%s" keeps its amount when a later letter adds "%s"',
+  async (title, laterTitle) => {
+    const kind = 'money';
+    await app.saveLetter([buildGuess({ kind, title, amount: toPounds(300) })]);
+    await saveLaterLetter([
+      buildGuess({ kind, title: laterTitle, amount: toPounds(500) }),
+    ]);
+    expect((await listMarchAmounts()).sort()).toEqual([300, 500]);
+  },
+);
+
+describe('the holiday of a saved closure', () => {
+  const buildClosure = (overrides = {}) =>
+    buildGuess({ title: 'INSET day', isSchoolClosure: true, ...overrides });
+
+  beforeEach(() => app.saveLetter([buildClosure()]));
+
+  test('moves with the closure', async () => {
+    await saveLaterLetter([
+      buildClosure({ dueDate: '2027-03-24', scheduleChange: MOVED }),
+    ]);
+    expect(app.getState().holidays).toMatchObject([
+      { startDate: '2027-03-24', endDate: '2027-03-24' },
+    ]);
+  });
+
+  test('is deleted when the closure is cancelled', async () => {
+    const guess = buildClosure({
+      scheduleChange: { type: 'cancelled', previousDate: null },
+    });
+    await saveLaterLetter([guess], buildEdits(guess, { isChecked: true }));
+    expect(app.getState().holidays).toEqual([]);
   });
 });
 

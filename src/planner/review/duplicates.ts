@@ -11,6 +11,7 @@ import { countDaysBetween, getWeekStart } from '../../utils/dates';
 import { isDeepEqual } from '../../utils/equality';
 import { getLastDate } from '../week';
 import {
+  areKeywordsEqual,
   containsKeywords,
   extractKeywords,
   isSpecificKeyword,
@@ -31,27 +32,30 @@ function areValuesCompatible<Value>(first: Value | null, second: Value | null) {
  * "Packed lunch", but "Packed lunch and wellies" does not.
  */
 function areTitlesEquivalent(draft: ReviewDraft, item: ItemTemplate): boolean {
-  const draftKeywords = extractKeywords(draft.title);
-  const itemKeywords = extractKeywords(item.title);
+  // The kinds are equal, so a word such as "form" or "money" adds nothing.
+  const listKeywords = (title: string) =>
+    extractKeywords(title).filter(keyword => keyword !== draft.kind);
+  const draftKeywords = listKeywords(draft.title);
+  const itemKeywords = listKeywords(item.title);
   if (draft.kind === 'event') {
     return containsKeywords(itemKeywords, draftKeywords);
   }
-  const specificKeywords = draftKeywords.filter(isSpecificKeyword);
-  const subjectKeywords = extractKeywords(draft.subject ?? '');
-  if (specificKeywords.length === 0) {
+  const draftSpecifics = draftKeywords.filter(isSpecificKeyword);
+  const itemSpecifics = itemKeywords.filter(isSpecificKeyword);
+  if (draftSpecifics.length === 0) {
     // "Return consent form" matches only if its sentence says what it is for.
     const sourceKeywords = extractKeywords(draft.sourceLine);
     return (
-      containsKeywords(itemKeywords, draftKeywords) &&
-      itemKeywords
-        .filter(isSpecificKeyword)
-        .some(keyword => sourceKeywords.includes(keyword))
+      draftKeywords.every(keyword => itemKeywords.includes(keyword)) &&
+      itemSpecifics.some(keyword => sourceKeywords.includes(keyword))
     );
   }
+  const subjectKeywords = extractKeywords(draft.subject ?? '');
   return (
-    containsKeywords(itemKeywords, specificKeywords) ||
-    (containsKeywords(draftKeywords, itemKeywords.filter(isSpecificKeyword)) &&
-      containsKeywords([...itemKeywords, ...subjectKeywords], specificKeywords))
+    areKeywordsEqual(draftSpecifics, itemSpecifics) ||
+    containsKeywords(itemKeywords, draftKeywords) ||
+    (containsKeywords(draftKeywords, itemKeywords) &&
+      containsKeywords([...itemKeywords, ...subjectKeywords], draftSpecifics))
   );
 }
 

@@ -57,3 +57,11 @@ export function areKeywordsNested(
 ): boolean {
   return containsKeywords(first, second) || containsKeywords(second, first);
 }
+
+/** Ignores order. False when either list is empty. */
+export function areKeywordsEqual(
+  first: readonly string[],
+  second: readonly string[],
+): boolean {
+  return containsKeywords(first, second) && containsKeywords(second, first);
+}

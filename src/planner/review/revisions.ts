@@ -11,6 +11,11 @@ import {
 } from '../recurrence/periods';
 import { findDuplicateChildIds, hasSameTitle } from './duplicates';
 import { toReviewDraft } from './edits';
+import {
+  areKeywordsEqual,
+  extractKeywords,
+  isSpecificKeyword,
+} from './keywords';
 
 /*
  * A revision is a draft that restates an existing item with another amount,
@@ -92,7 +97,15 @@ export function findRevisedItems(
   );
 }
 
-export function differsOnlyInAmount(draft: ReviewDraft, item: Item): boolean {
-  const unpricedDraft = { ...draft, amount: null };
-  return findDuplicateChildIds(unpricedDraft, [item], []).length > 0;
+/**
+ * True if only the amount differs. The titles must have the same distinctive
+ * words, because "swimming" and "swimming hats" are separate payments.
+ */
+export function isPriceChange(draft: ReviewDraft, item: Item): boolean {
+  const keywords = extractKeywords(draft.title);
+  return (
+    keywords.some(isSpecificKeyword) &&
+    areKeywordsEqual(keywords, extractKeywords(item.title)) &&
+    findDuplicateChildIds({ ...draft, amount: null }, [item], []).length > 0
+  );
 }

@@ -1,8 +1,17 @@
 import type { Draft } from '../../types/drafts';
-import type { Child, HolidayInput } from '../../types/family';
-import type { ReviewContext, ReviewDraft } from '../../types/review';
+import type { Child, Holiday, HolidayInput } from '../../types/family';
+import type { Item } from '../../types/items';
+import type { Change } from '../../types/records';
+import type {
+  ReviewContext,
+  ReviewDraft,
+  ScheduleUpdate,
+} from '../../types/review';
 import { containsRange } from '../../utils/dateOrder';
+import { createChange } from '../changes/changeSet';
+import { getSchoolId } from '../recurrence/versions';
 import { holidayInputSchema } from '../validation';
+import { getLastDate } from '../week';
 
 function getSchoolIds(childIds: string[], children: Child[]): Set<string> {
   return new Set(
@@ -24,6 +33,11 @@ export function hasUnknownSchool(guess: Draft, children: Child[]): boolean {
   );
 }
 
+/** A saved closure gives its holiday and its events the same name and dates. */
+function isEventOfHoliday(item: Item, holiday: Holiday): boolean {
+  return item.title === holiday.name && item.dueDate === holiday.startDate;
+}
+
 /** Returns the children who already have a closure as an event, under any title. */
 export function findClosureChildIds(
   { isSchoolClosure, dueDate, endDate }: ReviewDraft,
@@ -33,12 +47,9 @@ export function findClosureChildIds(
     return [];
   }
   const range = { startDate: dueDate, endDate: endDate ?? dueDate };
-  // A saved closure gives its holiday and its events the same name and dates.
   return holidays
     .filter(holiday => containsRange(holiday, range))
-    .flatMap(({ name, startDate }) =>
-      items.filter(item => item.title === name && item.dueDate === startDate),
-    )
+    .flatMap(holiday => items.filter(item => isEventOfHoliday(item, holiday)))
     .map(item => item.childId);
 }
 
@@ -60,4 +71,31 @@ export function listHolidayOffers(
   return [...schoolIds]
     .map(schoolId => ({ schoolId, name: title, ...range }))
     .filter(holiday => holidayInputSchema.safeParse(holiday).success);
+}
+
+/** Moves or deletes each coming holiday whose event `updates` move or cancel. */
+export function planHolidayChanges(
+  updates: readonly ScheduleUpdate[],
+  { holidays, children, today }: ReviewContext,
+): Change<Holiday>[] {
+  return holidays.flatMap(holiday => {
+    const update = updates.find(
+      ({ item }) =>
+        isEventOfHoliday(item, holiday) &&
+        getSchoolId(children, item.childId) === holiday.schoolId,
+    );
+    if (!update || holiday.endDate < today) {
+      return [];
+    }
+    if (!update.changes) {
+      return createChange(holiday, null);
+    }
+    const event = { ...update.item, ...update.changes };
+    return createChange(holiday, {
+      ...holiday,
+      name: event.title,
+      startDate: event.dueDate,
+      endDate: getLastDate(event),
+    });
+  });
 }

@@ -13,11 +13,18 @@ import {
   type SavePlan,
   summarizeEntries,
 } from '../../planner/review/savePlan';
+import { planHolidayChanges } from '../../planner/review/schools';
 import type { IsoDate } from '../../types/dates';
+import type { Holiday } from '../../types/family';
 import type { ImportRecord } from '../../types/imports';
+import type { Change } from '../../types/records';
 import type { Review } from '../../types/review';
 import { ValidationError } from '../errors';
-import { addHoliday } from '../operations/holidays';
+import {
+  addHoliday,
+  deleteHoliday,
+  updateHoliday,
+} from '../operations/holidays';
 import { createItem, deleteItem, updateItem } from '../operations/items';
 import type { Transaction } from '../operations/transaction';
 import type { AppState } from '../state';
@@ -28,6 +35,19 @@ export interface SaveSummary {
   createdCount: number;
   /** The due dates of the created and updated items, in order. */
   dueDates: IsoDate[];
+}
+
+async function applyHolidayChanges(
+  transaction: Transaction,
+  changes: Change<Holiday>[],
+): Promise<void> {
+  for (const { id, after } of changes) {
+    if (after) {
+      await updateHoliday(transaction, id, after);
+    } else {
+      await deleteHoliday(transaction, id);
+    }
+  }
 }
 
 /** Returns the ids of the created and updated items. */
@@ -76,7 +96,8 @@ export async function saveImport(
   }
   const query = createComparisonQuery(review);
   const comparisonData = await loadComparisonData(database, query, today);
-  const entries = buildEntries(review, { ...state, ...comparisonData, today });
+  const context = { ...state, ...comparisonData, today };
+  const entries = buildEntries(review, context);
   const invalidField =
     summarizeEntries(entries).invalidEntries[0]?.invalidFields[0];
   if (invalidField) {
@@ -90,6 +111,10 @@ export async function saveImport(
     itemCount: createdCount,
     updatedCount: plan.updates.length,
   });
+  await applyHolidayChanges(
+    transaction,
+    planHolidayChanges(plan.updates, context),
+  );
   const itemIds = await applySavePlan(transaction, details.id, plan);
   const items = await getItemsByIds(database, itemIds);
   return { createdCount, dueDates: items.map(item => item.dueDate) };

@@ -79,9 +79,7 @@ export const DraftCard = memo(function DraftCardContent({
         </View>
       )}
       <DraftWarnings entry={entry} onEdit={applyEdit} />
-      {draft.scheduleChange && (
-        <ScheduleChangeNotice entry={entry} onEdit={applyEdit} />
-      )}
+      <ScheduleChangeNotice entry={entry} onEdit={applyEdit} />
       {entry.holidays.length > 0 && (
         <HolidayOffer entry={entry} onEdit={applyEdit} />
       )}
