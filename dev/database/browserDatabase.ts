@@ -8,9 +8,6 @@ const STORAGE_KEY = 'database';
 const TRANSACTION_STATEMENT = /^(begin|commit|rollback)\b/;
 const WRITE_STATEMENT = /^(commit|insert|update|delete)\b/;
 
-/** The name of the `performance.measure` entry that times each save. */
-export const SAVE_MEASURE_NAME = 'database-save';
-
 /** Opens an in-memory SQLite database that is saved to IndexedDB on commit. */
 export async function openBrowserDatabase(): Promise<SqlConnection> {
   const [sqlJs, savedBytes] = await Promise.all([
@@ -26,7 +23,8 @@ export async function openBrowserDatabase(): Promise<SqlConnection> {
     // export() reopens the database, which resets its pragmas.
     database.run('pragma foreign_keys = on');
     await set(STORAGE_KEY, bytes);
-    performance.measure(SAVE_MEASURE_NAME, { start });
+    // A phone has no such step, so the benchmarks report it separately.
+    performance.measure('database-save', { start });
   }
 
   let isInTransaction = false;
