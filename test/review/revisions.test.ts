@@ -83,6 +83,44 @@ test.each([
   },
 );
 
+describe('an extended deadline', () => {
+  const buildPayment = (title, minorUnits) =>
+    buildGuess({
+      id: title,
+      title,
+      kind: 'money',
+      dueDate: '2027-02-26',
+      amount: toPounds(minorUnits),
+    });
+  const extendDeadline = () =>
+    saveLaterLetter([
+      {
+        ...buildPayment('Pay for swimming', 1800),
+        dueDate: '2027-03-05',
+        scheduleChange: MOVED,
+      },
+    ]);
+
+  test('adds nothing when the payment is already made', async () => {
+    await app.saveLetter([buildPayment('Pay for swimming lessons', 1800)]);
+    await app.core.items.setItemsDone(
+      [app.getState().overdueItems[0].id],
+      true,
+    );
+    await extendDeadline();
+    expect(await listMarchItems()).toEqual([]);
+  });
+
+  test('keeps the amount of each of two payments that it moves', async () => {
+    await app.saveLetter([
+      buildPayment('Pay for swimming hats', 600),
+      buildPayment('Pay for swimming lessons', 1800),
+    ]);
+    await extendDeadline();
+    expect(await listMarchAmounts()).toEqual([600, 1800]);
+  });
+});
+
 describe('the holiday of a saved closure', () => {
   const buildClosure = (overrides = {}) =>
     buildGuess({ title: 'INSET day', isSchoolClosure: true, ...overrides });

@@ -1,8 +1,10 @@
 import type { IsoDate } from '../../types/dates';
 import type { Item } from '../../types/items';
 import type { ReviewDraft } from '../../types/review';
+import { groupBy } from '../../utils/collections';
 import { countDaysBetween } from '../../utils/dates';
-import { getLastDate } from '../week';
+import { getLastDate, isOpen } from '../week';
+import { isSameTask } from './duplicates';
 import {
   areKeywordsNested,
   containsKeywords,
@@ -30,12 +32,12 @@ function isNearbyOneOff(item: Item, newDate: IsoDate | null): boolean {
  * Returns the items that `draft` itself moves or cancels. If the letter does not
  * state their date, they must be one-off items that all share one.
  */
-export function findTargets(draft: ReviewDraft, openItems: Item[]): Item[] {
+export function findTargets(draft: ReviewDraft, items: Item[]): Item[] {
   const keywords = extractKeywords(draft.subject ?? draft.title);
   const statedDate =
     draft.scheduleChange?.previousDate ??
     (isCancellation(draft) ? draft.dueDate : null);
-  const candidates = openItems.filter(item =>
+  const candidates = items.filter(item =>
     statedDate
       ? includesDate(item, statedDate)
       : isNearbyOneOff(item, draft.dueDate),
@@ -61,6 +63,28 @@ export function findTargets(draft: ReviewDraft, openItems: Item[]): Item[] {
     ].find(matches => matches.length > 0) ?? [];
   const dateCount = new Set(targets.map(item => item.dueDate)).size;
   return statedDate || dateCount === 1 ? targets : [];
+}
+
+/** Returns the children who have already met the deadline that `draft` moves. */
+export function findCompletedChildIds(
+  draft: ReviewDraft,
+  items: Item[],
+): string[] {
+  const isDeadline = draft.kind === 'form' || draft.kind === 'money';
+  if (
+    !isDeadline ||
+    draft.scheduleChange?.type !== 'moved' ||
+    draft.recurrences.length > 0
+  ) {
+    return [];
+  }
+  const itemsByChildId = groupBy(items, item => item.childId);
+  return [...itemsByChildId].flatMap(([childId, childItems]) => {
+    const targets = findTargets(draft, childItems);
+    const isCompleted = (item: Item) =>
+      !isOpen(item) && isSameTask(draft, item);
+    return targets.length > 0 && targets.every(isCompleted) ? childId : [];
+  });
 }
 
 /** Returns the child's kit, forms and payments that exist because of `event`. */

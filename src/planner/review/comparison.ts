@@ -9,7 +9,7 @@ import type {
   ScheduleUpdate,
 } from '../../types/review';
 import { isOpen } from '../week';
-import { isCancellation } from './affectedItems';
+import { findCompletedChildIds, isCancellation } from './affectedItems';
 import { findDuplicateChildIds } from './duplicates';
 import { toReviewDraft } from './edits';
 import { findRevisedItems } from './revisions';
@@ -79,6 +79,7 @@ export function compareDraft(
   const listedIds = [
     ...findDuplicateChildIds(draft, context.items, context.series),
     ...findClosureChildIds(draft, context),
+    ...findCompletedChildIds(draft, context.items),
   ];
   const updates = planUpdates(draft, { items, listedIds, fields, guesses });
 

@@ -66,7 +66,7 @@ export function hasSameTitle(draft: ReviewDraft, item: ItemTemplate): boolean {
   );
 }
 
-function isSameTask(draft: ReviewDraft, item: ItemTemplate): boolean {
+export function isSameTask(draft: ReviewDraft, item: ItemTemplate): boolean {
   return (
     areValuesCompatible(draft.amount, item.amount) &&
     areValuesCompatible(draft.dueTime, item.dueTime) &&

@@ -17,12 +17,16 @@ import { applyScheduleUpdates } from './scheduleChanges';
 import { listHolidayOffers } from './schools';
 import { listInvalidFields } from './warnings';
 
-/** A repeat is compared with the occurrences this many days from its first date. */
-const REPEAT_DAY_OFFSETS = [-7, 28];
+const NEARBY_DAY_OFFSETS = [-28, 28];
 
-function listNearbyRepeatDates({ recurrence, dueDate }: Draft): IsoDate[] {
-  return recurrence && dueDate
-    ? REPEAT_DAY_OFFSETS.map(offset => addDaysToDate(dueDate, offset))
+/** A repeat or a moved item is also compared with the weeks around its date. */
+function listNearbyDates({
+  recurrence,
+  scheduleChange,
+  dueDate,
+}: Draft): IsoDate[] {
+  return dueDate && (recurrence || scheduleChange)
+    ? NEARBY_DAY_OFFSETS.map(offset => addDaysToDate(dueDate, offset))
     : [];
 }
 
@@ -32,7 +36,7 @@ export function createComparisonQuery(review: Review): ComparisonQuery {
     guess.dueDate,
     guess.scheduleChange?.previousDate,
     review.edits.byDraftId.get(guess.id)?.fields?.dueDate,
-    ...listNearbyRepeatDates(guess),
+    ...listNearbyDates(guess),
   ]);
   const months = dates.flatMap(date => date?.slice(0, 7) ?? []);
   return {

@@ -105,11 +105,24 @@ export function planAnnouncedUpdates(
   if (!draft.scheduleChange || draft.recurrences.length > 0) {
     return [];
   }
-  const updates = findTargets(draft, openItems).flatMap(target => {
+  const targets = findTargets(draft, openItems);
+  const updates = targets.flatMap(target => {
     const dependents =
       target.kind === 'event' ? findDependents(target, openItems) : [];
-    return isCancellation(draft)
-      ? [target, ...dependents].map(item => ({ item, changes: null }))
+    if (isCancellation(draft)) {
+      return [target, ...dependents].map(item => ({ item, changes: null }));
+    }
+    // One amount or time cannot be that of several items, so only their date moves.
+    const isOneOfSeveral = targets.some(
+      other => other !== target && other.childId === target.childId,
+    );
+    return isOneOfSeveral
+      ? planMove(
+          { ...draft, amount: null, dueTime: null },
+          target,
+          dependents,
+          {},
+        )
       : planMove(draft, target, dependents, editedFields);
   });
   return [...new Map(updates.map(update => [update.item.id, update])).values()];
