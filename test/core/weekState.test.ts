@@ -95,6 +95,21 @@ describe('the next item', () => {
   });
 });
 
+test('siblings with the same item are listed in the same order each day', async () => {
+  const siblings = [await app.addChild(), await app.addChild({ name: 'Mia' })];
+  for (let day = 11; day <= 17; day++) {
+    for (const { id } of siblings) {
+      await app.addItem({ childId: id, dueDate: `2027-01-${day}` });
+    }
+  }
+  await app.core.week.showWeek('2027-01-11');
+
+  const firstItems = app
+    .getState()
+    .weekItems.filter((_item, index) => index % 2 === 0);
+  expect(new Set(firstItems.map(item => item.childId)).size).toBe(1);
+});
+
 describe('when the date changes', () => {
   afterEach(() => globalThis.setProcessTimeZone());
 

@@ -68,7 +68,7 @@ export function projectFirstRecord(
   return null;
 }
 
-/** Orders by date, then time (untimed first), then title. */
+/** Orders by date, then time (untimed first), then title, then child. */
 function compareItems(
   left: Item | ItemRecord,
   right: Item | ItemRecord,
@@ -77,6 +77,7 @@ function compareItems(
     compareStrings(left.dueDate, right.dueDate) ||
     compareStrings(left.dueTime ?? '', right.dueTime ?? '') ||
     compareStrings(left.title, right.title) ||
+    compareStrings(left.childId, right.childId) ||
     compareStrings(left.id, right.id)
   );
 }
