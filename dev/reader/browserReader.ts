@@ -1,4 +1,5 @@
 import trainedDataUrl from '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz?url';
+import type { PDFWorker } from 'pdfjs-dist';
 import pdfWorkerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import ocrCoreUrl from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 import ocrWorkerUrl from 'tesseract.js/dist/worker.min.js?url';
@@ -8,6 +9,7 @@ import type { Reader } from '../../src/services/reader';
 import { createDevReader } from './createDevReader';
 import type { ReaderRuntime } from './runtime';
 
+let pdfWorker: PDFWorker | undefined;
 let ocrWorker: Promise<Worker> | undefined;
 
 /** Loads pdf.js and tesseract.js on first use, from the page's own origin. */
@@ -17,6 +19,8 @@ export const browserRuntime: ReaderRuntime = {
     pdfJs.GlobalWorkerOptions.workerSrc = pdfWorkerUrl;
     return pdfJs.getDocument({
       data,
+      // By default pdf.js starts a new worker for each call.
+      worker: (pdfWorker ??= new pdfJs.PDFWorker()),
       verbosity: pdfJs.VerbosityLevel.ERRORS,
     });
   },
