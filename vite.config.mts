@@ -68,7 +68,10 @@ export default defineConfig(({ mode }) => ({
     outDir: '../dist',
     emptyOutDir: true,
     chunkSizeWarningLimit: 3000,
-    // tesseract.js requests its language data by file name.
-    rolldownOptions: { output: { assetFileNames: 'assets/[name][extname]' } },
+    rolldownOptions: {
+      checks: { bundlerTimings: false },
+      // tesseract.js requests its language data by file name.
+      output: { assetFileNames: 'assets/[name][extname]' },
+    },
   },
 }));
