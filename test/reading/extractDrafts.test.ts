@@ -1,3 +1,4 @@
+import { MIN_CHECKED_CONFIDENCE } from '../../src/constants/limits';
 import { ReadingAbortedError } from '../../src/reading/errors';
 import { extractDrafts } from '../../src/reading/extractDrafts';
 import { CONTEXT, loadContents } from './support/letters';
@@ -33,4 +34,19 @@ test('a timer can abort the extraction of a long letter', async () => {
     extractDrafts(letter, CONTEXT, [], controller.signal),
   ).rejects.toThrow(ReadingAbortedError);
   clock.mockRestore();
+});
+
+test('a timetable row that has lost its empty cells dates nothing', async () => {
+  const letter = await loadContents(
+    [
+      '# Timetable',
+      'Monday Tuesday Wednesday',
+      'Morning\tMaths\tSwimming\tArt',
+      'Remember\tPE kit\tLibrary book',
+    ].join('\n'),
+  );
+  const { drafts } = await extractDrafts(letter, CONTEXT);
+  expect(
+    drafts.filter(draft => draft.confidence >= MIN_CHECKED_CONFIDENCE),
+  ).toMatchObject([{ title: 'Swimming', dueDate: '2027-01-12' }]);
 });

@@ -114,3 +114,17 @@ test('the Date, From and To of an event are not email headers', async () => {
   const lines = ['Date: 12 March 2027', 'From: 9am', 'To: 3pm'];
   expect(await loadBlocks(lines.join('\n'))).toEqual(lines);
 });
+
+test('a month in a diary typed in lower case stays on its own line', async () => {
+  expect(
+    await loadBlocks('27th - census day lunch\nfebruary\n3rd - disco'),
+  ).toContain('# february');
+});
+
+test('a hard-wrapped sentence in capitals is rejoined', async () => {
+  const lines = [
+    'BEFORE YOUR CHILD CAN TAKE PART, PLEASE FILL IN THE',
+    'CONSENT FORM HERE',
+  ];
+  expect(await loadBlocks(lines.join('\n'))).toEqual([lines.join(' ')]);
+});

@@ -174,7 +174,7 @@ describe('notes', () => {
 
   test('hold the way to pay', () => {
     expect(readDrafts('Pay £6 on ParentPay by 4 February.')).toMatchObject([
-      { notes: 'Pay by: ParentPay' },
+      { notes: 'How to pay: ParentPay' },
     ]);
   });
 

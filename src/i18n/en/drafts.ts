@@ -29,7 +29,7 @@ export const drafts = {
     register: 'Sign up',
     apply: 'Send application',
     reply: 'Reply to school',
-    pay: 'Send money to school',
+    pay: 'Make payment',
     bring: 'Bring kit',
     wear: 'Dress up',
     buy: 'Buy kit',
@@ -40,7 +40,10 @@ export const drafts = {
   forSubject: '{{title}} for {{subject}}',
   list: '{{head}} and {{last}}',
   wearAndBring: 'Wear {{worn}}, bring {{carried}}',
+  dressUpAndBring: 'Dress up, bring {{carried}}',
   balance: 'balance',
+  instalment: 'instalment',
+  ingredients: 'ingredients',
   event: {
     visit: '{{name}} trip',
     namedClosure: '{{name}}: no school',
@@ -54,7 +57,7 @@ export const drafts = {
   },
   notes: {
     place: 'Where: {{value}}',
-    paymentMethod: 'Pay by: {{value}}',
+    paymentMethod: 'How to pay: {{value}}',
     code: 'Code: {{value}}',
   },
 } as const;

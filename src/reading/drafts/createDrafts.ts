@@ -11,7 +11,7 @@ import { createEventTitle } from './eventTitles';
 import { createNotes, getSentenceText } from './notes';
 import { listRequestTitles } from './requestTitles';
 import { getSubjectName } from './subjectNames';
-import { fitTitle } from './wording';
+import { fitTitle, MAX_DRAFT_TITLE_LENGTH } from './wording';
 
 /** Returns the ranges of a statement's sentence that gave its date, amount and audience. */
 function listHighlights(statement: Statement): TextRange[] {
@@ -51,6 +51,8 @@ export function* createDrafts(
     );
     const isEvent = statement.kind === 'event';
     const subject = getSubjectName(statement);
+    const sourceLine = getSentenceText(statement.clause);
+    const notes = createNotes(group.map(member => member.statement));
     return {
       id,
       title: fitTitle(
@@ -66,9 +68,13 @@ export function* createDrafts(
       dueTime: statement.time,
       amount: isEvent ? null : statement.amountToken?.mention?.amount ?? null,
       recurrence,
-      notes: createNotes(group.map(member => member.statement)),
+      // A sentence as short as a title adds nothing to it.
+      notes:
+        notes === sourceLine && notes.length <= MAX_DRAFT_TITLE_LENGTH
+          ? null
+          : notes,
       confidence,
-      sourceLine: getSentenceText(statement.clause),
+      sourceLine,
       highlights: listHighlights(statement),
       warnings,
       isSchoolClosure:

@@ -47,7 +47,7 @@ export function createEventTitle(event: EventStatement): string {
     case 'earlyFinish':
     case 'termEnd': {
       const title =
-        name && !/^school \w+$/i.test(name)
+        name && !/^school (?:will )?\w+$/i.test(name)
           ? name
           : fillTemplate(`drafts.event.${type}`);
       const isEarly =

@@ -76,15 +76,19 @@ function listLinks({ tokens, line }: Clause): string[] {
 
 /** Whether `other` may say how to do the request in another paragraph. */
 function isInstructionFor(
-  { clause, section }: Statement,
-  { line }: Clause,
+  { clause, section, kind }: Statement,
+  { line, tags }: Clause,
 ): boolean {
   const distance = line.index - clause.line.index;
   const isInReach =
     section.subject.topic !== null ||
     (distance > 0 && distance <= MAX_INSTRUCTION_LINE_COUNT);
+  const isAboutPayment = tags.paymentMethod || tags.payVerb || tags.moneyNoun;
+  const isForOtherKind =
+    kind === 'money' ? tags.formNoun && !isAboutPayment : tags.bankDetail;
   return (
     isInReach &&
+    !isForOtherKind &&
     !(hasTag(line.tokens, 'date') && hasTag(line.tokens, 'eventNoun'))
   );
 }
@@ -98,7 +102,10 @@ function listInstructions(statement: Statement): Clause[] {
       takeWhile(listAfter(section.clauses, index), isBody),
       takeWhile(listBefore(section.clauses, index), isBody),
     )
-    .filter(({ tags }) => tags.link || tags.codeLabel || tags.paymentMethod);
+    .filter(
+      ({ tags }) =>
+        tags.link || tags.codeLabel || tags.paymentMethod || tags.bankDetail,
+    );
   return instructions
     .filter(other => other.line === clause.line)
     .concat(
@@ -148,7 +155,11 @@ function listNotes(statement: Statement): string[] {
           )
         : [],
     ),
-    ...labelFirst('code', clauses.map(findCode)),
+    ...clauses.filter(({ tags }) => tags.bankDetail).map(getSentenceText),
+    ...labelFirst(
+      'code',
+      clauses.filter(({ tags }) => !tags.bankDetail).map(findCode),
+    ),
   ];
 }
 

@@ -3,6 +3,7 @@ import { collectTags } from '../mentions/tokens';
 import { isClothing, isKit } from '../subjects/requests/kitPhrases';
 import type { Action, RequestStatement } from '../subjects/types';
 import { quoteClause } from './eventTitles';
+import { getSentenceText } from './notes';
 import { listSubjectForms } from './subjectNames';
 import { fillTemplate } from './templates';
 import { sharesStem, uncapitalize } from './wording';
@@ -12,6 +13,10 @@ type TitleBuilder = () => string;
 type Template = Action | 'payFor' | 'dressAs' | 'placeOrder';
 
 const MAX_TITLE_OBJECT_COUNT = 3;
+/** Matches "club payment", but not "final payment". */
+const PAYMENT_FOR_GOODS =
+  /^(?!first|second|third|fourth|final|last|next|full|\d)(.+) payment$/i;
+const MEASURE = /\d ?(?:k?g|ml|oz|tb?sp|cups?)\b/gi;
 /** A subject of up to three plain words can modify a noun: "farm trip form". */
 const COMPOUNDABLE_SUBJECT =
   /^(?!.* (?:to|of|the|and|at|in) )\S+(?: \S+){0,2}$/;
@@ -41,7 +46,7 @@ function joinObjects(objects: string[]): string {
 }
 
 function describeObjects(
-  { action, trigger, objects, wornObjects = [] }: RequestStatement,
+  { action, clause, objects, wornObjects = [] }: RequestStatement,
   objectCount: number,
 ): string {
   const carried = objects
@@ -50,19 +55,27 @@ function describeObjects(
   const worn = objects
     .filter(object => wornObjects.includes(object))
     .map(uncapitalize);
+  const isCostume =
+    worn[0] &&
+    clause.tokens.some(
+      ({ key, tags }) => tags.wearVerb && key.includes('dress'),
+    ) &&
+    !tokenize(worn[0]).some(isClothing);
+
   if (carried.length === 0) {
-    const isCostume =
-      trigger.key.includes('dress') && !tokenize(worn[0]!).some(isClothing);
     return describe(
       isCostume ? 'dressAs' : 'wear',
       joinObjects(worn.slice(0, objectCount)),
     );
   }
   return worn[0] && objectCount > 1
-    ? fillTemplate('drafts.wearAndBring', {
-        worn: worn[0],
-        carried: joinObjects(carried.slice(0, objectCount - 1)),
-      })
+    ? fillTemplate(
+        isCostume ? 'drafts.dressUpAndBring' : 'drafts.wearAndBring',
+        {
+          worn: worn[0],
+          carried: joinObjects(carried.slice(0, objectCount - 1)),
+        },
+      )
     : describe(
         action === 'wear' ? 'bring' : action,
         joinObjects(carried.slice(0, objectCount)),
@@ -78,8 +91,11 @@ function listObjectTitles(
     .slice(0, MAX_TITLE_OBJECT_COUNT)
     .map((_, index) => describeObjects(request, index + 1))
     .reverse();
+  // A title keeps one thing to wear and one to bring, even if its subject must go.
+  const wornCount = request.wornObjects?.length ?? 0;
+  const isMixed = wornCount > 0 && wornCount < request.objects.length;
   return [
-    ...titles.flatMap(title =>
+    ...(isMixed ? titles.slice(0, -1) : titles).flatMap(title =>
       subjects.map(subject => () => addSubject(title, subject)),
     ),
     ...titles.map(title => () => title),
@@ -100,20 +116,29 @@ function listCompoundTitles(
   return [...subjects.map(combine), () => describe(template, object)];
 }
 
+/** Names one payment of "the remainder, in three instalments". */
+function namePayment({ clause }: RequestStatement, object: string): string {
+  if (
+    clause.dates.length > 1 &&
+    (clause.tags.instalmentNoun || object.endsWith('payments'))
+  ) {
+    return fillTemplate('drafts.instalment');
+  }
+  return /^remain/i.test(object)
+    ? fillTemplate('drafts.balance')
+    : object.replace(PAYMENT_FOR_GOODS, '$1');
+}
+
 function listPaymentTitles(object: string, subjects: string[]): TitleBuilder[] {
   const tokens = tokenize(object);
   const { moneyNoun, instalmentNoun, ticketNoun } = collectTags(tokens);
-  const isBalance = /^remain/i.test(object);
+
   if (
     instalmentNoun ||
     ticketNoun ||
     (moneyNoun && tokens.length === 1 && !object.includes(' '))
   ) {
-    return listCompoundTitles(
-      ticketNoun ? 'payFor' : 'pay',
-      isBalance ? fillTemplate('drafts.balance') : object,
-      subjects,
-    );
+    return listCompoundTitles(ticketNoun ? 'payFor' : 'pay', object, subjects);
   }
   const isSubjectFuller =
     subjects[0] &&
@@ -129,6 +154,12 @@ function listPaymentTitles(object: string, subjects: string[]): TitleBuilder[] {
   ];
 }
 
+/** A title that named only the first of a recipe's ingredients would mislead. */
+function listsIngredients({ clause, listEntries }: RequestStatement): boolean {
+  const text = [getSentenceText(clause), ...listEntries].join(' ');
+  return (text.match(MEASURE)?.length ?? 0) > 1;
+}
+
 /** Returns the titles that `request` could have, most informative first. */
 export function listRequestTitles(
   request: RequestStatement,
@@ -140,6 +171,10 @@ export function listRequestTitles(
   const describeAlone = () => fillTemplate(`drafts.withoutObject.${action}`);
   if (action === 'meetDeadline') {
     return [() => describe(action, uncapitalize(quoteClause(clause)))];
+  }
+  if (kind === 'kit' && listsIngredients(request)) {
+    const objects = [fillTemplate('drafts.ingredients')];
+    return listObjectTitles({ ...request, action: 'bring', objects }, subjects);
   }
   if (
     action === 'consent' ||
@@ -161,7 +196,13 @@ export function listRequestTitles(
     return [
       ...subjects.map(
         subject => () =>
-          describe(action === 'pay' ? 'payFor' : action, subject),
+          describe(
+            action === 'pay' &&
+              !tokenize(subject).every(({ tags }) => tags.moneyNoun)
+              ? 'payFor'
+              : action,
+            subject,
+          ),
       ),
       describeAlone,
     ];
@@ -170,7 +211,7 @@ export function listRequestTitles(
     return [() => describe('placeOrder', object)];
   }
   if (kind === 'money') {
-    return listPaymentTitles(object, subjects);
+    return listPaymentTitles(namePayment(request, object), subjects);
   }
   return kind === 'form' && (action === 'return' || action === 'complete')
     ? listCompoundTitles(action, object, subjects)

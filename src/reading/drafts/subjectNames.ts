@@ -1,4 +1,5 @@
 import { tokenize } from '../mentions/tokenize';
+import { hasTag } from '../mentions/tokens';
 import { isPluralEvent } from '../subjects/events/describeEvent';
 import { measureProximity, SAME_LINE } from '../subjects/neighbours';
 import type {
@@ -71,11 +72,17 @@ export function getSubjectName(statement: Statement): string | null {
   );
 }
 
-/** Returns `subject` and its shorter forms: "Hill Farm trip", then "farm trip". */
+/** Returns `subject` and its shorter forms: "Hill Farm trip", "farm trip", "trip". */
 export function listSubjectForms(subject: string): string[] {
-  const head = subject.replace(COMPLEMENT, '');
+  // "Children in Need" is one phrase of the vocabulary, with no complement.
+  const head =
+    COMPLEMENT.test(subject) && hasTag(tokenize(subject), 'preposition')
+      ? subject.replace(COMPLEMENT, '')
+      : subject;
   const ending = head.split(' ').slice(-2).join(' ');
-  const isKindOfPlace = tokenize(ending)[0]?.tags.placeNoun;
+  const endingTokens = tokenize(ending);
+  const isKindOfPlace = endingTokens[0]?.tags.placeNoun;
+  const lastWord = endingTokens.at(-1);
   return [
     ...new Set([
       subject,
@@ -83,6 +90,7 @@ export function listSubjectForms(subject: string): string[] {
       isKindOfPlace
         ? ending.toLowerCase().replace(/^cent(?:re|er) /, '')
         : head,
+      lastWord?.tags.outingNoun ? lastWord.key : head,
     ]),
   ];
 }

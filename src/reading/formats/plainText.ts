@@ -109,7 +109,9 @@ function isHardWrapped(
   }
   // In a list typed in lower case, a lower-case start is no sign of a wrap.
   const runsOn =
-    continuesText(line, nextLine) && !startsInLowerCase(lines[startIndex]!);
+    continuesText(line, nextLine) &&
+    !startsInLowerCase(lines[startIndex]!) &&
+    /[A-Z]/.test(lines[startIndex]!);
   return (
     fillsWidth(lines, index) && (runsOn || leadsToSentenceEnd(lines, index + 1))
   );

@@ -4,7 +4,7 @@ import type { Task } from '../tasks';
 import { isYear } from './parsers/parseNumericDate';
 import { flattenTable, isMonthName } from './tables';
 import { tokenize } from './tokenize';
-import { CELL_SEPARATOR, getToken, hasTag } from './tokens';
+import { CELL_SEPARATOR, getToken, hasKey, hasTag } from './tokens';
 import type { DateParts, Line, Token } from './types';
 
 /** Bounds the work between two yields. A page of prose is about this long. */
@@ -89,6 +89,18 @@ function isDateOnly({ tokens, text }: Line): boolean {
   );
 }
 
+/** Whether `line` is "Wed · Thu", whose columns did not survive extraction. */
+function isColumnHeader(line: Line): boolean {
+  const weekdays = line.tokens.filter(
+    ({ mention }) => mention?.date && !mention.date.first.day,
+  );
+  return (
+    weekdays.length > 1 &&
+    isDateOnly(line) &&
+    !hasKey(line.tokens, ',', '/', '(')
+  );
+}
+
 function prefixLine(prefix: Line, line: Line): Line {
   const separator = ` ${CELL_SEPARATOR} `;
   const shiftTokens = (tokens: Line['tokens'], offset: number) =>
@@ -144,7 +156,7 @@ export function joinDateHeadings(lines: Line[]): Line[] {
       isDateOnly(line) &&
       line.tokens[0]!.mention?.date?.first.day === undefined &&
       isDateOnly(next);
-    if (isWeekdayOfNext) {
+    if (isWeekdayOfNext || isColumnHeader(line)) {
       return;
     }
     if (dateLine && isEntry) {

@@ -4,6 +4,8 @@ import type { Token } from './types';
 const LETTER = 'a-zß-öø-ž';
 // Repetition is bounded so that a failed alternative costs constant time.
 const LINK = String.raw`(?:https?://|www\.|[\w-]{1,40}[.@](?:[\w-]{1,40}[.@]){0,4}(?:com|org|net|edu|gov|uk|ie|ca|au|nz|io|ly|gle)\b)(?:[^\s<>()]{0,500}[\w/])?`;
+/** Kept whole, so that "9x2k" is not read as year groups. */
+const ACCESS_CODE = String.raw`(?=[a-z\d]{6})(?:[a-z]{1,6}\d{1,4}){2,6}[a-z]{1,6}\b`;
 const DOTTED_ABBREVIATION = String.raw`[a-z](?:\.[a-z]\b){1,4}`;
 const CONTRACTION = String.raw`['’](?:re|ll|ve|m)\b`;
 const WORD = String.raw`[${LETTER}]{1,40}(?:(?!${CONTRACTION})['’](?:[a-z]{1,20}|(?<=s.)))?|${CONTRACTION}`;
@@ -11,7 +13,7 @@ const WORD = String.raw`[${LETTER}]{1,40}(?:(?!${CONTRACTION})['’](?:[a-z]{1,2
 const PLAIN_WORD = String.raw`[a-z]{1,20}(?=[ ,]|\.? |\.?$)`;
 
 const WORD_PATTERN = new RegExp(
-  `${PLAIN_WORD}|${LINK}|${DOTTED_ABBREVIATION}|${WORD}|\\d{1,20}|\\S`,
+  `${PLAIN_WORD}|${LINK}|${ACCESS_CODE}|${DOTTED_ABBREVIATION}|${WORD}|\\d{1,20}|\\S`,
   'g',
 );
 const LINK_PATTERN = new RegExp(`^${LINK}`);

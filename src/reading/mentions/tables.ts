@@ -51,17 +51,22 @@ function isAxisHeader(cells: string[]): boolean {
   );
 }
 
-/** Returns an entry for each cell: its column header, its row label and its text. */
-function flattenGrid([axis = [], ...rows]: string[][]): string[] {
-  const corner = axis[0] ?? '';
-  const hasRowLabels = !isDateCell(corner) && !isLevelCell(corner);
+/**
+ * Returns an entry for each cell: its column header, its row label and its text.
+ * A row that has lost its empty cells gets no column headers, which would be wrong.
+ */
+function flattenGrid([header = [], ...rows]: string[][]): string[] {
+  const isAxisCell = (cell = '') => isDateCell(cell) || isLevelCell(cell);
+  const lacksCorner =
+    isAxisCell(header[0]) && rows.some(cells => cells.length > header.length);
+  const axis = lacksCorner ? ['', ...header] : header;
+  const labelCount = isAxisCell(axis[0]) ? 0 : 1;
   return rows.flatMap(cells => {
-    const rowLabel = hasRowLabels
-      ? cells[0]?.slice(0, MAX_HEADER_CELL_LENGTH)
-      : '';
+    const rowLabel = cells[labelCount - 1]?.slice(0, MAX_HEADER_CELL_LENGTH);
+    const titles = cells.length === axis.length ? axis : [];
     return cells.flatMap((cell, column) =>
-      cell && (column > 0 || !hasRowLabels)
-        ? joinCells([axis[column], rowLabel, cell])
+      cell && column >= labelCount
+        ? joinCells([titles[column], rowLabel, cell])
         : [],
     );
   });

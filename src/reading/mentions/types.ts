@@ -16,6 +16,8 @@ export interface DateParts {
   /** The word before a weekday: "this", "next", "last", "coming" or "the". */
   modifier?: string;
   relative?: RelativeDate;
+  /** The 14 of "due within 14 days". */
+  dayOffset?: number;
 }
 
 export const RELATIVE_DATES = [

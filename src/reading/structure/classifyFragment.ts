@@ -6,7 +6,14 @@ import {
   hasWords,
   removeBullet,
   startsWithBullet,
+  WEEKDAY_PATTERN,
 } from './textShape';
+
+/** The top row of a timetable, which may arrive as one line. */
+const WEEKDAY_HEADER = new RegExp(
+  `^${WEEKDAY_PATTERN}(?:[ |]+${WEEKDAY_PATTERN}){2,6}$`,
+  'i',
+);
 
 /**
  * Returns the block for `fragments[index]`, or `null` if it is only decoration.
@@ -23,6 +30,9 @@ export function classifyFragment(
   const text = cells.join(' ');
   if (!hasWords(text)) {
     return null;
+  }
+  if (WEEKDAY_HEADER.test(text)) {
+    return { type: 'tableRow', cells: text.split(/[ |]+/) };
   }
   if (fragment.style === 'heading') {
     return { type: 'heading', text };

@@ -63,7 +63,9 @@ export function startsInLowerCase(text: string): boolean {
 
 /** True if `text` ends in a word, such as "the", that cannot end a phrase. */
 export function endsWithConnective(text: string): boolean {
-  return CONNECTIVES.has(text.slice(text.lastIndexOf(' ') + 1));
+  const lastWord = text.slice(text.lastIndexOf(' ') + 1);
+  const isInCapitals = lastWord.length > 1 && !/[a-z]/.test(text);
+  return CONNECTIVES.has(isInCapitals ? lastWord.toLowerCase() : lastWord);
 }
 
 /** True if the wording alone shows that `next` carries on from `previous`. */
@@ -71,6 +73,7 @@ export function continuesText(previous: string, next: string): boolean {
   return (
     !startsWithBullet(next) &&
     (startsInLowerCase(next) ||
+      /^(?:AND|BE|OF|OR) /.test(next) ||
       (previous.includes(' ') && endsWithConnective(previous)))
   );
 }

@@ -134,6 +134,17 @@ function announcesOwnEvent(clause: Clause): boolean {
   );
 }
 
+/** Whether an undated clause follows a date for each of several classes or years. */
+function followsRota(source: Source): boolean {
+  if (source.clause.dates.length > 0 || source.clause.tags.repeat) {
+    return false;
+  }
+  const [last = null, previous = null] = listEarlierInLine(source)
+    .filter(({ tags, dates }) => tags.audience && dates.length > 0)
+    .map(({ tokens }) => findAudience(tokens));
+  return !source.clause.sentence.tags.audience && !canOverlap(last, previous);
+}
+
 /** Returns the audience of a clause, else of its paragraph, else of its heading. */
 export function inheritAudience(source: Source): Audience | null {
   const { clause, section } = source;
@@ -141,7 +152,7 @@ export function inheritAudience(source: Source): Audience | null {
   const isForEveryone =
     clause.tags.everyone &&
     (hasTag(clause.tokens.slice(0, 2), 'everyone') || !isProse(clause.tokens));
-  if (own || isForEveryone) {
+  if (own || isForEveryone || followsRota(source)) {
     return own ?? section.audience;
   }
   // A new event ends the reach of an audience, unless it opens the paragraph.

@@ -1,4 +1,4 @@
-import { getToken, isContentWord } from '../mentions/tokens';
+import { getToken, hasKey, isContentWord } from '../mentions/tokens';
 import type { Clause, DateMention, Token } from '../mentions/types';
 import type { Tag } from '../vocabulary/tags';
 
@@ -60,6 +60,8 @@ export function isSubmission({ tags, key }: Token): boolean {
       tags.ticketNoun ||
       tags.workNoun ||
       tags.registerVerb ||
+      tags.bookVerb ||
+      tags.applyVerb ||
       tags.payVerb ||
       tags.replyVerb ||
       ['sales', 'link', 'portal', 'system'].includes(key),
@@ -86,8 +88,10 @@ export function isConditional(tokens: Token[], index: number): boolean {
   for (let cursor = index - 1; cursor >= 0; cursor--) {
     const { tags, key } = tokens[cursor]!;
     if (tags.condition || key === ',' || key === 'please' || key === 'then') {
+      const isBeforeRequest = hasKey(tokens.slice(index), 'please');
       return (
-        tags.condition === true && index - cursor <= MAX_CONDITION_TOKEN_COUNT
+        tags.condition === true &&
+        (isBeforeRequest || index - cursor <= MAX_CONDITION_TOKEN_COUNT)
       );
     }
   }

@@ -50,13 +50,18 @@ export function takeWhile<Element>(
 }
 
 /** Returns the clauses of the section after `source`, up to the next date or the sign-off. */
-export function listFollowingDetails({ section, index }: Source): Clause[] {
+export function listFollowingDetails({
+  clause,
+  section,
+  index,
+}: Source): Clause[] {
   return takeWhile(
     listAfter(section.clauses, index),
-    ({ dates, tags }) =>
+    ({ dates, tags, sentence }) =>
       !tags.signOff &&
       !(tags.sameDay && tags.eventNoun && tags.time) &&
-      dates.every(date => date.precision === 'reference'),
+      ((tags.nonEvent && sentence === clause.sentence) ||
+        dates.every(date => date.precision === 'reference')),
   );
 }
 

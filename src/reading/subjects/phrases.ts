@@ -87,8 +87,11 @@ function continuesPhrase(tokens: Token[], index: number): boolean {
     getToken(tokens, index + 1).isCapitalized;
   const isSuffix =
     (token.key === 'st' || token.key === '&') && isAttached(tokens, index);
+  const isSaint =
+    token.key === 'st' && isContentWord(getToken(tokens, index + 1));
   return Boolean(
     isInName ||
+      isSaint ||
       isSuffix ||
       isHyphen(tokens, index) ||
       isHyphen(tokens, index - 1) ||

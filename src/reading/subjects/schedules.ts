@@ -44,6 +44,18 @@ function isRoutine({ clause, section }: Source): boolean {
   );
 }
 
+/** Matches "Homework is set on Friday and is due on Wednesday". */
+function isHomeworkCycle({ sentence: { tags, tokens } }: Clause): boolean {
+  return Boolean(
+    tags.workNoun &&
+      tags.deadline &&
+      !tags.past &&
+      !tags.thisWeek &&
+      tokens.filter(token => token.tags.date).length > 1 &&
+      (tags.nonEvent || hasKey(tokens, 'set')),
+  );
+}
+
 /** Whether a lone weekday is a timetable entry: "Our PE days are Monday and Friday". */
 function isTimetable(
   source: Source,
@@ -63,6 +75,7 @@ function isTimetable(
       (clause.tags.sportLessonNoun && clause.tags.nonPast));
   return Boolean(
     section.headingTags.weekly ||
+      (precision === 'weekday' && isHomeworkCycle(clause)) ||
       (precision === 'weekday' && section.headingTags.timetable) ||
       (precision === 'weekday' && isRoutine(source) && isHabit),
   );

@@ -116,7 +116,11 @@ function readClause(
     !tags.amount &&
     !tags.obligation;
   // "Be at school by 8am on Friday" sets a start time, not a deadline.
-  const isDeadline = hasDeadline(clause) && !(tags.time && tags.arrival);
+  const isStartTime = tags.time && tags.arrival;
+  // "You will be notified by Friday" is the school's deadline.
+  const isPromise =
+    tags.nonEvent && !tags.requestCue && !tags.deadline && !tags.obligation;
+  const isDeadline = hasDeadline(clause) && !isStartTime && !isPromise;
   let demands = isBareHeading ? [] : findDemands(source, isDeadline);
   if (kitList.length > 0) {
     const objects =

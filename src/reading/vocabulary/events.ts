@@ -45,7 +45,8 @@ export const EVENT_CUES = {
     will spend`,
   /** Precedes the name of an event. */
   invitation: `invited, invite, join us, come along, hosting, host, holding,
-    celebrating, celebrate, taking part, take part in, participating, attending`,
+    celebrating, celebrate, taking part, take part in, participating, attending,
+    performing, putting on`,
   /** A date on which the family has nothing to do. */
   nonEvent: `open as normal, open as usual, is open, be open, stay open,
     stays open, remain open, remains open, in session, staff only, opens,
@@ -60,7 +61,8 @@ export const EVENT_CUES = {
     open daily, open on, are open, lost and found, lost property, backup date,
     back up date, backup day, back up day, rain date, reserve date,
     reserve day, wet weather date, postponement date, alternative date,
-    prices go up, expires, expire, postponement day, save day`,
+    prices go up, expires, expire, postponement day, save day, be notified,
+    be informed, be told, let you know, will hear`,
   /** A time that is not the start of its event. */
   lateTime: `back, return, returning, returns, collect, collected, collection,
     pick up, picked up, home time, until, till, finish, finishes, finishing,

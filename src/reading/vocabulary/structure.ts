@@ -43,7 +43,7 @@ export const STRUCTURE = {
   /** Ends a heading without being part of its subject. */
   noticeNoun: `information, info, reminder, update, news, notice, letter,
     details, arrangements, dates, invitation, announcement, season, permission,
-    consent, slip, form, note, permission note`,
+    consent, slip, form, note, permission note, payment plan, payment schedule`,
   /** Introduces a list of kit. */
   kitListLabel: `kit list, gear list, packing list, supply list, supply lists,
     equipment list, checklist, what to bring, what to wear, what to pack,
@@ -55,7 +55,7 @@ export const STRUCTURE = {
   placeLabel: `where, venue, location, destination`,
   /** Labels the letter's own date. */
   sentLabel: `date, sent, issued, posted, published, dated, date issued,
-    printed, issue date, date sent, date set`,
+    printed, issue date, date sent, date set, invoice date`,
   /** Refers to a reply slip by its position on the page. */
   slipPart: `bottom portion, lower portion, bottom half, tear off, section below,
     note below`,
@@ -70,7 +70,8 @@ export const STRUCTURE = {
   /** The number after one of these is not a day or a time. */
   counter: `issue, number, vol, volume, term, week, page, paper, unit, period, phase,
     chapter, instalment, installment, payment`,
-  codeLabel: `code, reference, ref, password, passcode, pin, access key`,
+  codeLabel: `code, reference, ref, password, passcode, pin, access key, id`,
+  bankDetail: `sort code, account number, account no, iban, bsb`,
   /** Keeps its capital inside a title. */
   properName: `christmas, easter, halloween, viking, vikings, roman, romans,
     victorian, victorians, tudor, tudors, greeks, egyptians, chromebook`,
@@ -90,5 +91,6 @@ export const STRUCTURE = {
     take part in, not to be missed, no matter, if you can, if possible,
     if you wish, last call, last call for, day before, night before,
     week before, be made, same date, same day, by then, by this date,
-    by that date`,
+    by that date, not yet received, not yet had, issued a, issued an,
+    issued with`,
 };

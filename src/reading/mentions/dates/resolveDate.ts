@@ -108,6 +108,11 @@ function resolveWeekday(
   if (weekStart) {
     return resolveFrom(weekStart, 'relative');
   }
+  // In "Test on Thursday. Quiz on Friday", both days are this week's.
+  const [latest] = recentDates;
+  if (!modifier && latest?.precision === 'weekday' && !latest.endDate) {
+    return coming;
+  }
   const antecedent = recentDates.find(
     ({ date, endDate }) =>
       modifier === 'the' || findNextWeekday(date, weekday) <= (endDate ?? date),
@@ -194,7 +199,10 @@ function resolveStart(
   isPastTense: boolean,
 ): Resolution | null {
   if (parts.relative) {
-    const date = RELATIVE_RESOLVERS[parts.relative](scope.baseDate);
+    const date = addDaysToDate(
+      RELATIVE_RESOLVERS[parts.relative](scope.baseDate),
+      parts.dayOffset ?? 0,
+    );
     return { date, warning: null, precision: 'relative' };
   }
   if (parts.weekday && !parts.day) {

@@ -20,6 +20,7 @@ export interface AudienceNames {
 }
 
 const MAX_ROOM_COUNT = 40;
+const SINGULAR_VERBS = new Set(['is', 'was', 'has', 'needs']);
 const UNIT_SUFFIXES = new Set(
   'am pm min h p g kg ml l cm mm m km x d s k oz lb ft hr'.split(' '),
 );
@@ -34,9 +35,10 @@ function isClassDefinition(tokens: Token[], index: number): boolean {
   );
 }
 
-function isLoneName(tokens: Token[], index: number): boolean {
+function isLoneName({ tokens, text }: Line, index: number): boolean {
+  const isInOneCase = !/[a-z]/.test(text) || !/[A-Z]/.test(text);
   return (
-    tokens[index]!.isCapitalized &&
+    (tokens[index]!.isCapitalized || isInOneCase) &&
     [-1, 1].every(offset => !isContentWord(getToken(tokens, index + offset)))
   );
 }
@@ -53,12 +55,12 @@ export function collectAudienceNames(
       key => key && LEXICON.get(key)?.tags?.commonClassName,
     ),
   );
-  for (const { tokens } of lines) {
-    tokens.forEach((token, index) => {
+  for (const line of lines) {
+    line.tokens.forEach((token, index) => {
       if (
         token.tags.commonClassName &&
-        (isClassDefinition(tokens, index) ||
-          (usesCommonNames && isLoneName(tokens, index)))
+        (isClassDefinition(line.tokens, index) ||
+          (usesCommonNames && isLoneName(line, index)))
       ) {
         const classKey = toClassKey([token.key]);
         addName(classKey, { classKeys: [classKey] });
@@ -179,10 +181,11 @@ function parseName(
       ? { value: { classKeys: [toClassKey([token.key])] }, endIndex }
       : null;
   }
-  // Only capitalisation within a sentence tells "Will" and "May" from the words.
+  // Only a capital or a following verb tells "Will" and "May" from the words.
   const isOrdinaryWord =
     (token.tags.functionWord || token.tags.month || token.tags.noun) &&
     !next.tags.classWord &&
+    (token.tags.month || token.tags.noun || !SINGULAR_VERBS.has(next.key)) &&
     (!token.isCapitalized ||
       (previous.tags.punctuation && previous.key !== ':') ||
       (token.tags.month &&

@@ -1,4 +1,3 @@
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import {
   BOUNDARY,
   getToken,
@@ -10,21 +9,37 @@ import {
   isSeparator,
   skipKey,
 } from '../tokens';
-import {
-  RELATIVE_DATES,
-  type DateExpression,
-  type DateParts,
-  type Match,
-  type Token,
-} from '../types';
+import type { DateExpression, DateParts, Match, Token } from '../types';
 import { parseDateParts, skipPunctuation } from './parseDateParts';
+import { parseRelativeDate } from './parseRelativeDate';
 import { parseTime } from './parseTime';
 
 /** Abbreviations that are also ordinary words. */
 const AMBIGUOUS_WEEKDAYS = new Set(['sat', 'sun', 'wed']);
 const DAY_INTRODUCERS = new Set(['the', 'on', 'by', 'until', 'before', 'due']);
 const MAX_LIST_LENGTH = 8;
-const COMMON_YEAR = 2001;
+/** "Our team is 3rd" is a result, and "the sale is 22nd" a date. */
+const MAX_PODIUM_RANK = 3;
+
+/** Returns the last day of "8th, 9th and 10th May", which is one range. */
+function parseConsecutiveDays(
+  tokens: Token[],
+  { value, endIndex }: Match<DateParts>,
+): Match<DateParts> | null {
+  const { key } = getToken(tokens, endIndex);
+  const next =
+    value.day && [',', 'and', '&'].includes(key)
+      ? parseDateParts(tokens, endIndex + 1)
+      : null;
+  if (
+    !next ||
+    next.value.day !== value.day! + 1 ||
+    (value.month && next.value.month && value.month !== next.value.month)
+  ) {
+    return null;
+  }
+  return key === ',' ? parseConsecutiveDays(tokens, next) : next;
+}
 
 function parseRangeEnd(
   tokens: Token[],
@@ -32,9 +47,10 @@ function parseRangeEnd(
   first: Match<DateParts>,
 ): Match<DateParts> | null {
   const connector = getToken(tokens, first.endIndex);
-  const isPair = connector.key === 'and' || connector.key === '&';
-  if (!isPair && !isRangeConnector(connector)) {
-    return null;
+  const isBetween =
+    connector.key === 'and' && getToken(tokens, index - 1).key === 'between';
+  if (!isBetween && !isRangeConnector(connector)) {
+    return parseConsecutiveDays(tokens, first);
   }
   const isMove = tokens
     .slice(Math.max(0, index - 4), index)
@@ -44,9 +60,7 @@ function parseRangeEnd(
     return null;
   }
   const { day, month, weekday } = last.value;
-  if (isPair) {
-    return day && day - 1 === first.value.day ? last : null;
-  }
+
   if (!day || !first.value.day) {
     return !day && !first.value.day ? last : null;
   }
@@ -113,30 +127,6 @@ function completeParts(parts: DateParts, later: DateParts | null): void {
   parts.year ??= later.year && later.year - (parts.month > later.month ? 1 : 0);
 }
 
-/** Parses "end of September". */
-function parseMonthEnd(
-  tokens: Token[],
-  index: number,
-): Match<DateExpression> | null {
-  const { tags, value: month } = getToken(tokens, index + 1);
-  const isDeadline =
-    ['by', 'before'].includes(getToken(tokens, index - 2).key) ||
-    getToken(tokens, index - 1).key === 'by';
-  return tags.month && isDeadline
-    ? {
-        value: {
-          first: {
-            month,
-            day: getDaysInMonth(new Date(COMMON_YEAR, month - 1)),
-          },
-          last: null,
-          isWeek: false,
-        },
-        endIndex: index + 2,
-      }
-    : null;
-}
-
 /** Whether a weekday or day number with no month is a date. */
 function isPartialDate(
   tokens: Token[],
@@ -160,8 +150,9 @@ function isPartialDate(
   return (
     isOrdinalSuffix(tokens, index + 1) &&
     (DAY_INTRODUCERS.has(previous.key) ||
+      (previous.key === 'is' && day! > MAX_PODIUM_RANK) ||
       (isSeparator(previous) && value.last !== null)) &&
-    !isContentWord(next) &&
+    (!isContentWord(next) || next.key.endsWith(' school')) &&
     next.key !== 'of'
   );
 }
@@ -176,15 +167,9 @@ export function parseDate(
   allowsBareDay: boolean,
 ): Match<DateExpression> | null {
   const { tags } = getToken(tokens, index);
-  const relative = tags.functionWord && RELATIVE_DATES.find(tag => tags[tag]);
+  const relative = parseRelativeDate(tokens, index);
   if (relative) {
-    return {
-      value: { first: { relative }, last: null, isWeek: false },
-      endIndex: index + 1,
-    };
-  }
-  if (tags.endOf) {
-    return parseMonthEnd(tokens, index);
+    return relative;
   }
   const isWeek = tags.weekPrefix === true;
   const startIndex = isWeek ? skipPunctuation(tokens, index + 1, '/:.') : index;
@@ -216,7 +201,7 @@ export function parseDate(
     isPartialDate(tokens, index, match);
   const isInCode =
     isAttached(tokens, match.endIndex) &&
-    !getToken(tokens, match.endIndex).tags.punctuation &&
+    /^\w/.test(getToken(tokens, match.endIndex).key) &&
     !parts.month;
   return isDate && !isInCode ? match : null;
 }

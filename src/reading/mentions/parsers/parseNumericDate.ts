@@ -1,3 +1,4 @@
+import type { Tag } from '../../vocabulary/tags';
 import {
   getToken,
   isAttached,
@@ -10,6 +11,19 @@ import type { DateParts, Match, Token } from '../types';
 const DATE_INTRODUCERS = new Set(
   'on by before until till from to through is are for and , ('.split(' '),
 );
+
+/** The tags of the words that a date can follow directly: "early release 1/27". */
+const DATED_TAGS: Tag[] = [
+  'noun',
+  'closed',
+  'closureName',
+  'earlyFinish',
+  'termEnd',
+  'termStart',
+  'placeNoun',
+  'finish',
+  'nonEvent',
+];
 
 /** Returns up to four numbers joined by one repeated separator. */
 function readNumbers(
@@ -52,11 +66,15 @@ function isInDatePosition(tokens: Token[], index: number): boolean {
       isListConnector(previous) ||
       (previous.key === '(' && next.key !== ')') ||
       ['of', 'a', 'an', '"'].includes(next.key));
+  const isPadded = [numerator, denominator].some(({ key }) =>
+    key.startsWith('0'),
+  );
   return (
-    !isFraction &&
-    (DATE_INTRODUCERS.has(previous.key) ||
-      isSeparator(previous) ||
-      Boolean(previous.tags.noun || previous.tags.closed))
+    isPadded ||
+    (!isFraction &&
+      (DATE_INTRODUCERS.has(previous.key) ||
+        isSeparator(previous) ||
+        DATED_TAGS.some(tag => previous.tags[tag])))
   );
 }
 

@@ -83,7 +83,11 @@ export function parseTime(
     suffix ||
     end?.value.suffix ||
     separator === ':' ||
-    (end && TIME_PREPOSITIONS.has(previous.key)) ||
+    (end &&
+      (TIME_PREPOSITIONS.has(previous.key) ||
+        previous.tags.namedLevel ||
+        previous.tags.month ||
+        previous.tags.noun)) ||
     (separator &&
       (end ||
         TIME_PREPOSITIONS.has(previous.key) ||

@@ -94,6 +94,19 @@ function moveEvent(former: EventStatement, successor: EventStatement): void {
   successor.isClear = successor.name !== null;
 }
 
+/** Whether only the time or place changes: "has moved to the hall". */
+function keepsDate({ sentence: { tags, tokens } }: Clause): boolean {
+  const cueIndex = tokens.findIndex(isChangeCue);
+  return (
+    cueIndex >= 0 &&
+    !tags.cancelled &&
+    !tokens[cueIndex]!.key.startsWith('postpone') &&
+    tokens
+      .slice(cueIndex)
+      .some(token => token.tags.time || token.tags.placeNoun)
+  );
+}
+
 /** Moves or cancels `former`. Returns the statements that are now obsolete. */
 function changeEvent(
   former: EventStatement,
@@ -116,7 +129,8 @@ function changeEvent(
           !findDeniedEvent(former.clause))),
   );
   if (!successor) {
-    former.change = { type: 'cancelled', previousDate };
+    const type = keepsDate(former.clause) ? 'moved' : 'cancelled';
+    former.change = { type, previousDate };
     return restatements;
   }
   moveEvent(former, successor);

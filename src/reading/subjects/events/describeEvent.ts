@@ -78,7 +78,11 @@ function refersToTopic(
   const { clause, section } = source;
   const { topic, tags } = section.subject;
   const topicStems = listStems(topic ?? '');
-  if (listStems(own.text).every(stem => topicStems.includes(stem))) {
+  if (
+    listStems(own.text).every(
+      stem => stem === 'event' || topicStems.includes(stem),
+    )
+  ) {
     return true;
   }
   if (own.form === 'generic') {

@@ -42,7 +42,8 @@ function isTravelVerb(tokens: Token[], index: number): boolean {
   return Boolean(
     tokens[index]!.tags.travelVerb &&
       !previous.tags.determiner &&
-      !isContentWord(previous),
+      !isContentWord(previous) &&
+      getToken(tokens, index + 1).key !== 'to',
   );
 }
 

@@ -47,7 +47,9 @@ export function isNonEvent({ tags, tokens }: Clause): boolean {
     tags.time &&
     !tokens.some(isSubmission) &&
     hasKey(tokens, 'issued', 'opens');
-  return tags.nonEvent === true && !startsAtTime;
+  const isNotice =
+    (tags.priceChange && tags.amount) || (tags.closed && tags.facilityNoun);
+  return Boolean(tags.nonEvent || isNotice) && !startsAtTime;
 }
 
 /** A weekday alone, or a repeat, is often a remark about staff or opening hours. */
@@ -130,7 +132,8 @@ function isSecondaryDate(clause: Clause, date: DateMention): boolean {
 }
 
 function splitSittings(event: EventStatement): EventStatement[] {
-  const sittings = event.type === 'occasion' ? listSittings(event) : [];
+  const sittings =
+    event.type === 'occasion' && event.isClear ? listSittings(event) : [];
   return sittings.length > 1
     ? sittings.map((sitting, index) => ({
         ...event,

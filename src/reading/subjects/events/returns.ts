@@ -2,6 +2,7 @@ import { countDaysBetween } from '../../../utils/dates';
 import { listBefore, measureProximity } from '../neighbours';
 import type { Statement } from '../types';
 import { isSchoolDayType } from './events';
+import { classifyTags } from './eventTypes';
 
 const RETURN_WORDS =
   /^(?:return|returns|returning|back|be back|come back|until|finish|finishes|finishing|ends|ending)$/;
@@ -16,7 +17,12 @@ export function mergeReturnDates(statements: Statement[]): Statement[] {
       (kind === 'event'
         ? !isSchoolDayType(statement.type) || statement.type === 'earlyFinish'
         : statement.action === 'meetDeadline') &&
-      clause.tokens.some(({ key }) => RETURN_WORDS.test(key));
+      // "On Friday we walk to church, returning at noon" is an outing of its own.
+      clause.tokens.some(
+        ({ key, start }) =>
+          RETURN_WORDS.test(key) &&
+          (start < date.token.start || !classifyTags(clause.tags)),
+      );
     const departure =
       isReturn &&
       listBefore(statements, index).find(

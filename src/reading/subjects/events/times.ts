@@ -1,13 +1,13 @@
 import type { TimeOfDay } from '../../../types/dates';
 import { mergeAudiences } from '../../mentions/family';
-import { getToken } from '../../mentions/tokens';
+import { getToken, hasKey } from '../../mentions/tokens';
 import type {
   Audience,
   Clause,
   DateMention,
   Token,
 } from '../../mentions/types';
-import { hasDeadline } from '../mood';
+import { hasDeadline, isSubmission } from '../mood';
 import { listEarlierInLine, listFollowingDetails } from '../neighbours';
 import type { Source } from '../types';
 
@@ -59,6 +59,10 @@ export function findEventTime(
   return (
     details
       .filter(({ tags }) => tags.time && !tags.nonEvent && !tags.standing)
+      .filter(
+        ({ tokens }) =>
+          !tokens.some(isSubmission) || !hasKey(tokens, 'close', 'closes'),
+      )
       .map(other => findStartTime(other.tokens))
       .find(Boolean) ?? null
   );

@@ -86,7 +86,11 @@ function chooseDistantEvent(
     return findClosest(request, named) ?? named.sort(compareDates)[0] ?? null;
   }
   if (!request.section.subject.topic) {
-    return isSameMatter(request, closest, related.length) ? closest : null;
+    const outings = clear.filter(
+      ({ type }) => type === 'outing' && request.action === 'pack',
+    );
+    const event = findClosest(request, outings) ?? closest;
+    return isSameMatter(request, event, related.length) ? event : null;
   }
   // The request is for the subject's main event, not for an aside such as a meeting.
   const main = clear.filter(

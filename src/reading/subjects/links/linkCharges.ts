@@ -1,6 +1,7 @@
-import { isContentWord } from '../../mentions/tokens';
+import { getToken, isContentWord } from '../../mentions/tokens';
 import { hasDirective } from '../mood';
 import { findClosest } from '../neighbours';
+import { isLumpSum } from '../requests/charges';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 import { takeDeadline, takeEventDate } from './inheritance';
 
@@ -38,9 +39,9 @@ function isAskedFor(
   const { tags, tokens } = clause;
   const isRequested =
     tags.obligation ||
-    tags.need ||
+    (tags.need && !tags.permission) ||
     hasDirective(clause, 'payVerb', 'bringVerb', 'deliverVerb', 'donateVerb');
-  if (hasDatedCharge && charge.section.subject.topic) {
+  if (hasDatedCharge) {
     return Boolean(isRequested || /deposit/i.test(charge.objects[0] ?? ''));
   }
   const isStatedCost =
@@ -55,7 +56,24 @@ function isAskedFor(
   return Boolean(
     isRequested ||
       isStatedCost ||
-      (!tags.rate && (event?.clause === clause || !tokens.some(isContentWord))),
+      (!tags.rate &&
+        (event?.clause === clause ||
+          (event && tokens[0]!.tags.amount) ||
+          !tokens.some(isContentWord))),
+  );
+}
+
+/** Whether `charge` is a rate, such as "£2 a day", that no payment repeats with. */
+function isTariff(
+  { clause, amountToken, event }: RequestStatement,
+  payments: RequestStatement[],
+): boolean {
+  const { tokens, tags } = clause;
+  return Boolean(
+    getToken(tokens, tokens.indexOf(amountToken!) + 1).tags.rate &&
+      !tags.obligation &&
+      !event?.schedule &&
+      !payments.some(payment => payment.schedule),
   );
 }
 
@@ -86,7 +104,9 @@ function payAtEvent(
 ): RequestStatement {
   const { rate, weekly } = charge.clause.tags;
   const dated = takeEventDate(charge, event);
-  return !event.schedule || rate || weekly
+  const isPerSession =
+    (rate || weekly) && !isLumpSum(charge.clause, charge.amountToken);
+  return !event.schedule || isPerSession
     ? dated
     : {
         ...dated,
@@ -111,14 +131,29 @@ export function linkCharge(
     return null;
   }
   const isOnlyAmount = datedCharges.length === 0 && payments.length > 0;
-  if (!isOnlyAmount && !isAskedFor(charge, datedCharges.length > 0)) {
+  const hasDatedCharge = datedCharges.some(
+    other => section.subject.topic || (event && other.event === event),
+  );
+  if (
+    isTariff(charge, payments) ||
+    (!isOnlyAmount && !isAskedFor(charge, hasDatedCharge))
+  ) {
     return { ...charge, isClear: false };
   }
   const related = dated.filter(
     other =>
       section.subject.topic || !other.event || !event || other.event === event,
   );
-  const payment = findClosest(charge, related.filter(awaitsAmount));
+  // In "It was due on 4 May. Please pay by Friday", the new date replaces the old.
+  const deadlines = related.filter(awaitsAmount);
+  const missed = deadlines.filter(
+    other => other.clause.tags.formerly && other.clause.tags.past,
+  );
+  const payment =
+    findClosest(
+      charge,
+      deadlines.filter(other => !missed.includes(other)),
+    ) ?? findClosest(charge, missed);
   const form = findClosest(
     charge,
     related.filter(other => isPaidWith(charge, other)),
@@ -131,7 +166,7 @@ export function linkCharge(
     (clause.tags.sameDay || hasDirective(clause, 'bringVerb')) &&
     (event || kit);
   if (payment && !isPaidOnTheDay) {
-    absorbed.add(payment);
+    [payment, ...missed].forEach(other => absorbed.add(other));
     return {
       ...takeDeadline(charge, payment),
       objects: objects.length > 0 ? objects : payment.objects,

@@ -73,6 +73,7 @@ function linkKit(
   );
   const isSameMatter =
     kit &&
+    !request.clause.tags.standing &&
     (measureProximity(request, kit) >= SAME_LINE ||
       request.section.subject.topic);
   return isSameMatter ? takeDeadline(request, kit) : request;
@@ -86,6 +87,21 @@ function isDueAtEvent({ clause, kind, trigger }: RequestStatement): boolean {
       bringVerb ||
       (beforehand && nameEventInProse(clause)) ||
       (kind === 'money' && !trigger.tags.payVerb),
+  );
+}
+
+/** Whether `other`, in another paragraph under no topic, names goods of its own. */
+function hasOtherPurpose(
+  request: RequestStatement,
+  other: RequestStatement,
+): boolean {
+  return (
+    !request.section.subject.topic &&
+    measureProximity(request, other) < SAME_LINE &&
+    other.theme !== null &&
+    other.theme !== request.theme &&
+    request.event !== null &&
+    other.event !== request.event
   );
 }
 
@@ -111,7 +127,9 @@ function linkSubmission(
       other =>
         isDated(other) &&
         (other.clause === request.clause ||
-          (other.kind !== 'kit' && !other.schedule)),
+          (other.kind !== 'kit' &&
+            !other.schedule &&
+            !hasOtherPurpose(request, other))),
     )
     .sort(compareDates);
   const deadline = findClosest(request, deadlines);

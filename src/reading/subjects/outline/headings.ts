@@ -98,7 +98,7 @@ function isPlainHeading(lines: Line[], index: number): boolean {
   const introducesNext =
     !isTitleLike(next) ||
     next.type !== 'paragraph' ||
-    next.tokens[0]!.tags.date === true;
+    Boolean(next.tokens[0]!.tags.date || next.tokens[0]!.tags.amount);
   return (
     introducesNext &&
     (followsProse ||

@@ -1,4 +1,4 @@
-import type { Audience, Clause, Line } from '../../mentions/types';
+import type { Audience, Clause, Line, Token } from '../../mentions/types';
 import { mapInSlices, type Task } from '../../tasks';
 import { NO_TAGS } from '../../vocabulary/tags';
 import { isProse } from '../phrases';
@@ -80,6 +80,10 @@ function scopeHeading(
     : heading;
 }
 
+function isDetailToken({ tags }: Token): boolean {
+  return Boolean(tags.audience || tags.time || tags.amount || tags.punctuation);
+}
+
 /** Groups `clauses` into sections, and sections into subjects. */
 export function* buildOutline(clauses: Clause[]): Task<Outline> {
   const lines = [...new Set(clauses.map(clause => clause.line))];
@@ -107,7 +111,8 @@ export function* buildOutline(clauses: Clause[]): Task<Outline> {
   clauses.forEach((clause, index) => {
     if (clause.line !== clauses[index - 1]?.line) {
       const heading = headingByLine.get(clause.line);
-      section = outer;
+      // A line of bare times or prices belongs to the label above it.
+      section = clause.line.tokens.every(isDetailToken) ? section : outer;
       if (heading || endsAudienceBlock(clause.line, outer, outline)) {
         section = heading
           ? openSection(heading, outer, outline)

@@ -58,8 +58,9 @@ function isGeneric(phrase: Token[]): boolean {
       (!namesEvent &&
         (tags.newsletter ||
           tags.diaryHeading ||
+          tags.timetable ||
           namesSchool ||
-          (tags.organisation && !tags.noun))),
+          ((tags.organisation || tags.paymentMethod) && !tags.noun))),
   );
 }
 

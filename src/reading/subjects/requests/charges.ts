@@ -62,6 +62,28 @@ export function isCharge(tokens: Token[], index: number): boolean {
   );
 }
 
+function isUnitPrice(tokens: Token[], index: number): boolean {
+  return (
+    getToken(tokens, index + 1).tags.rate ??
+    UNIT_PRICE_MARKERS.has(getToken(tokens, index - 1).key)
+  );
+}
+
+/** Whether `amountToken` is the £20 of "£2 a week, or £20 for the term". */
+export function isLumpSum(
+  { tokens, tags }: Clause,
+  amountToken: Token | undefined,
+): boolean {
+  const unitPrices = tokens.filter(
+    (token, index) => token.tags.amount && isUnitPrice(tokens, index),
+  );
+  return (
+    amountToken !== undefined &&
+    !unitPrices.includes(amountToken) &&
+    (tags.total ?? unitPrices.length > 0)
+  );
+}
+
 /** Returns the amount to pay: a part before a total, and a sum before a unit price. */
 export function chooseCharge({ tokens }: Clause): Token | undefined {
   const indexes = [...tokens.keys()].filter(index => isCharge(tokens, index));
@@ -69,14 +91,12 @@ export function chooseCharge({ tokens }: Clause): Token | undefined {
     indexes.find(index =>
       offsets.some(offset => getToken(tokens, index + offset).tags[tag]),
     );
-  const isUnitPrice = (index: number) =>
-    getToken(tokens, index + 1).tags.rate ||
-    UNIT_PRICE_MARKERS.has(getToken(tokens, index - 1).key);
+
   const chosenIndex =
     findBeside('instalmentNoun', [-2, -1, 1]) ?? // "deposit of £40"
     findBeside('payVerb', [2]) ?? // "£40 to pay"
     findBeside('date', [2]) ?? // "£40 by Friday"
-    indexes.find(index => !isUnitPrice(index)) ??
+    indexes.find(index => !isUnitPrice(tokens, index)) ??
     indexes[0];
   return chosenIndex === undefined ? undefined : tokens[chosenIndex];
 }

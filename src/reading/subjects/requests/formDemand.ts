@@ -9,6 +9,7 @@ import {
   renderPhrase,
 } from '../phrases';
 import type { Action, Demand } from '../types';
+import { isKit } from './kitPhrases';
 
 const ACTION_BY_VERB: [Tag, Action][] = [
   ['bookVerb', 'book'],
@@ -23,6 +24,7 @@ const ACTION_BY_NOUN: [Tag, Action][] = [
 ];
 const ONLINE =
   /^(?:online|portal|app|website|link|closes?|submit(?:ted)?|e ?consent)$/;
+const CONTACT_VERB = /^(?:email|contact|phone|ring|call|text|message)$/;
 const CONSENT = /^(?:e ?)?consent$|^permission$/;
 
 /** Describes the form that `clause` names. `isReturned` tells paper from online. */
@@ -93,6 +95,9 @@ export function findFormDemand(
         tokens,
         getToken(tokens, index + 1).key === 'for' ? index + 1 : index,
       );
+      if (action === 'apply' && object.some(isKit)) {
+        continue;
+      }
       return {
         kind: 'form',
         action,
@@ -134,7 +139,19 @@ export function findFormDemand(
       };
     }
   }
-  return null;
+  return isDeadline ? findContactDemand(clause) : null;
+}
+
+/** Finds "let Mrs Jones know" or "please email the office". */
+function findContactDemand({ tokens, tags }: Clause): Demand | null {
+  const trigger = tokens.find(({ key }, index) =>
+    key === 'let'
+      ? hasKey(tokens.slice(index), 'know')
+      : CONTACT_VERB.test(key) && getToken(tokens, index - 1).key === 'please',
+  );
+  return trigger && !tags.kitNoun && !tags.workNoun
+    ? { kind: 'form', action: 'reply', trigger, objects: [] }
+    : null;
 }
 
 /** Finds homework or an entry to hand in. */

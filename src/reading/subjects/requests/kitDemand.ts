@@ -21,6 +21,8 @@ interface KitVerb {
 
 const MAX_ALTERNATIVES_LENGTH = 28;
 const MIN_LIST_LENGTH = 3;
+/** Is carried to school unless a verb says to wear it. */
+const CARRIED_CLOTHING = /kits?$|^swim/;
 
 function isDated({ dates, tags }: Clause): boolean {
   return Boolean(
@@ -81,6 +83,20 @@ function renderObjects({ tokens, line }: Clause, phrases: Token[][]): string[] {
   return objects;
 }
 
+/** Returns the nearest verb of wearing or bringing before `phrase`. */
+function findGoverningVerb(
+  { tokens }: Clause,
+  phrase: Token[],
+): Token | undefined {
+  return tokens
+    .filter(
+      ({ tags, start }) =>
+        start < phrase[0]!.start &&
+        (tags.wearVerb || tags.arriveInVerb || tags.bringVerb),
+    )
+    .at(-1);
+}
+
 function createKitDemand(
   clause: Clause,
   action: Action,
@@ -88,8 +104,12 @@ function createKitDemand(
   phrases: Token[][],
 ): Demand {
   const { wearVerb, arriveInVerb } = clause.tags;
-  const isWorn = (phrase: Token[], index: number) =>
-    phrase.some(isClothing) || (action === 'wear' && index === 0);
+  const isWorn = (phrase: Token[], index: number) => {
+    const verb = findGoverningVerb(clause, phrase);
+    const isFirstObject =
+      index === 0 && (action === 'wear' || verb?.tags.wearVerb);
+    return !verb?.tags.bringVerb && (isFirstObject || phrase.some(isClothing));
+  };
   const worn =
     (action === 'wear' || wearVerb || arriveInVerb) && !hasDeadline(clause)
       ? phrases.filter(isWorn)
@@ -192,9 +212,14 @@ function listVerbObjects(
   if (isPassive) {
     return before;
   }
-  return object.length === 0 || after.some(phrase => intersects(phrase, object))
-    ? after
-    : [object, ...after];
+  const wearIndex = findTagIndex(tokens.slice(0, index), 'wearVerb');
+  const costume = wearIndex < 0 ? [] : findDirectObject(tokens, wearIndex);
+  return [costume, object]
+    .filter(
+      other =>
+        other.length > 0 && !after.some(phrase => intersects(phrase, other)),
+    )
+    .concat(after);
 }
 
 /** Finds a request to bring, wear or buy something. */
@@ -221,7 +246,11 @@ export function findKitDemand(
     return null;
   }
   const isWorn =
-    !isDeadline && phrases.every(phrase => phrase.some(isClothing));
+    !isDeadline &&
+    phrases.every(
+      phrase =>
+        phrase.some(isClothing) && !CARRIED_CLOTHING.test(phrase.at(-1)!.key),
+    );
   return {
     ...createKitDemand(
       clause,

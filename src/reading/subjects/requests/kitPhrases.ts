@@ -5,7 +5,6 @@ import {
   isContentWord,
 } from '../../mentions/tokens';
 import type { Token } from '../../mentions/types';
-import { takeWhile } from '../neighbours';
 import {
   findPhraseStart,
   getObjectPhrase,
@@ -44,25 +43,28 @@ function getKitPhrase(tokens: Token[], index: number): Token[] {
   const isComplement =
     getToken(tokens, startIndex - 1).key === 'of' &&
     isContentWord(getToken(tokens, startIndex - 2));
+  const rest = getObjectPhrase(tokens, index - 1).slice(1);
+  // A participle ends "hats knitted at home", but not "bags of unwanted clothes".
+  const participleIndex = rest.findIndex(
+    ({ key }, restIndex) =>
+      key.endsWith('ed') && getToken(rest, restIndex - 1).key !== 'of',
+  );
   return tokens.slice(
     isComplement ? findPhraseStart(tokens, startIndex - 2) : startIndex,
-    index +
-      1 +
-      takeWhile(
-        getObjectPhrase(tokens, index - 1).slice(1),
-        ({ key }) => !key.endsWith('ed'),
-      ).length,
+    index + 1 + (participleIndex < 0 ? rest.length : participleIndex),
   );
 }
 
 /** Whether `phrase` is asked for, and is not a container, a place or a purpose. */
 function isObject(tokens: Token[], phrase: Token[], isFirst: boolean): boolean {
-  const { key } = getPhraseIntroducer(tokens, phrase);
+  const { key, tags } = getPhraseIntroducer(tokens, phrase);
   const isWorn =
     key === 'in' &&
     (isFirst ? phrase.some(isClothing) : hasTag(phrase, 'clothingNoun'));
   return (
-    (isWorn || !NON_OBJECT_PREPOSITIONS.has(key)) && !isOtherObject(phrase)
+    (isWorn || !NON_OBJECT_PREPOSITIONS.has(key)) &&
+    !tags.beforehand &&
+    !isOtherObject(phrase)
   );
 }
 
@@ -124,8 +126,12 @@ export function findDirectObject(tokens: Token[], verbIndex: number): Token[] {
   ) {
     return [];
   }
-  // In "a warm, dry coat", the first phrase is only an adjective.
   const index = tokens.indexOf(first);
+  if (first.key === 'something' && getToken(tokens, index + 1).key === 'with') {
+    const last = getObjectPhrase(tokens, index + 1).at(-1) ?? first;
+    return tokens.slice(index, tokens.indexOf(last) + 1);
+  }
+  // In "a warm, dry coat", the first phrase is only an adjective.
   const isAdjective =
     !first.tags.noun &&
     !first.key.endsWith('s') &&

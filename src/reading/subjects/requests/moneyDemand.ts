@@ -69,6 +69,7 @@ function findGoods(tokens: Token[], triggerIndex: number): Token[] {
     !phrase.some(
       ({ tags }) =>
         tags.charge ||
+        tags.rate ||
         tags.total ||
         tags.moneyNoun ||
         tags.levelPrefix ||
@@ -83,6 +84,14 @@ function findGoods(tokens: Token[], triggerIndex: number): Token[] {
       object.some(isKit) || object.some(isEventWord) ? object : [],
     ].find(isGoods) ?? []
   );
+}
+
+/** Removes the second half of "return it by Friday or a charge will apply". */
+function removeConsequence(tokens: Token[]): Token[] {
+  const endIndex = tokens.findIndex(
+    ({ key }, index) => key === 'or' && getToken(tokens, index - 1).tags.date,
+  );
+  return endIndex < 0 ? tokens : tokens.slice(0, endIndex);
 }
 
 /** Returns the word of a request to pay that states no amount. */
@@ -119,7 +128,9 @@ function findTrigger(clause: Clause, isDeadline: boolean): Token | undefined {
     hasKey(tokens, 'gold coin') ||
     (tags.obligation && hasKey(tokens, 'make'));
   return isAsked
-    ? tokens.find(token => !token.isNegated && isCue(token.tags))
+    ? removeConsequence(tokens).find(
+        token => !token.isNegated && isCue(token.tags),
+      )
     : undefined;
 }
 

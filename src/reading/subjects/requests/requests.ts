@@ -1,10 +1,27 @@
 import type { DateMention } from '../../mentions/types';
 import { inheritAudience } from '../audiences';
 import { findClauseTime } from '../events/times';
-import { hasDeadline } from '../mood';
+import { getDateIntroducer, hasDeadline } from '../mood';
+import { listAfter } from '../neighbours';
 import { createStatementId } from '../statementIds';
 import type { Demand, RequestStatement, Schedule, Source } from '../types';
 import { findTheme } from './themes';
+
+/** Whether `date` is the first day to act, as in "book from 4 May; booking closes on 8 May". */
+function isOpeningDate(
+  { clause, section, index }: Source,
+  date: DateMention | null,
+  schedule: Schedule | null,
+): boolean {
+  return (
+    date !== null &&
+    !schedule &&
+    getDateIntroducer(clause, date).key === 'from' &&
+    listAfter(section.clauses, index).some(
+      other => other.line === clause.line && hasDeadline(other),
+    )
+  );
+}
 
 function createRequest(
   source: Source,
@@ -39,7 +56,9 @@ function createRequest(
     schedule: kind === 'form' && !clause.tags.deliverVerb ? null : schedule,
     audience: inheritAudience(source),
     change: null,
-    isClear: true,
+    isClear:
+      !isOpeningDate(source, date, schedule) &&
+      !(clause.tags.condition && clause.tags.concession),
     action,
     objects,
     trigger,
