@@ -33,6 +33,19 @@ test('a corrected price replaces the payment', async ({ preview }) => {
   await expect(getDayRows(preview, '2027-01-08')).toHaveText([/£4\.00/]);
 });
 
+test('a fuller letter adds its time to a listed event', async ({ preview }) => {
+  await saveOakfieldText(preview, 'The Year 4 concert is on 8 January.');
+
+  await shareOakfieldText(
+    preview,
+    'The Year 4 concert is on 8 January at 2.30pm.',
+  );
+  await expect(preview.getText(/^Adds these details to/)).toBeVisible();
+  await saveReview(preview);
+
+  await expect(getDayRows(preview, '2027-01-08')).toHaveText([/14:30/]);
+});
+
 test.describe('a letter that changes the PE day', () => {
   test.beforeEach(async ({ preview }) => {
     await saveOakfieldText(preview, 'Year 1 need their PE kit every Tuesday.');

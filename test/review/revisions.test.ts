@@ -83,6 +83,29 @@ test.each([
   },
 );
 
+describe.each([
+  { amount: toPounds(1250) },
+  { dueTime: '09:15' },
+  { notes: 'Side gate' },
+])('an item that a later letter restates with %j', details => {
+  beforeEach(async () => {
+    await app.saveLetter([buildGuess({})]);
+    await saveLaterLetter([buildGuess(details)]);
+  });
+
+  test('gains that detail', async () => {
+    expect(await listMarchItems()).toMatchObject([details]);
+  });
+
+  test('is unchanged when that letter is saved twice', async () => {
+    const importId = await saveLaterLetter([buildGuess(details)]);
+    expect(await app.core.imports.getImport(importId)).toMatchObject({
+      itemCount: 0,
+      updatedCount: 0,
+    });
+  });
+});
+
 describe('an extended deadline', () => {
   const buildPayment = (title, minorUnits) =>
     buildGuess({

@@ -112,6 +112,12 @@ export const review = {
       declined: 'You also have {{titles}} ({{previous}})',
       accept: 'Replace it',
     },
+    extend: {
+      accepted: 'Adds these details to {{titles}}',
+      offered: 'Tick to add these details to {{titles}}',
+      declined: 'You also have {{titles}} ({{previous}})',
+      accept: 'Add to it instead',
+    },
     decline: 'Keep both',
     removal: 'Cancelled: removes {{titles}} from your list',
     removalOffer: 'Cancelled: tick to remove {{titles}} from your list',

@@ -12,7 +12,7 @@ import { isOpen } from '../week';
 import { findCompletedChildIds, isCancellation } from './affectedItems';
 import { findDuplicateChildIds } from './duplicates';
 import { toReviewDraft } from './edits';
-import { findRevisedItems } from './revisions';
+import { addsDetails, findRevisedItems } from './revisions';
 import { planAnnouncedUpdates, planRevision } from './scheduleChanges';
 import { findClosureChildIds, hasUnknownSchool } from './schools';
 import { getDraftHistory } from './sourceKeys';
@@ -21,7 +21,7 @@ import { hasWarning, listUnresolvedWarnings } from './warnings';
 interface UpdateInput {
   /** The open items that the draft may change. */
   items: Item[];
-  /** The children who already have the draft exactly. */
+  /** The children who already have the draft. */
   listedIds: string[];
   fields: Partial<DraftFields>;
   guesses: Draft[];
@@ -35,10 +35,11 @@ function planUpdates(
   if (announcedUpdates.length > 0 || isCancellation(draft)) {
     return announcedUpdates;
   }
-  const unlistedItems = items.filter(item => !listedIds.includes(item.childId));
-  return findRevisedItems(draft, unlistedItems, guesses).flatMap(item =>
-    planRevision(draft, item, fields),
-  );
+  return findRevisedItems(draft, items, guesses)
+    .filter(
+      item => !listedIds.includes(item.childId) || addsDetails(draft, item),
+    )
+    .flatMap(item => planRevision(draft, item, fields));
 }
 
 /** Applies the user's field edits to `guess` and compares it with the list. */
@@ -89,9 +90,13 @@ export function compareDraft(
   const childIds = context.children
     .map(child => child.id)
     .filter(childId => candidateIds.includes(childId));
-  const duplicateIds = childIds.filter(
-    id => listedIds.includes(id) || history.savedChildIds.includes(id),
-  );
+  const gainsDetails = (childId: string) =>
+    updates.some(
+      ({ item }) => item.childId === childId && addsDetails(draft, item),
+    );
+  const duplicateIds = childIds
+    .filter(id => listedIds.includes(id) || history.savedChildIds.includes(id))
+    .filter(id => !gainsDetails(id));
 
   return {
     draft: { ...draft, childIds },

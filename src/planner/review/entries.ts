@@ -12,7 +12,7 @@ import { addDaysToDate } from '../../utils/dates';
 import { isCancellation } from './affectedItems';
 import { compareDraft } from './comparison';
 import { listGuesses } from './edits';
-import { isPriceChange } from './revisions';
+import { addsDetails, isPriceChange } from './revisions';
 import { applyScheduleUpdates } from './scheduleChanges';
 import { listHolidayOffers } from './schools';
 import { listInvalidFields } from './warnings';
@@ -61,7 +61,9 @@ function buildEntry(
   // Another time or weekday may be a second session, unless the letter says not.
   const isUpdateCertain =
     draft.scheduleChange !== null ||
-    updates.every(({ item }) => isPriceChange(draft, item));
+    updates.every(
+      ({ item }) => isPriceChange(draft, item) || addsDetails(draft, item),
+    );
   const isUpdateDeclined = edit?.isUpdateDeclined ?? !isUpdateCertain;
   const updatedIds = isUpdateDeclined
     ? []

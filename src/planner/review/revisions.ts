@@ -9,7 +9,7 @@ import {
   getRulePeriod,
   isRuleDate,
 } from '../recurrence/periods';
-import { findDuplicateChildIds, hasSameTitle } from './duplicates';
+import { findDuplicateChildIds, hasSameTitle, isSameTask } from './duplicates';
 import { toReviewDraft } from './edits';
 import {
   areKeywordsEqual,
@@ -18,9 +18,11 @@ import {
 } from './keywords';
 
 /*
- * A revision is a draft that restates an existing item with another amount,
- * time or last date, or an existing series with another amount, time or rule.
+ * A revision is a draft that restates an existing item or series with more
+ * details, or with another amount, time, last date or rule.
  */
+
+const OPTIONAL_FIELDS = ['amount', 'dueTime', 'notes'] as const;
 
 /** A repeat that ends before a series does is temporary, and cannot replace it. */
 function endsBefore({ endDate }: Recurrence, series: Recurrence): boolean {
@@ -107,5 +109,17 @@ export function isPriceChange(draft: ReviewDraft, item: Item): boolean {
     keywords.some(isSpecificKeyword) &&
     areKeywordsEqual(keywords, extractKeywords(item.title)) &&
     findDuplicateChildIds({ ...draft, amount: null }, [item], []).length > 0
+  );
+}
+
+/** True if `draft` agrees with a one-off `item` and fills one of its empty fields. */
+export function addsDetails(draft: ReviewDraft, item: Item): boolean {
+  return (
+    item.seriesId === null &&
+    item.dueDate === draft.dueDate &&
+    OPTIONAL_FIELDS.some(
+      field => item[field] === null && draft[field] !== null,
+    ) &&
+    isSameTask(draft, item)
   );
 }

@@ -17,7 +17,13 @@ import {
 import { hasSameDates } from './duplicates';
 
 /** An update that changes none of these is not offered. */
-const SCHEDULE_FIELDS = ['dueDate', 'endDate', 'dueTime', 'amount'] as const;
+const COMPARED_FIELDS = [
+  'dueDate',
+  'endDate',
+  'dueTime',
+  'amount',
+  'notes',
+] as const;
 
 /** Returns the user's corrections, and the notes of both letters. */
 function getDetailChanges(
@@ -25,7 +31,8 @@ function getDetailChanges(
   target: Item,
   { title, kind, amount }: Partial<DraftFields>,
 ): Partial<ItemFields> {
-  const notes = [...new Set([target.notes, draft.notes])].filter(Boolean);
+  const hasNewNotes = !target.notes?.includes(draft.notes ?? '');
+  const notes = [target.notes, hasNewNotes && draft.notes].filter(Boolean);
   return {
     title: title ?? target.title,
     kind: kind ?? target.kind,
@@ -52,7 +59,7 @@ function planMove(
     endDate: draft.endDate ?? shiftEndDate(target, dueDate),
   };
   if (
-    SCHEDULE_FIELDS.every(field => isDeepEqual(changes[field], target[field]))
+    COMPARED_FIELDS.every(field => isDeepEqual(changes[field], target[field]))
   ) {
     return [];
   }

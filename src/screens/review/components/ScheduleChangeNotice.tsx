@@ -9,6 +9,7 @@ import {
   joinDetails,
 } from '../../../i18n/format';
 import { isCancellation } from '../../../planner/review/affectedItems';
+import { addsDetails } from '../../../planner/review/revisions';
 import type { DraftEdit, ReviewEntry } from '../../../types/review';
 import { formatUpdatedTitles } from '../reviewText';
 
@@ -52,7 +53,8 @@ export function ScheduleChangeNotice({
     dueTime && formatTime(dueTime, locale),
     amount && formatMoney(amount, locale),
   ]);
-  const type = isMove ? 'move' : 'replace';
+  const revisionType = addsDetails(draft, target) ? 'extend' : 'replace';
+  const type = isMove ? 'move' : revisionType;
   const state = isChecked ? 'accepted' : 'offered';
   return (
     <Notice
