@@ -13,6 +13,30 @@ test.each([
     [['2027-01-29', 1200]],
   ],
   [
+    'a price before its subsidy',
+    'The cost is £16.40, but the PTA have subsidised this, bringing it down to £11. Please pay by 29 January.',
+    [['2027-01-29', 1100]],
+  ],
+  [
+    'a line of a bill',
+    '# Theatre trip\nTicket £10.50\nCoach £4.75\nTotal £15.25\nPlease pay by 29 January.',
+    [['2027-01-29', 1525]],
+  ],
+  [
+    'the sum of instalments',
+    'The balance of £260 is to be paid as follows.\n- £130 by 1 February\n- £130 by 1 March',
+    [
+      ['2027-02-01', 13000],
+      ['2027-03-01', 13000],
+    ],
+  ],
+  [
+    'late postage',
+    'Orders close on 17 January, after which there is a £4.95 postage charge.',
+    [],
+  ],
+  ['a refund', 'Refunds of £14.50 will be made by 12 February.', []],
+  [
     'what the school pays',
     'The zoo trip is on 4 February. The cost of the coach is £420. We are asking for £16 by 28 January.',
     [['2027-01-28', 1600]],
@@ -51,6 +75,11 @@ test.each([
     'a payment term',
     'Invoice date 05/01/2027\nGuitar lessons cost £64. Payment is due within 14 days.',
     ['2027-01-19', 6400],
+  ],
+  [
+    'its own sentence',
+    'There is a one-off charge of £10, due by 16 January.',
+    ['2027-01-16', 1000],
   ],
   [
     'its booking',

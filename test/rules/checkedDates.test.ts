@@ -16,6 +16,13 @@ function listChecked(text: string) {
 test.each([
   ['Early release 1/27 at 12:45.', ['event 01-27 12:45']],
   ['The disco is on Tuesday; see you there.', ['event 01-12']],
+  ['INSET days for 2026-27: 1st September, 22nd February.', ['event 02-22']],
+  ['Mill Lane Primary will be closed tomorrow.', ['event 01-08']],
+  ['Please return the form before we break up on 12 February.', ['form 02-12']],
+  [
+    'Your appointment is confirmed for 9 February at 16:20.',
+    ['event 02-09 16:20'],
+  ],
   ['The cake sale is 22nd after school.', ['event 01-22']],
   [
     'The exams take place between Monday 7 June and Friday 18 June.',
@@ -64,6 +71,13 @@ test.each([
     '# Dinner money\nFrom 1 February a meal rises to £2.75.',
     [],
   ],
+  ['an issue number', '# Newsletter 2 - 7th January 2027', []],
+  ["another year's form", 'Year group: 2\nThe farm trip is on 2 February.', []],
+  [
+    'the time of return',
+    'The trip is on 14 January. We will be back at 4.30pm.',
+    ['event 01-14'],
+  ],
   ['a closed car park', 'The car park will be closed on 18 January.', []],
   ['applying sun cream', 'Please apply sun cream before school.', []],
   [
@@ -99,4 +113,23 @@ test('a child named Will can start a sentence', () => {
       children: family,
     }),
   ).toMatchObject([{ childIds: ['Will'] }]);
+});
+
+test.each([
+  'Our PE days are:\nYear 4 - Monday\nYear 5 - Tuesday',
+  'Library - Monday (please send a library bag)',
+  '| Monday | Reading books, please\n| Friday | Year 5 PE',
+])('"%s" repeats on Mondays', text => {
+  expect(readCheckedDrafts(text, { children })).toMatchObject([
+    { recurrence: { rule: { weekday: 1 } } },
+  ]);
+});
+
+test('two year groups in one sentence each keep their own kit and day', () => {
+  expect(
+    readCheckedDrafts(
+      'Year 2 need a jar for Tuesday and Year 4 need a torch (named please) for Wednesday.',
+      { children },
+    ),
+  ).toMatchObject([{ title: 'Bring torch', dueDate: '2027-01-13' }]);
 });

@@ -69,3 +69,12 @@ test('an access code is noted, and is not read as year groups', () => {
 test('a short request has no notes that repeat it', () => {
   expect(readCheckedDrafts('Bring a hat on Friday.')[0].notes).toBeNull();
 });
+
+test("the school's name before a text message is not its subject", () => {
+  const children = [createChild('Sam', { schoolName: 'Elmwood Park Primary' })];
+  expect(
+    readCheckedDrafts('Elmwood Park: Please return the slip by Friday.', {
+      children,
+    }),
+  ).toMatchObject([{ title: 'Return slip' }]);
+});

@@ -10,7 +10,7 @@ function rankSplit(tokens: Token[], index: number): number {
     return 8;
   }
   if (
-    key === 'please' ||
+    (key === 'please' && !next.tags.punctuation) ||
     ((tags.conjunction || tags.subordinator || key === 'with') &&
       previous.key === ',')
   ) {

@@ -2,7 +2,7 @@ import type { ChildProfile } from '../../types/drafts';
 import { parseLevels } from './parsers/parseLevels';
 import { splitWords } from './splitWords';
 import { tokenize } from './tokenize';
-import type { Audience, ChildKeys } from './types';
+import type { Audience, ChildKeys, Line } from './types';
 
 const CLASS_NAME_FILLER =
   /^(?:the|class|room|rm|division|div|dosbarth|mrs?|ms|miss|mx|dr|mme|madame|whaea|matua)$/;
@@ -35,6 +35,23 @@ export function toChildKeys(child: ChildProfile): ChildKeys {
     classKey: toClassKey(classKeys) || null,
     schoolName: child.schoolName,
   };
+}
+
+/** Removes the "Oakfield:" that starts a text message, so that it is not read as a topic. */
+export function removeSchoolLabel(line: Line, children: ChildKeys[]): Line {
+  const labelLength = line.index === 0 ? line.text.indexOf(':') : -1;
+  const label = line.text.slice(0, Math.max(0, labelLength)).toLowerCase();
+  const isSchool =
+    labelLength > 0 &&
+    children.some(({ schoolName }) =>
+      `${schoolName ?? ''} `.toLowerCase().startsWith(`${label} `),
+    );
+  return isSchool
+    ? {
+        ...line,
+        tokens: line.tokens.filter(({ start }) => start > labelLength),
+      }
+    : line;
 }
 
 function isNumbered(classKey: string): boolean {

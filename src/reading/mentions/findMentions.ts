@@ -3,7 +3,7 @@ import type { LetterDocument } from '../document';
 import { mapInSlices, type Task } from '../tasks';
 import { detectDateOrder, detectDollarCurrency } from './conventions';
 import { extractSentDate } from './dates/sentDate';
-import { toChildKeys } from './family';
+import { removeSchoolLabel, toChildKeys } from './family';
 import {
   isTitleLike,
   joinDateHeadings,
@@ -18,7 +18,10 @@ import type { LetterMentions, Line } from './types';
 
 function markLines(lines: Line[], options: ParserOptions): Task<Line[]> {
   return mapInSlices(lines, line => {
-    const tokens = markMentions(line, options);
+    const tokens = markMentions(
+      removeSchoolLabel(line, options.names.children),
+      options,
+    );
     if (parseMonthHeading(line)) {
       options.isUnderMonthHeading = true;
     } else if (

@@ -62,7 +62,7 @@ function findSchoolYear({ tokens }: Line): number | null {
   const { value } = getToken(tokens, index);
   return index >= 0 &&
     getToken(tokens, index + 2).value % 100 === (value + 1) % 100 &&
-    hasTag(tokens, 'diaryHeading')
+    (hasTag(tokens, 'diaryHeading') || hasTag(tokens, 'closureName'))
     ? value
     : null;
 }
@@ -134,6 +134,11 @@ export function* readClauses(lines: Line[], scope: DateScope): Task<Clause[]> {
     scope.weekStart = (startsWithDate && agendaWeekStart) || headingWeekStart;
     if (line.type === 'heading' && !startsWithDate) {
       scope.recentDates = [];
+    }
+    if (
+      !startsWithDate &&
+      (line.type === 'heading' || line.tokens[0]!.tags.closureName)
+    ) {
       scope.schoolYear = findSchoolYear(line) ?? scope.schoolYear;
     }
     for (const sentence of splitSentences(line)) {

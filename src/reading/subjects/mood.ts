@@ -60,6 +60,7 @@ export function isSubmission({ tags, key }: Token): boolean {
       tags.ticketNoun ||
       tags.workNoun ||
       tags.registerVerb ||
+      tags.paymentMethod ||
       tags.bookVerb ||
       tags.applyVerb ||
       tags.payVerb ||
@@ -74,12 +75,22 @@ export function hasDeadline(clause: Clause): boolean {
   if (!dates[0]) {
     return false;
   }
-  const { key: introducer } = getDateIntroducer(clause, dates[0]);
-  if (DEADLINE_PREPOSITIONS.has(introducer) || tags.deadline) {
+  const introducer = getDateIntroducer(clause, dates[0]);
+  const isBeforeTermEnd =
+    introducer.tags.termEnd &&
+    tokens.some(
+      ({ key, start }) => key === 'before' && start < introducer.start,
+    );
+  if (
+    DEADLINE_PREPOSITIONS.has(introducer.key) ||
+    tags.deadline ||
+    isBeforeTermEnd
+  ) {
     return true;
   }
   const isClosing =
-    introducer === 'until' || tokens.some(({ key }) => CLOSING_WORDS.has(key));
+    introducer.key === 'until' ||
+    tokens.some(({ key }) => CLOSING_WORDS.has(key));
   return isClosing && sentence.tokens.some(isSubmission);
 }
 
@@ -101,7 +112,9 @@ export function isConditional(tokens: Token[], index: number): boolean {
 /** Whether a word that can be a verb is a noun here: "the book", "Nature Reserve". */
 function isUsedAsNoun(verb: Token, previous: Token, next: Token): boolean {
   const { tags, key } = previous;
-  if (tags.determiner && !['all', 'each', 'both'].includes(key)) {
+  const followsSubject =
+    previous.start > 0 && ['all', 'each', 'both'].includes(key);
+  if (tags.determiner && !followsSubject) {
     return true;
   }
   return verb.tags.noun

@@ -1,4 +1,6 @@
 import type { Clause } from '../mentions/types';
+import { NO_TAGS, type Tags } from '../vocabulary/tags';
+import { isProse } from './phrases';
 import type { Source } from './types';
 
 /** Rules look no further than this, so reading time is linear in the text. */
@@ -63,6 +65,14 @@ export function listFollowingDetails({
       ((tags.nonEvent && sentence === clause.sentence) ||
         dates.every(date => date.precision === 'reference')),
   );
+}
+
+/** Returns the tags of "Our PE days are:" for each entry of the list under it. */
+export function getListTags({ section, index }: Source): Tags {
+  const introduction = listBefore(section.clauses, index + 1).find(
+    ({ tokens }) => isProse(tokens),
+  );
+  return introduction?.tokens.at(-1)?.key === ':' ? introduction.tags : NO_TAGS;
 }
 
 export const SAME_SENTENCE = 4;

@@ -192,6 +192,7 @@ export function trimPhrase(tokens: Token[]): Token[] {
         isYear(getToken(tokens, index - distance)) &&
         tokens[index]!.tags.number,
     ) &&
+    tokens[index]!.key !== '-' &&
     (continuesPhrase(tokens, index) || tokens[index]!.tags.finish);
   let endIndex = tokens.length;
   while (endIndex > 0 && !canEnd(endIndex - 1)) {

@@ -2,10 +2,10 @@ import type { IsoDate, Weekday } from '../../types/dates';
 import { addDaysToDate, getWeekday } from '../../utils/dates';
 import { findNextWeekday } from '../mentions/dates/calendarDates';
 import { getNextWeekStart } from '../mentions/dates/resolveDate';
-import { findTagIndex, getToken, hasKey } from '../mentions/tokens';
+import { getToken, hasKey, isSeparator } from '../mentions/tokens';
 import type { Clause, DateMention, Repeat } from '../mentions/types';
 import { getDateIntroducer, hasDeadline } from './mood';
-import { listAfter, listBefore } from './neighbours';
+import { getListTags, listAfter, listAround, listBefore } from './neighbours';
 import { isProse } from './phrases';
 import type { Schedule, Source } from './types';
 
@@ -38,21 +38,49 @@ function listWeekdays(dates: DateMention[]): Weekday[] {
   return [...new Set(dates.map(({ date }) => getWeekday(date)))];
 }
 
-function isRoutine({ clause, section }: Source): boolean {
-  return [clause.tags, section.subject.tags].some(
-    tags => tags.routineNoun || tags.sportLessonNoun,
-  );
+function isRoutine(source: Source): boolean {
+  return [
+    source.clause.tags,
+    source.section.subject.tags,
+    getListTags(source),
+  ].some(tags => tags.routineNoun || tags.sportLessonNoun);
 }
 
 /** Matches "Homework is set on Friday and is due on Wednesday". */
 function isHomeworkCycle({ sentence: { tags, tokens } }: Clause): boolean {
   return Boolean(
     tags.workNoun &&
-      tags.deadline &&
+      (tags.deadline || tags.deliverVerb) &&
       !tags.past &&
       !tags.thisWeek &&
-      tokens.filter(token => token.tags.date).length > 1 &&
-      (tags.nonEvent || hasKey(tokens, 'set')),
+      tokens.filter(token => token.tags.date || token.tags.repeat).length > 1 &&
+      (tags.nonEvent || hasKey(tokens, 'set', 'set on')),
+  );
+}
+
+/** Matches "Monday · PE" and "Library - Friday (bring a bag)". */
+function isWeekdayEntry({ tokens, dates: [date] }: Clause): boolean {
+  if (date?.precision !== 'weekday') {
+    return false;
+  }
+  const index = tokens.indexOf(date.token);
+  const next = getToken(tokens, index + 1);
+  return (
+    isSeparator(getToken(tokens, index - 1)) &&
+    (isSeparator(next) || next.key === '(')
+  );
+}
+
+/** Whether a clause is one of several weekday entries, of which one is a lesson. */
+function isInWeeklyList({ clause, section, index }: Source): boolean {
+  const others = isWeekdayEntry(clause)
+    ? listAround(section.clauses, index).filter(isWeekdayEntry)
+    : [];
+  return (
+    others.length > 0 &&
+    [clause, ...others].some(
+      ({ tags }) => tags.routineNoun || tags.sportLessonNoun,
+    )
   );
 }
 
@@ -71,11 +99,13 @@ function isTimetable(
     !clause.tags.start &&
     !clause.tags.past &&
     (namesDay ||
+      isWeekdayEntry(clause) ||
       !isProse(clause.tokens) ||
       (clause.tags.sportLessonNoun && clause.tags.nonPast));
   return Boolean(
     section.headingTags.weekly ||
-      (precision === 'weekday' && isHomeworkCycle(clause)) ||
+      (precision === 'weekday' &&
+        (isHomeworkCycle(clause) || isInWeeklyList(source))) ||
       (precision === 'weekday' && section.headingTags.timetable) ||
       (precision === 'weekday' && isRoutine(source) && isHabit),
   );
@@ -120,9 +150,12 @@ function findRepeat(source: Source): Repeat | null {
   const { tags, tokens, dates, line } = source.clause;
   const [date] = dates;
   const frequency = tags.fortnightly ? 'fortnightly' : 'weekly';
-  const stated =
-    tags.repeat &&
-    getToken(tokens, findTagIndex(tokens, 'repeat')).mention?.repeat;
+  const repeats = tags.repeat
+    ? tokens.flatMap(token => (!token.isNegated && token.mention?.repeat) || [])
+    : [];
+  // Homework is set on its first day and due on its last.
+  const isHomework = isHomeworkCycle(source.clause);
+  const stated = isHomework ? !date && repeats.at(-1) : repeats[0];
   if (stated || !date) {
     return stated ? { weekdays: stated.weekdays, frequency } : null;
   }

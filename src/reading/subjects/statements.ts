@@ -119,7 +119,10 @@ function readClause(
   const isStartTime = tags.time && tags.arrival;
   // "You will be notified by Friday" is the school's deadline.
   const isPromise =
-    tags.nonEvent && !tags.requestCue && !tags.deadline && !tags.obligation;
+    ((tags.nonEvent && !tags.requestCue) || tags.refund) &&
+    !tags.deadline &&
+    !tags.obligation &&
+    !tags.payVerb;
   const isDeadline = hasDeadline(clause) && !isStartTime && !isPromise;
   let demands = isBareHeading ? [] : findDemands(source, isDeadline);
   if (kitList.length > 0) {

@@ -66,7 +66,8 @@ export const EVENT_CUES = {
   /** A time that is not the start of its event. */
   lateTime: `back, return, returning, returns, collect, collected, collection,
     pick up, picked up, home time, until, till, finish, finishes, finishing,
-    end, ends, lunch, office, ring, phone, dismissal, dismissed`,
+    end, ends, lunch, office, ring, phone, dismissal, dismissed, be back,
+    come back, get back`,
   /** Makes "by 8am on Friday" a start time and not a deadline. */
   arrival: `arrive, arrives, arriving, arrival, be at, seated, collected, picked up`,
   /** A place within the school. */

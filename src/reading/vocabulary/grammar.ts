@@ -14,7 +14,7 @@ export const GRAMMAR = {
   conjunction: `and, or, &, +, plus, as well as, along with, together with`,
   /** Starts a clause that has its own tense and negation. */
   clauseBreak: `;, so, but, however, because, although, though, whereas,
-    therefore, otherwise, or we will, or else`,
+    therefore, otherwise, or we will, or else, after which`,
   subordinator: `as, which, who, whom, whose, when, where, while, whilst, what,
     how, why, so that, whether, once, even if, so much, so far, do so`,
   condition: `if, unless, should you, in case, in the event, may have to,
@@ -30,7 +30,7 @@ export const GRAMMAR = {
   /** Present or future tense. */
   nonPast: `is, are, will, shall, theres, going to, take place, takes place,
     taking place, look forward, looking forward, upcoming, forthcoming,
-    coming up, runs, falls, happening, am`,
+    coming up, runs, falls, happening, am, happens`,
   past: `was, were, had, did, came, went, took, took place, won, made, gave,
     saw, ran, spent, began, met, sang, beat, brought in, raised, enjoyed,
     visited, attended, played, joined, celebrated, welcomed, ended, finished,
@@ -38,7 +38,7 @@ export const GRAMMAR = {
     thanks to, thank you for, thanks for, well done, congratulations,
     yesterday, ago, last week, last weeks, last year, last years, last term,
     last month, last night, recently, was due, were due, heard, felt, told,
-    wrote`,
+    wrote, we held, spoke, taught, swam, drew, chose`,
   negator: `no, not, never, nothing, nobody, none, nor, without, dont, doesnt,
     wont, cant, cannot, isnt, arent, neednt, shouldnt, mustnt, no longer,
     instead of, rather than, avoid`,
@@ -90,12 +90,13 @@ export const GRAMMAR = {
     needing, aim, expect, plan to, quoting, run by, decorate, comes to, meets,
     undertake, represent, restart, restarts, change into, tested, matters,
     listed, fixed, confirmed, works out, carries on, swapped, means, suggest,
-    throw away, count, expires`,
+    throw away, count, expires, doors open`,
   /** Left out of titles. */
   praise: `annual, wonderful, fantastic, exciting, lovely, amazing, usual,
     popular, famous, fabulous, brilliant, short, informal, compulsory,
     voluntary, suggested, suitable, appropriate, sensible, named, labelled,
-    labeled, clearly, relevant, non refundable, separate, important, brief`,
+    labeled, clearly, relevant, non refundable, separate, important, brief,
+    correct, exact, one off`,
   /** A full stop after one of these does not end the sentence. */
   abbreviation: `mr, mrs, ms, mx, dr, st, mme, rev, approx, gr, yr, yrs, rm,
     tel, ext, eg, ie, inc, incl, vs, wk, ref, jr, sr, fr, prof`,

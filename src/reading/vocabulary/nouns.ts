@@ -12,7 +12,7 @@ export const REQUEST_NOUNS = {
     care plan, health plan, action plan, immunization record,
     immunisation record, vaccination record, health packet,
     registration packet, enrollment packet, code of conduct, release form,
-    sports physical, permissions`,
+    sports physical, permissions, shot record, medical record`,
   bookingNoun: `appointment, booking, slot, time slot, reservation`,
   orderNoun: `order, ordering, pre order`,
   moneyNoun: `money, monies, payment, contribution, donation, fee,
@@ -63,7 +63,7 @@ export const REQUEST_NOUNS = {
     recess, crisps, tissues, wipes, guide, dictionary, mat, cushion, lantern,
     pumpkin, seeds, decoration, treat, valentine, sleeping mat, mug, hamper,
     whistle, rug, picnic blanket, nappies, diapers, pizza, leotard,
-    swimming things, swim things, recyclables, hurley`,
+    swimming things, swim things, recyclables, hurley, milk`,
 };
 
 /** Names of events, in the singular. Regular plurals are implied. */
@@ -114,7 +114,8 @@ export const EVENT_NOUNS = {
   routineNoun: `swimming, swim, forest school, outdoor learning, library,
     lesson, session, club, practice, skating, tuition, program, programme,
     skiing, tennis, gymnastics, choir, band, netball, football, soccer, rugby,
-    hockey, cricket, basketball, cooking, cookery, book club, ski`,
+    hockey, cricket, basketball, cooking, cookery, book club, ski,
+    top up swimming, top up lesson`,
   /** Lessons whose date is a date to bring PE kit. */
-  sportLessonNoun: `pe, physical education, games, gym, phys ed`,
+  sportLessonNoun: `pe, physical education, games, gym, phys ed, hpe`,
 };

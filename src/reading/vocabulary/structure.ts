@@ -33,7 +33,7 @@ export const STRUCTURE = {
     spring term, autumn term, destination, transportation, date of trip,
     trip date, date of visit, requested donation, donation, lunch arrangements,
     departure time, return time, reason, comment, trip dates, event date,
-    start date`,
+    start date, date of session, session date, date of event`,
   /** In a heading with no event noun, names the sender and not the subject. */
   organisation: `friends of, pta, pto, ptfa, pac, trust, governing body, district`,
   /** Says nothing about which outing it modifies. */
@@ -43,7 +43,8 @@ export const STRUCTURE = {
   /** Ends a heading without being part of its subject. */
   noticeNoun: `information, info, reminder, update, news, notice, letter,
     details, arrangements, dates, invitation, announcement, season, permission,
-    consent, slip, form, note, permission note, payment plan, payment schedule`,
+    consent, slip, form, note, permission note, payment plan, payment schedule,
+    confirmation`,
   /** Introduces a list of kit. */
   kitListLabel: `kit list, gear list, packing list, supply list, supply lists,
     equipment list, checklist, what to bring, what to wear, what to pack,
@@ -55,7 +56,7 @@ export const STRUCTURE = {
   placeLabel: `where, venue, location, destination`,
   /** Labels the letter's own date. */
   sentLabel: `date, sent, issued, posted, published, dated, date issued,
-    printed, issue date, date sent, date set, invoice date`,
+    printed, issue date, date sent, date set, invoice date, set on`,
   /** Refers to a reply slip by its position on the page. */
   slipPart: `bottom portion, lower portion, bottom half, tear off, section below,
     note below`,
@@ -69,7 +70,7 @@ export const STRUCTURE = {
     ©, hesitate, click accept, in error, reply stop, not monitored, automated`,
   /** The number after one of these is not a day or a time. */
   counter: `issue, number, vol, volume, term, week, page, paper, unit, period, phase,
-    chapter, instalment, installment, payment`,
+    chapter, instalment, installment, payment, newsletter, bulletin, edition`,
   codeLabel: `code, reference, ref, password, passcode, pin, access key, id`,
   bankDetail: `sort code, account number, account no, iban, bsb`,
   /** Keeps its capital inside a title. */
@@ -92,5 +93,7 @@ export const STRUCTURE = {
     if you wish, last call, last call for, day before, night before,
     week before, be made, same date, same day, by then, by this date,
     by that date, not yet received, not yet had, issued a, issued an,
-    issued with`,
+    issued with, records show, not included, bringing it down,
+    bringing the cost, brings the cost, bringing the total, brings the total,
+    paid for by, paid for from`,
 };

@@ -119,7 +119,8 @@ function resolveWeekday(
   );
   return antecedent
     ? resolveFrom(
-        antecedent.date,
+        // "The Thursday" of an event on a Friday is the day before it.
+        addDaysToDate(antecedent.date, antecedent.endDate ? 0 : -1),
         antecedent.precision === 'weekday' ? 'weekday' : 'reference',
       )
     : coming;

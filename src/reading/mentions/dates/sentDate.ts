@@ -97,7 +97,9 @@ function readDateline(
     tags.closed ||
     tags.termStart ||
     tags.termEnd ||
-    (tags.noun && !tags.newsletter && !tags.schoolType) ||
+    (tokens.some(token => token.tags.noun && !token.tags.counter) &&
+      !tags.newsletter &&
+      !tags.schoolType) ||
     (!isLabelled && getToken(tokens, dateIndex - 1).tags.preposition);
   const hasYear = tokens[dateIndex]!.mention?.date?.first.year !== undefined;
   const isInHeader =

@@ -5,6 +5,7 @@ import {
   isListConnector,
   isOrdinalSuffix,
   isRangeConnector,
+  isSeparator,
   skipKey,
 } from '../tokens';
 import type { Match, Token } from '../types';
@@ -63,6 +64,23 @@ function isOtherSense(tokens: Token[], index: number): boolean {
   return next.key === 'school';
 }
 
+/** Returns the index after "Year", "Gr." or the label "Year group:". */
+function skipPrefix(tokens: Token[], index: number): number {
+  const labelEnd = ['group', 'groups', 'level'].reduce(
+    (cursor, key) => skipKey(tokens, cursor, key),
+    index + 1,
+  );
+  if (
+    isSeparator(getToken(tokens, index - 1)) &&
+    getToken(tokens, labelEnd).key === ':'
+  ) {
+    return labelEnd + 1;
+  }
+  return tokens[index]!.tags.abbreviation
+    ? skipKey(tokens, index + 1, '.')
+    : index + 1;
+}
+
 /** Parses one level. `prefix` is the prefix of an earlier level in its list. */
 function parseLevel(
   tokens: Token[],
@@ -71,11 +89,8 @@ function parseLevel(
 ): Match<number[]> | null {
   const first = getToken(tokens, index);
   const hasPrefix = first.tags.levelPrefix;
-  const valueIndex = hasPrefix
-    ? first.tags.abbreviation
-      ? skipKey(tokens, index + 1, '.')
-      : index + 1
-    : index;
+  const valueIndex = hasPrefix ? skipPrefix(tokens, index) : index;
+  const isField = hasPrefix && getToken(tokens, valueIndex - 1).key === ':';
   const { tags, value } = getToken(tokens, valueIndex);
   if (tags.namedLevel) {
     const [, firstLevel, lastLevel] = NAMED_LEVELS[value]!;
@@ -92,7 +107,8 @@ function parseLevel(
   const isOrdinal = tags.ordinalName || isOrdinalSuffix(tokens, valueIndex + 1);
   const endIndex = valueIndex + (isOrdinal && tags.number ? 2 : 1);
   const isValid = hasPrefix
-    ? !isOrdinal && (first.key.length > 1 || isAttached(tokens, valueIndex))
+    ? (!isOrdinal || (isField && !getToken(tokens, endIndex).tags.month)) &&
+      (first.key.length > 1 || isAttached(tokens, valueIndex))
     : (isOrdinal || prefix !== null) &&
       !(
         getToken(tokens, endIndex).tags.month && !isModalMay(tokens, endIndex)

@@ -42,6 +42,7 @@ function parsePaymentTerm(
   const { deadline, payVerb } = getToken(tokens, index - 2).tags;
   const isTerm =
     (deadline || payVerb) &&
+    !getToken(tokens, index - 3).tags.condition &&
     getToken(tokens, index - 1).key === 'within' &&
     getToken(tokens, index + 1).key === 'days';
   return isTerm

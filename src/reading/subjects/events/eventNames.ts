@@ -145,7 +145,18 @@ export function nameEventInProse(clause: Clause): EventName | null {
     }
     generic ??= name;
   }
-  return generic ?? namePlace(clause);
+  return generic ?? namePlace(clause) ?? nameAppointment(clause);
+}
+
+/** Names "your appointment is confirmed for 4 May at 4.20pm". */
+function nameAppointment({ tokens, tags, line }: Clause): EventName | null {
+  const noun =
+    tags.time &&
+    tokens.find(
+      ({ key }, index) =>
+        key === 'appointment' && getToken(tokens, index - 1).key === 'your',
+    );
+  return noun ? { text: renderPhrase(line, [noun]), form: 'generic' } : null;
 }
 
 /** Names an outing by where it is: "we will be at Hill Farm". */

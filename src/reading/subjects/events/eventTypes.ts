@@ -61,6 +61,16 @@ export function classifyTags(tags: Tags): EventType | null {
   return tags.routineNoun || tags.sportLessonNoun ? 'routine' : null;
 }
 
+/** True for "the car park", but not for "Mill Lane Primary". */
+export function namesFacility({ tokens }: Clause): boolean {
+  return tokens.some(
+    ({ tags, isNegated }, index) =>
+      tags.facilityNoun &&
+      !isNegated &&
+      !getToken(tokens, index + 1).tags.schoolType,
+  );
+}
+
 /** Returns the type of a change to the school day or term, if `clause` states one. */
 export function classifySchoolDay(clause: Clause): EventType | null {
   const { tags, tokens } = clause;
@@ -88,7 +98,7 @@ export function classifySchoolDay(clause: Clause): EventType | null {
   if (tags.nonEvent && !tags.closed && !hasKey(tokens, 'staff only')) {
     return null;
   }
-  if (tags.closed && !tags.bookingNoun && !tags.facilityNoun) {
+  if (tags.closed && !tags.bookingNoun && !namesFacility(clause)) {
     return 'closure';
   }
   const isOtherReturn =

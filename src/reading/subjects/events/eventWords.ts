@@ -11,12 +11,13 @@ export function isEventWord({ tags }: Token): boolean {
 }
 
 export function isNameWord(token: Token): boolean {
-  const { detailLabel, number, closed, periodNoun } = token.tags;
+  const { detailLabel, number, closed, periodNoun, salutation } = token.tags;
   return (
     isContentWord(token) &&
     !detailLabel &&
     !number &&
     !closed &&
+    !salutation &&
     !periodNoun &&
     token.key !== 'school'
   );

@@ -4,13 +4,13 @@ import { hasKey } from '../../mentions/tokens';
 import type { Audience, Clause, DateMention } from '../../mentions/types';
 import { findAudience, inheritAudience, WHOLE_SCHOOL } from '../audiences';
 import { getDateIntroducer, isSubmission } from '../mood';
-import { listFollowingDetails } from '../neighbours';
+import { getListTags, listFollowingDetails } from '../neighbours';
 import { isProse } from '../phrases';
 import { createStatementId } from '../statementIds';
 import type { EventStatement, EventType, Schedule, Source } from '../types';
 import { isUndatedCancellation } from './changes';
 import { describeEvent, type EventDescription } from './describeEvent';
-import { classifySchoolDay, classifyTags } from './eventTypes';
+import { classifySchoolDay, classifyTags, namesFacility } from './eventTypes';
 import { findClauseTime, findEventTime, listSittings } from './times';
 
 const NON_EVENT_INTRODUCERS = new Set(['until', 'since', 'after', 'before']);
@@ -41,23 +41,27 @@ function isEventDate(
 }
 
 /** Whether the family has nothing to do on the date, as when reports go home. */
-export function isNonEvent({ tags, tokens }: Clause): boolean {
+export function isNonEvent(clause: Clause): boolean {
+  const { tags, tokens } = clause;
   const startsAtTime =
     tags.nonEvent &&
     tags.time &&
     !tokens.some(isSubmission) &&
     hasKey(tokens, 'issued', 'opens');
   const isNotice =
-    (tags.priceChange && tags.amount) || (tags.closed && tags.facilityNoun);
+    tags.refund ||
+    (tags.priceChange && tags.amount) ||
+    (tags.closed && namesFacility(clause));
   return Boolean(tags.nonEvent || isNotice) && !startsAtTime;
 }
 
 /** A weekday alone, or a repeat, is often a remark about staff or opening hours. */
 function isRemark(
-  { clause, section }: Source,
+  source: Source,
   { type, name }: EventDescription,
   schedule: Schedule | null,
 ): boolean {
+  const { clause, section } = source;
   const { tags, tokens, dates } = clause;
   if (
     isSchoolDayType(type) ||
@@ -67,7 +71,7 @@ function isRemark(
     return false;
   }
   const isTenseless =
-    !schedule &&
+    (!schedule || type === 'occasion') &&
     isProse(clause.sentence.tokens) &&
     !tags.nonPast &&
     !tags.possession &&
@@ -81,7 +85,8 @@ function isRemark(
   }
   const isNamed = classifyTags(tags)
     ? name !== null
-    : !isProse(tokens) && classifyTags(section.subject.tags) !== null;
+    : !isProse(tokens) &&
+      [section.subject.tags, getListTags(source)].some(classifyTags);
   const isNamedDay = !schedule && name?.form !== 'topic' && tags.periodNoun;
   return !isNamed && !isNamedDay;
 }

@@ -9,6 +9,28 @@ export function getMinorUnits(request: RequestStatement): number {
   return request.amountToken?.mention?.amount?.minorUnits ?? 0;
 }
 
+function sumMinorUnits(charges: RequestStatement[]): number {
+  return charges.reduce((sum, charge) => sum + getMinorUnits(charge), 0);
+}
+
+/** Whether `charge` is a line of a bill: "Ticket £10, coach £5, total £15". */
+export function isLineItem(
+  charge: RequestStatement,
+  neighbours: RequestStatement[],
+): boolean {
+  const undated = [charge, ...neighbours].filter(
+    other => other.amountToken && !other.date,
+  );
+  const total = undated.find(other => other.clause.tags.total);
+  return (
+    total !== undefined &&
+    total !== charge &&
+    !charge.clause.tags.instalmentNoun &&
+    undated.length > 2 &&
+    sumMinorUnits(undated) === 2 * getMinorUnits(total)
+  );
+}
+
 /** Whether `charge` repeats a dated amount, or is the total of dated instalments. */
 function isRestated(
   charge: RequestStatement,
@@ -19,6 +41,7 @@ function isRestated(
   );
   const { total, instalmentNoun } = charge.clause.tags;
   return (
+    (smaller.length > 1 && sumMinorUnits(smaller) === getMinorUnits(charge)) ||
     payments.some(
       payment => getMinorUnits(payment) === getMinorUnits(charge),
     ) ||
@@ -71,7 +94,7 @@ function isTariff(
   const { tokens, tags } = clause;
   return Boolean(
     getToken(tokens, tokens.indexOf(amountToken!) + 1).tags.rate &&
-      !tags.obligation &&
+      (!tags.obligation || payments.length > 0) &&
       !event?.schedule &&
       !payments.some(payment => payment.schedule),
   );

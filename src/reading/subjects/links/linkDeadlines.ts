@@ -12,7 +12,7 @@ import {
 } from '../neighbours';
 import type { RequestStatement, Statement } from '../types';
 import { compareDates, takeDeadline, takeEventDate } from './inheritance';
-import { linkCharge } from './linkCharges';
+import { isLineItem, linkCharge } from './linkCharges';
 
 function isDated({ date, schedule }: RequestStatement): boolean {
   return date !== null || schedule !== null;
@@ -153,7 +153,9 @@ function linkRequest(
   }
   const dated = neighbours.filter(isDated);
   if (request.amountToken) {
-    return linkCharge(request, dated, absorbed);
+    return isLineItem(request, neighbours)
+      ? null
+      : linkCharge(request, dated, absorbed);
   }
   return request.kind === 'kit'
     ? linkKit(request, dated)

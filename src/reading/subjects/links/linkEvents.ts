@@ -132,7 +132,8 @@ export function* linkEvents(statements: Statement[]): Task<Statement[]> {
       !request.date &&
       !request.schedule &&
       !request.clause.tags.urgent &&
-      !request.clause.tags.standing;
+      (!request.clause.tags.standing ||
+        (event.date?.endDate && hasKey(request.clause.tokens, 'each day')));
     if (
       takesDate &&
       !isSentAhead(request, statements[index + 1]) &&

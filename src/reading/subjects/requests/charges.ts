@@ -1,5 +1,5 @@
-import { getToken, hasTag } from '../../mentions/tokens';
-import type { Clause, Token } from '../../mentions/types';
+import { getToken, hasKey, hasTag } from '../../mentions/tokens';
+import type { Clause, Sentence, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/tags';
 import { takeWhile } from '../neighbours';
 
@@ -20,7 +20,8 @@ function isExcusedAfter(tokens: Token[], index: number): boolean {
       !tags.obligation &&
       !PURPOSE_MARKERS.has(key),
   );
-  return hasTag(phrase, 'nonCharge');
+  const isToBeCollected = hasKey(phrase, 'be') && hasKey(phrase, 'collected');
+  return hasTag(phrase, 'nonCharge') && !isToBeCollected;
 }
 
 /** Whether the nearest cue before the amount at `index` denies a charge: "we raised £86". */
@@ -62,6 +63,24 @@ export function isCharge(tokens: Token[], index: number): boolean {
   );
 }
 
+/** Whether `amount` is the full price or the subsidy of "£16, subsidised by £5, so £11". */
+function isSubsidized({ tokens, tags }: Sentence, amount: Token): boolean {
+  if (!tags.subsidy || tags.concession || tags.condition) {
+    return false;
+  }
+  const index = tokens.indexOf(amount);
+  return (
+    getToken(tokens, index - 1).key === 'by' ||
+    tokens.some(
+      (token, other) =>
+        other > index &&
+        token.tags.amount &&
+        getToken(tokens, other - 1).key !== 'by' &&
+        isCharge(tokens, other),
+    )
+  );
+}
+
 function isUnitPrice(tokens: Token[], index: number): boolean {
   return (
     getToken(tokens, index + 1).tags.rate ??
@@ -85,8 +104,10 @@ export function isLumpSum(
 }
 
 /** Returns the amount to pay: a part before a total, and a sum before a unit price. */
-export function chooseCharge({ tokens }: Clause): Token | undefined {
-  const indexes = [...tokens.keys()].filter(index => isCharge(tokens, index));
+export function chooseCharge({ tokens, sentence }: Clause): Token | undefined {
+  const indexes = [...tokens.keys()].filter(
+    index => isCharge(tokens, index) && !isSubsidized(sentence, tokens[index]!),
+  );
   const findBeside = (tag: Tag, offsets: number[]) =>
     indexes.find(index =>
       offsets.some(offset => getToken(tokens, index + offset).tags[tag]),

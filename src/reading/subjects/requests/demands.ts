@@ -30,10 +30,16 @@ function isDonationOfGoods({ tags, tokens }: Clause, money: Demand): boolean {
 
 /** Chooses between reading an object as work to hand in and as kit to bring. */
 function chooseWorkOrKit(
+  { tags }: Clause,
   work: Demand | null,
   kit: Demand | null,
 ): Demand | null {
-  if (kit && /^(?:hand|turn|submit)/.test(kit.trigger.key) && !work) {
+  if (
+    kit &&
+    /^(?:hand|turn|submit)/.test(kit.trigger.key) &&
+    !work &&
+    !tags.clothingNoun
+  ) {
     return { ...kit, kind: 'other', action: 'handIn' };
   }
   return work &&
@@ -59,7 +65,7 @@ function findOwnDemands(clause: Clause, isDeadline: boolean): Demand[] {
   const demands =
     form || money
       ? [form, money, isKitAsked ? kit : null]
-      : [chooseWorkOrKit(findWorkDemand(clause, isDeadline), kit)];
+      : [chooseWorkOrKit(clause, findWorkDemand(clause, isDeadline), kit)];
   return demands.filter(demand => demand !== null);
 }
 

@@ -110,7 +110,8 @@ export function findFormDemand(
   if (
     (tags.deliverVerb || isDeadline) &&
     !tags.workNoun &&
-    !tags.kitNoun &&
+    (!tags.kitNoun ||
+      (tags.deliverVerb && getToken(tokens, signIndex).key === 'sign')) &&
     /^(?:sign|signed|complete|fill)\b/.test(getToken(tokens, signIndex).key)
   ) {
     return {

@@ -1,4 +1,5 @@
 import { isTitleLike } from '../../mentions/lines';
+import { getToken } from '../../mentions/tokens';
 import type { Clause, Line } from '../../mentions/types';
 import { takeWhile } from '../neighbours';
 import { isProse } from '../phrases';
@@ -7,10 +8,11 @@ import { isKit } from './kitPhrases';
 
 const MAX_LIST_CLAUSE_COUNT = 80;
 
-function isListEntry({ type, tokens }: Line): boolean {
+function isListEntry(line: Line): boolean {
+  const { type, tokens } = line;
   const isOtherMatter = tokens.some(
-    ({ tags }) =>
-      tags.date ||
+    ({ tags }, index) =>
+      (tags.date && getToken(tokens, index - 1).key !== 'for') ||
       tags.repeat ||
       tags.signOff ||
       tags.honorific ||
@@ -18,7 +20,10 @@ function isListEntry({ type, tokens }: Line): boolean {
   );
   return (
     !isOtherMatter &&
-    (type === 'listItem' || type === 'tableRow' || !isProse(tokens)) &&
+    (type === 'listItem' ||
+      type === 'tableRow' ||
+      !isProse(tokens) ||
+      (isTitleLike(line) && tokens.some(isKit) && !line.text.endsWith(':'))) &&
     (type !== 'heading' || tokens.some(isKit))
   );
 }

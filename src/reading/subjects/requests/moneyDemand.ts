@@ -20,8 +20,6 @@ import { isKit } from './kitPhrases';
 
 const PHRASE_PUNCTUATION = new Set([',', '(', ')', CELL_SEPARATOR]);
 
-const REFUND = /^(?:refund|reimburse)/;
-
 const GENERIC_PAYMENT = /^(?:payments?|money|monies|charges?|contributions?)$/;
 
 /** Returns the name of a payment, if it says more than "payment": "dinner money". */
@@ -116,10 +114,7 @@ function findTrigger(clause: Clause, isDeadline: boolean): Token | undefined {
     instalmentNoun ||
     (ticketNoun && areTicketsBought) ||
     (paymentMethod && isMethodAlone);
-  if (
-    !isCue(tags) ||
-    (!tags.payVerb && tokens.some(({ key }) => REFUND.test(key)))
-  ) {
+  if (!isCue(tags) || (!tags.payVerb && tags.refund)) {
     return undefined;
   }
   const isAsked =

@@ -17,9 +17,10 @@ function isOpeningDate(
     date !== null &&
     !schedule &&
     getDateIntroducer(clause, date).key === 'from' &&
-    listAfter(section.clauses, index).some(
-      other => other.line === clause.line && hasDeadline(other),
-    )
+    (clause.tags.nonEvent ??
+      listAfter(section.clauses, index).some(
+        other => other.line === clause.line && hasDeadline(other),
+      ))
   );
 }
 
