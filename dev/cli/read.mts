@@ -1,5 +1,5 @@
 import { createNodeReader } from '../reader/nodeReader.mts';
-import { withWholeLines } from '../reader/wholeLines';
+import { createWholeLineReader } from '../reader/wholeLines';
 import { formatBlocks, formatDraftTable } from './formatResult.mts';
 import { nodeFiles } from './nodeFiles.mts';
 import { parseArguments, USAGE, type Arguments } from './parseArguments.mts';
@@ -10,7 +10,9 @@ async function runJobs({
   usesWholeLines,
 }: Arguments): Promise<JobResult[]> {
   const nodeReader = createNodeReader(nodeFiles);
-  const reader = usesWholeLines ? withWholeLines(nodeReader) : nodeReader;
+  const reader = usesWholeLines
+    ? createWholeLineReader(nodeReader)
+    : nodeReader;
   const results: JobResult[] = [];
   try {
     for (const job of jobs) {

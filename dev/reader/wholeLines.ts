@@ -16,7 +16,7 @@ const MAX_RECOGNIZED_GAP = 2;
  * Wraps `reader` so that it returns whole lines, as PDFKit and Vision can. A
  * PDF's line has no limit on its gaps, so a table row becomes one run.
  */
-export function withWholeLines(reader: Reader): Reader {
+export function createWholeLineReader(reader: Reader): Reader {
   return {
     ...reader,
     extractPdfPage: async (path, pageIndex) =>

@@ -60,7 +60,7 @@ export interface Draft {
   amount: Money | null;
   recurrence: Recurrence | null;
   notes: string | null;
-  /** From 0 to 1. A draft starts checked at 0.5 or more. */
+  /** From 0 to 1. A draft starts checked at `MIN_CHECKED_CONFIDENCE`. */
   confidence: number;
   sourceLine: string;
   /** The ranges of `sourceLine` that gave the date, amount and audience. */
@@ -68,6 +68,6 @@ export interface Draft {
   warnings: DraftWarning[];
   /** The school is closed from `dueDate` to `endDate`. */
   isSchoolClosure: boolean;
-  /** A "cancelled" draft has a confidence below 0.5: it is not a new item. */
+  /** A "cancelled" draft starts unchecked: it is not a new item. */
   scheduleChange: ScheduleChange | null;
 }

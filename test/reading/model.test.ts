@@ -43,7 +43,7 @@ const TWO_CHUNK_LETTER = createLetter(
   VAGUE_SENTENCE,
 );
 const createReader = respond => createScriptedReader(null, respond);
-const neverRespond = () => new Promise(() => {});
+const createPendingResponse = () => new Promise(() => {});
 const listChecked = ({ drafts }) =>
   drafts.filter(draft => draft.confidence >= MIN_CHECKED_CONFIDENCE);
 
@@ -126,7 +126,7 @@ describe('querying', () => {
 
   test('a timeout ends the query', async () => {
     jest.useFakeTimers();
-    const reader = createReader(neverRespond);
+    const reader = createReader(createPendingResponse);
     const query = queryModel(TWO_CHUNK_LETTER, reader);
     await jest.advanceTimersByTimeAsync(MODEL_TIMEOUT_MS);
     expect(await query).toEqual([]);

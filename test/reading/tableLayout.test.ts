@@ -53,7 +53,7 @@ test.each([
   ]);
 });
 
-test('a lone row with its key centred beside three lines is one row', async () => {
+test('a lone row with its key centered beside three lines is one row', async () => {
   expect(
     await layOutRuns([
       ...placeLines(50, 200, ['', 'What to bring']),

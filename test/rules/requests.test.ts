@@ -69,7 +69,7 @@ test('a firm request with no date is checked and undated', () => {
   ).toMatchObject([{ kind: 'form', dueDate: null }]);
 });
 
-test('a debt and the plea to pay it are one draft', () => {
+test('a debt and the paymentRequest to pay it are one draft', () => {
   expect(
     readCheckedDrafts('The balance is £14.40. Please pay as soon as possible.'),
   ).toMatchObject([{ dueDate: null, amount: { minorUnits: 1440 } }]);

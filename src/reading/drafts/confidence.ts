@@ -4,7 +4,7 @@ import { isRolledOver } from '../mentions/dates/calendarDates';
 import type { RequestStatement } from '../subjects/types';
 import type { Candidate } from './candidates';
 
-/** A draft starts checked at 0.5 or more. The lowest level that applies is used. */
+/** The lowest level that applies is used. See `MIN_CHECKED_CONFIDENCE`. */
 const CONFIDENCE = {
   stated: 0.9,
   inheritedDate: 0.75,
@@ -16,7 +16,7 @@ const CONFIDENCE = {
 };
 
 /** Whether a request with no date is a task, and not standing advice or a price. */
-function isFirm({
+function isExplicitRequest({
   clause,
   kind,
   action,
@@ -84,7 +84,7 @@ export function assessCandidate(
   }
   if (
     !statement.isClear ||
-    (kind !== 'event' && !dueDate && !isFirm(statement))
+    (kind !== 'event' && !dueDate && !isExplicitRequest(statement))
   ) {
     limitConfidence(CONFIDENCE.unclear, { type: 'unclearRequest' });
   }

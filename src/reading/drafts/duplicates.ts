@@ -1,14 +1,10 @@
-import { intersects, listStems } from '../mentions/stems';
+import { hasIntersection, listStems } from '../mentions/stems';
 import { hasKey } from '../mentions/tokens';
 import { canOverlap } from '../subjects/audiences';
 import { isSchoolDayType } from '../subjects/events/events';
 import { getMinorUnits } from '../subjects/links/linkCharges';
 import { hasDeadline } from '../subjects/mood';
-import {
-  listBefore,
-  measureProximity,
-  SAME_LINE,
-} from '../subjects/neighbours';
+import { listBefore, measureProximity, SAME_LINE } from '../subjects/neighbors';
 import type { EventStatement, RequestStatement } from '../subjects/types';
 import type { Task } from '../tasks';
 import type { Candidate } from './candidates';
@@ -24,7 +20,7 @@ function isSameEvent(first: EventStatement, second: EventStatement): boolean {
     return false;
   }
   if (!first.isClear || !second.isClear) {
-    return isRelated || intersects(first.stems, second.stems);
+    return isRelated || hasIntersection(first.stems, second.stems);
   }
   if (isSchoolDayType(first.type) || isSchoolDayType(second.type)) {
     return (
@@ -38,10 +34,10 @@ function isSameEvent(first: EventStatement, second: EventStatement): boolean {
     topic &&
     (isRelated
       ? first.name?.form !== 'entry' && !hasOtherTime
-      : intersects(listStems(topic), second.stems));
+      : hasIntersection(listStems(topic), second.stems));
   return Boolean(
     (first.type === 'outing' && second.type === 'outing') ||
-      intersects(first.stems, second.stems) ||
+      hasIntersection(first.stems, second.stems) ||
       isRestated ||
       (first.time && first.time === second.time),
   );
@@ -58,21 +54,21 @@ function isSameRequest(
       (proximity > 0 && (first.isDateInherited || second.isDateInherited))
     );
   }
-  const isOtherErrand =
+  const isSeparateRequest =
     first.kind === 'kit' &&
     proximity < SAME_LINE &&
     hasDeadline(first.clause) !== hasDeadline(second.clause) &&
     first.event !== null &&
     first.date !== second.date;
-  const describe = ({ objects, event, section }: RequestStatement) =>
-    (isOtherErrand
+  const describeRequest = ({ objects, event, section }: RequestStatement) =>
+    (isSeparateRequest
       ? objects
       : [...objects, event?.name?.text, section.subject.topic]
     ).join(' ');
   return (
-    (proximity > 0 && !isOtherErrand) ||
+    (proximity > 0 && !isSeparateRequest) ||
     first.objects.length + second.objects.length === 0 ||
-    sharesStem(describe(first), describe(second))
+    sharesStem(describeRequest(first), describeRequest(second))
   );
 }
 
@@ -117,7 +113,7 @@ export function* groupDuplicates(candidates: Candidate[]): Task<Candidate[][]> {
   return groups;
 }
 
-/** Ranks a statement as the one that speaks for its group. */
+/** Ranks a statement as the one that represents its group. */
 function rankCandidate({ statement, recurrence }: Candidate): number {
   const { total, concession, condition, obligation } = statement.clause.tags;
   const amountRank =

@@ -1,4 +1,4 @@
-import { tokenize } from '../mentions/tokenize';
+import { tokenizeText } from '../mentions/tokenize';
 import { hasKey, hasTag } from '../mentions/tokens';
 import type { Clause } from '../mentions/types';
 import { isNonEvent } from '../subjects/events/events';
@@ -11,7 +11,7 @@ import { MAX_DRAFT_TITLE_LENGTH } from './wording';
 /** A last day that ends before this time is an early finish. */
 const USUAL_FINISH_TIME = '14:45';
 
-/** Returns the longest run of a clause's own words, for want of a name. */
+/** Returns the longest run of a clause's own words, as a fallback name. */
 export function quoteClause({ tokens, line }: Clause): string {
   const [longest = []] = splitSegments(tokens)
     .map(trimPhrase)
@@ -30,7 +30,7 @@ function createClosureTitle(
         : 'drafts.event.noSchool',
     );
   }
-  return hasTag(tokenize(name), 'closed')
+  return hasTag(tokenizeText(name), 'closed')
     ? name
     : fillTemplate('drafts.event.namedClosure', { name });
 }

@@ -6,11 +6,11 @@ import {
   listBefore,
   listFollowingDetails,
   takeWhile,
-} from '../subjects/neighbours';
+} from '../subjects/neighbors';
 import { getObjectPhrase, renderPhrase } from '../subjects/phrases';
 import type { Statement } from '../subjects/types';
 import { fillTemplate } from './templates';
-import { capitalize } from './wording';
+import { capitalizePhrase } from './wording';
 
 /** A run of letters and digits, with at least one digit, after a code's label. */
 const CODE =
@@ -48,7 +48,7 @@ function findPlace({
             phrase.length > 1 ? 'placeNoun' : 'venueNoun'
           ],
       );
-  return place && capitalize(renderPhrase(line, place));
+  return place && capitalizePhrase(renderPhrase(line, place));
 }
 
 function findCode({ tokens, tags, line }: Clause): string | undefined {
@@ -117,7 +117,7 @@ function listInstructions(statement: Statement): Clause[] {
 }
 
 function listNotes(statement: Statement): string[] {
-  const labelFirst = (
+  const labelFirstValue = (
     label: 'place' | 'paymentMethod' | 'code',
     values: (string | undefined)[],
   ) => {
@@ -131,7 +131,7 @@ function listNotes(statement: Statement): string[] {
         other.tokens[0]!.tags.placeLabel,
     );
     const places = [statement.clause, ...details].map(findPlace);
-    return labelFirst(
+    return labelFirstValue(
       'place',
       places.filter(place => place !== statement.name?.text),
     );
@@ -144,7 +144,7 @@ function listNotes(statement: Statement): string[] {
   const clauses = listInstructions(statement);
   return [
     ...(statement.kind === 'money'
-      ? labelFirst('paymentMethod', clauses.map(findPaymentMethod))
+      ? labelFirstValue('paymentMethod', clauses.map(findPaymentMethod))
       : []),
     ...clauses.flatMap(clause =>
       clause.tags.link
@@ -156,7 +156,7 @@ function listNotes(statement: Statement): string[] {
         : [],
     ),
     ...clauses.filter(({ tags }) => tags.bankDetail).map(getSentenceText),
-    ...labelFirst(
+    ...labelFirstValue(
       'code',
       clauses.filter(({ tags }) => !tags.bankDetail).map(findCode),
     ),

@@ -1,4 +1,4 @@
-import { tokenize } from '../mentions/tokenize';
+import { tokenizeText } from '../mentions/tokenize';
 import { collectTags } from '../mentions/tokens';
 import { isClothing, isKit } from '../subjects/requests/kitPhrases';
 import type { Action, RequestStatement } from '../subjects/types';
@@ -6,7 +6,7 @@ import { quoteClause } from './eventTitles';
 import { getSentenceText } from './notes';
 import { listSubjectForms } from './subjectNames';
 import { fillTemplate } from './templates';
-import { sharesStem, uncapitalize } from './wording';
+import { sharesStem, uncapitalizePhrase } from './wording';
 
 /** Builds a title only when the more informative ones before it are too long. */
 type TitleBuilder = () => string;
@@ -25,7 +25,7 @@ const COMPOUNDABLE_SUBJECT =
 const PLAIN_OBJECT =
   /^(?:(?:e-)?consent |permission |reply |medical |health |final |\d\w\w )?\S+(?: \d)?$/i;
 
-function describe(template: Template, object: string): string {
+function describeAction(template: Template, object: string): string {
   return fillTemplate(`drafts.action.${template}`, { object });
 }
 
@@ -51,19 +51,19 @@ function describeObjects(
 ): string {
   const carried = objects
     .filter(object => !wornObjects.includes(object))
-    .map(uncapitalize);
+    .map(uncapitalizePhrase);
   const worn = objects
     .filter(object => wornObjects.includes(object))
-    .map(uncapitalize);
+    .map(uncapitalizePhrase);
   const isCostume =
     worn[0] &&
     clause.tokens.some(
       ({ key, tags }) => tags.wearVerb && key.includes('dress'),
     ) &&
-    !tokenize(worn[0]).some(isClothing);
+    !tokenizeText(worn[0]).some(isClothing);
 
   if (carried.length === 0) {
-    return describe(
+    return describeAction(
       isCostume ? 'dressAs' : 'wear',
       joinObjects(worn.slice(0, objectCount)),
     );
@@ -76,7 +76,7 @@ function describeObjects(
           carried: joinObjects(carried.slice(0, objectCount - 1)),
         },
       )
-    : describe(
+    : describeAction(
         action === 'wear' ? 'bring' : action,
         joinObjects(carried.slice(0, objectCount)),
       );
@@ -107,13 +107,16 @@ function listCompoundTitles(
   object: string,
   subjects: string[],
 ): TitleBuilder[] {
-  const combine = (subject: string) => () =>
+  const combineWithSubject = (subject: string) => () =>
     COMPOUNDABLE_SUBJECT.test(subject) &&
     PLAIN_OBJECT.test(object) &&
     !sharesStem(object, subject)
-      ? describe(template, `${subject} ${object}`)
-      : addSubject(describe(template, object), subject);
-  return [...subjects.map(combine), () => describe(template, object)];
+      ? describeAction(template, `${subject} ${object}`)
+      : addSubject(describeAction(template, object), subject);
+  return [
+    ...subjects.map(combineWithSubject),
+    () => describeAction(template, object),
+  ];
 }
 
 /** Names one payment of "the remainder, in three instalments". */
@@ -130,7 +133,7 @@ function namePayment({ clause }: RequestStatement, object: string): string {
 }
 
 function listPaymentTitles(object: string, subjects: string[]): TitleBuilder[] {
-  const tokens = tokenize(object);
+  const tokens = tokenizeText(object);
   const { moneyNoun, instalmentNoun, ticketNoun } = collectTags(tokens);
 
   if (
@@ -148,9 +151,9 @@ function listPaymentTitles(object: string, subjects: string[]): TitleBuilder[] {
         (!tokens.some(isKit) || /^(?:book|gift|item)s$/.test(object))));
   return [
     ...(isSubjectFuller ? subjects : []).map(
-      subject => () => describe('payFor', subject),
+      subject => () => describeAction('payFor', subject),
     ),
-    () => describe(moneyNoun ? 'pay' : 'payFor', object),
+    () => describeAction(moneyNoun ? 'pay' : 'payFor', object),
   ];
 }
 
@@ -166,11 +169,13 @@ export function listRequestTitles(
   subjectName: string | null,
 ): TitleBuilder[] {
   const { action, kind, clause } = request;
-  const object = request.objects[0] && uncapitalize(request.objects[0]);
+  const object = request.objects[0] && uncapitalizePhrase(request.objects[0]);
   const subjects = subjectName ? listSubjectForms(subjectName) : [];
   const describeAlone = () => fillTemplate(`drafts.withoutObject.${action}`);
   if (action === 'meetDeadline') {
-    return [() => describe(action, uncapitalize(quoteClause(clause)))];
+    return [
+      () => describeAction(action, uncapitalizePhrase(quoteClause(clause))),
+    ];
   }
   if (kind === 'kit' && listsIngredients(request)) {
     const objects = [fillTemplate('drafts.ingredients')];
@@ -196,9 +201,9 @@ export function listRequestTitles(
     return [
       ...subjects.map(
         subject => () =>
-          describe(
+          describeAction(
             action === 'pay' &&
-              !tokenize(subject).every(({ tags }) => tags.moneyNoun)
+              !tokenizeText(subject).every(({ tags }) => tags.moneyNoun)
               ? 'payFor'
               : action,
             subject,
@@ -208,7 +213,7 @@ export function listRequestTitles(
     ];
   }
   if (action === 'order' && request.trigger.key.endsWith('s')) {
-    return [() => describe('placeOrder', object)];
+    return [() => describeAction('placeOrder', object)];
   }
   if (kind === 'money') {
     return listPaymentTitles(namePayment(request, object), subjects);

@@ -1,3 +1,4 @@
+import { removeAccents } from '../mentions/removeAccents';
 import type { ChildKeys } from '../mentions/types';
 import { LEXICON } from '../vocabulary/lexicon';
 
@@ -5,10 +6,7 @@ import { LEXICON } from '../vocabulary/lexicon';
 const HEADER_LENGTH = 700;
 
 function toSearchText(text: string): string {
-  const unaccented = /[À-ž]/.test(text)
-    ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
-    : text;
-  return unaccented.toLowerCase();
+  return removeAccents(text).toLowerCase();
 }
 
 /** Returns the index of `words` in `searchText`, however they are punctuated, or -1. */

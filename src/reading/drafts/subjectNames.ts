@@ -1,14 +1,14 @@
-import { tokenize } from '../mentions/tokenize';
+import { tokenizeText } from '../mentions/tokenize';
 import { hasTag } from '../mentions/tokens';
 import { isPluralEvent } from '../subjects/events/describeEvent';
-import { measureProximity, SAME_LINE } from '../subjects/neighbours';
+import { measureProximity, SAME_LINE } from '../subjects/neighbors';
 import type {
   EventStatement,
   RequestStatement,
   Statement,
 } from '../subjects/types';
 import { fillTemplate } from './templates';
-import { uncapitalize } from './wording';
+import { uncapitalizePhrase } from './wording';
 
 const MAX_QUALIFIER_WORD_COUNT = 3;
 const OUTING_TO_PLACE =
@@ -23,7 +23,7 @@ export function getEventName({ name, topic }: EventStatement): string | null {
     qualifier.split(' ').length <= MAX_QUALIFIER_WORD_COUNT &&
     !isPluralEvent(qualifier)
   ) {
-    return `${qualifier} ${uncapitalize(name.text)}`;
+    return `${qualifier} ${uncapitalizePhrase(name.text)}`;
   }
   return name?.form === 'destination' || name?.form === 'place'
     ? fillTemplate('drafts.event.visit', { name: name.text })
@@ -63,7 +63,7 @@ export function getSubjectName(statement: Statement): string | null {
       : getRequestSubject(statement);
   return (
     name &&
-    uncapitalize(
+    uncapitalizePhrase(
       name.replace(
         OUTING_TO_PLACE,
         (_, outing, place) => `${place} ${outing.toLowerCase()}`,
@@ -76,17 +76,17 @@ export function getSubjectName(statement: Statement): string | null {
 export function listSubjectForms(subject: string): string[] {
   // "Children in Need" is one phrase of the vocabulary, with no complement.
   const head =
-    COMPLEMENT.test(subject) && hasTag(tokenize(subject), 'preposition')
+    COMPLEMENT.test(subject) && hasTag(tokenizeText(subject), 'preposition')
       ? subject.replace(COMPLEMENT, '')
       : subject;
   const ending = head.split(' ').slice(-2).join(' ');
-  const endingTokens = tokenize(ending);
+  const endingTokens = tokenizeText(ending);
   const isKindOfPlace = endingTokens[0]?.tags.placeNoun;
   const lastWord = endingTokens.at(-1);
   return [
     ...new Set([
       subject,
-      uncapitalize(head),
+      uncapitalizePhrase(head),
       isKindOfPlace
         ? ending.toLowerCase().replace(/^cent(?:re|er) /, '')
         : head,

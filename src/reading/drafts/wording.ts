@@ -1,15 +1,15 @@
-import { intersects, listStems } from '../mentions/stems';
+import { hasIntersection, listStems } from '../mentions/stems';
 import { LEXICON } from '../vocabulary/lexicon';
 
 export const MAX_DRAFT_TITLE_LENGTH = 60;
 const COMMON_WORD_ENDING = /(?:[^aeiou]s|ing|al|ed|tion|ment|ly)$/;
 
-export function capitalize(text: string): string {
+export function capitalizePhrase(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Lower-cases a capital that only marks the start of a sentence or heading. */
-export function uncapitalize(phrase: string): string {
+export function uncapitalizePhrase(phrase: string): string {
   const firstWord = /^([A-Z][a-z]+)[^A-Z]*$/.exec(phrase)?.[1]?.toLowerCase();
   if (!firstWord) {
     return phrase;
@@ -28,15 +28,15 @@ export function fitTitle(candidates: (() => string)[]): string {
   for (const createCandidate of candidates) {
     title = createCandidate();
     if (title.length <= MAX_DRAFT_TITLE_LENGTH) {
-      return capitalize(title);
+      return capitalizePhrase(title);
     }
   }
-  const head = capitalize(title).slice(0, MAX_DRAFT_TITLE_LENGTH);
+  const head = capitalizePhrase(title).slice(0, MAX_DRAFT_TITLE_LENGTH);
   const endIndex = head.lastIndexOf(' ');
   return `${head.slice(0, endIndex > 0 ? endIndex : -1)}…`;
 }
 
 /** Whether two phrases have a content word in common. */
 export function sharesStem(first: string, second: string): boolean {
-  return intersects(listStems(first), listStems(second));
+  return hasIntersection(listStems(first), listStems(second));
 }

@@ -127,7 +127,7 @@ function isStandalone(line: string): boolean {
   );
 }
 
-/** True if the next line's first word would overrun the neighbouring lines. */
+/** True if the next line's first word would overrun the neighboring lines. */
 function fillsWidth(lines: string[], index: number): boolean {
   const line = lines[index] ?? '';
   const nextLine = lines[index + 1] ?? '';

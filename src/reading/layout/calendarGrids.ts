@@ -60,7 +60,7 @@ export function findMonthGridColumns(segments: Segment[]): Segment[][] {
   ]);
 }
 
-/** Evenly spaced centres show centred titles; otherwise they are left-aligned. */
+/** Evenly spaced centers show centered titles; otherwise they are left-aligned. */
 function measureColumns(titles: Segment[]): {
   left: number;
   columnWidth: number;

@@ -77,7 +77,7 @@ function scoreClustering(values: number[], range: number): number {
   return score;
 }
 
-/** Rotates about the page's centre, and shrinks the box to the level text's size. */
+/** Rotates about the page's center, and shrinks the box to the level text's size. */
 function rotateRun(run: TextRun, angle: number, page: TextPage): TextRun {
   const sin = Math.sin(angle);
   const cos = Math.cos(angle);

@@ -35,7 +35,7 @@ const MAX_CUT_ROW_SHARE = 0.3;
 type ColumnPair = [left: Segment[], right: Segment[]];
 
 /**
- * Returns the rows of each table. Two neighbouring columns belong to a table
+ * Returns the rows of each table. Two neighboring columns belong to a table
  * where their cells line up row after row, which columns of prose do not.
  * `segments` is sorted by `top`.
  */
@@ -158,7 +158,7 @@ function findAlignedRanges(rows: TableRow[]): TableRow[][] {
   });
 }
 
-/** A row with no others beside it is known by one line centred beside a wrapped cell. */
+/** A row with no others beside it is known by one line centered beside a wrapped cell. */
 function isCenteredRow(row: TableRow): boolean {
   const [left, right] = row.map(getBounds) as [Box, Box];
   return (

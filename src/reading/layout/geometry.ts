@@ -71,7 +71,7 @@ export function areOnSameLine(first: Box, second: Box): boolean {
   );
 }
 
-/** True if the left edges, centres or right edges are within `tolerance`. */
+/** True if the left edges, centers or right edges are within `tolerance`. */
 export function areAligned(
   first: Box,
   second: Box,

@@ -70,7 +70,7 @@ export function joinTabbedText(
   const tabGaps = gaps.filter(
     gap =>
       isLevel(gap) &&
-      (isDiaryEntry(gap) || !gaps.some(other => formGutter(gap, other))),
+      (isDiaryEntry(gap) || !gaps.some(other => isGutter(gap, other))),
   );
   return joinAcrossGaps(segments, tabGaps, gap =>
     measureGap(gap) >= MIN_TAB_GAP && !startsInLowerCase(gap[1].text)
@@ -139,7 +139,7 @@ function shareColumnEdge(gap: Gap, other: Gap): boolean {
   );
 }
 
-function formGutter(gap: Gap, other: Gap): boolean {
+function isGutter(gap: Gap, other: Gap): boolean {
   return (
     areStacked(gap, other) &&
     (measureGap(gap) > MIN_RAGGED_GUTTER ||

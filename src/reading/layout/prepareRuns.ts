@@ -13,7 +13,7 @@ import { measureBodySize, removeSuperscriptHeights } from './lineMetrics';
 const MIN_WATERMARK_SIZE_RATIO = 4;
 const MIN_RUNS_UNDER_WATERMARK = 3;
 
-/** Evens out the ways in which PDF and recognition engines report the same page. */
+/** Normalizes the ways in which PDF and recognition engines report the same page. */
 export function prepareRuns(textRuns: TextRun[]): Segment[] {
   const runs = normalizeHeights(
     textRuns

@@ -176,7 +176,7 @@ function startsRow(band: Band, row: TableRow): boolean {
     : newCount > 1 && !states.includes('continued');
 }
 
-/** True for the first line of a tall cell whose key is centred beside its second. */
+/** True for the first line of a tall cell whose key is centered beside its second. */
 function startsCenteredRow(
   { states }: Band,
   nextBand: Band | undefined,

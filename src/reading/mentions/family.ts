@@ -1,7 +1,7 @@
 import type { ChildProfile } from '../../types/drafts';
 import { parseLevels } from './parsers/parseLevels';
 import { splitWords } from './splitWords';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 import type { Audience, ChildKeys, Line } from './types';
 
 const CLASS_NAME_FILLER =
@@ -14,7 +14,7 @@ export function toClassKey(keys: string[]): string {
 }
 
 function parseYearGroup(text: string): number | null {
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   const levels = tokens
     .map((_, index) => parseLevels(tokens, index))
     .find(Boolean);

@@ -3,7 +3,7 @@ import { splitLongText } from '../structure/splitLongText';
 import type { Task } from '../tasks';
 import { isYear } from './parsers/parseNumericDate';
 import { flattenTable, isMonthName } from './tables';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 import { CELL_SEPARATOR, getToken, hasKey, hasTag } from './tokens';
 import type { DateParts, Line, Token } from './types';
 
@@ -47,7 +47,7 @@ export function* toLines(blocks: Block[]): Task<Line[]> {
   const lines: Line[] = [];
   for (const { type, text } of flattenBlocks(blocks)) {
     const isGridRow = CALENDAR_GRID_ROW.test(text) && !/[a-z]{3}/i.test(text);
-    const tokens = isGridRow ? [] : tokenize(text);
+    const tokens = isGridRow ? [] : tokenizeText(text);
     if (tokens.length > 0) {
       lines.push({ index: lines.length, type, text, tokens });
     }
@@ -115,7 +115,7 @@ function prefixLine(prefix: Line, line: Line): Line {
     text: prefix.text + separator + line.text,
     tokens: [
       ...shiftTokens(prefix.tokens, 0),
-      ...shiftTokens(tokenize(separator), prefix.text.length),
+      ...shiftTokens(tokenizeText(separator), prefix.text.length),
       ...shiftTokens(line.tokens, prefix.text.length + separator.length),
     ],
   };

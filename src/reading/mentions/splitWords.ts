@@ -1,4 +1,5 @@
 import { getTokenTags, NO_TAGS } from '../vocabulary/tags';
+import { removeAccents } from './removeAccents';
 import type { Token } from './types';
 
 const LETTER = 'a-zß-öø-ž';
@@ -48,7 +49,7 @@ function classifyToken(token: Token): void {
   } else if (LINK_PATTERN.test(key)) {
     token.tags = LINK_TAGS;
   } else {
-    const letters = key.normalize('NFD').replace(/[\u0300-\u036f'’.]/g, '');
+    const letters = removeAccents(key).replace(/['’.]/g, '');
     token.key = /^['’]/.test(key) ? VERB_BY_CONTRACTION[letters]! : letters;
   }
 }

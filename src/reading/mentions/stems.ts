@@ -24,6 +24,9 @@ export function listStems(text: string): string[] {
     );
 }
 
-export function intersects<Value>(first: Value[], second: Value[]): boolean {
+export function hasIntersection<Value>(
+  first: Value[],
+  second: Value[],
+): boolean {
   return first.some(value => second.includes(value));
 }

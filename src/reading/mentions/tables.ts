@@ -1,6 +1,6 @@
 import { parseDate } from './parsers/parseDate';
 import { parseLevels } from './parsers/parseLevels';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 import { CELL_SEPARATOR, collectTags, getToken } from './tokens';
 import type { Token } from './types';
 
@@ -16,7 +16,7 @@ function joinCells(cells: (string | undefined)[]): string {
 
 /** Returns no tokens for a cell that is too long to be a header or a key. */
 function tokenizeKey(cell: string): Token[] {
-  return cell.length <= MAX_HEADER_CELL_LENGTH ? tokenize(cell) : [];
+  return cell.length <= MAX_HEADER_CELL_LENGTH ? tokenizeText(cell) : [];
 }
 
 function isDateCell(cell: string): boolean {
@@ -36,7 +36,7 @@ function isLevelCell(cell: string): boolean {
 export function isMonthName(cell: string): boolean {
   return (
     /^[a-z]{3,9}(?: \d{4})?$/i.test(cell) &&
-    getToken(tokenize(cell), 0).tags.month === true
+    getToken(tokenizeText(cell), 0).tags.month === true
   );
 }
 
@@ -83,7 +83,7 @@ function isCardTable([titles = [], ...rows]: string[][]): boolean {
 }
 
 /** Returns a function that writes a column's meaning into each of its cells. */
-function createCellLabeller(headerCell: string): (cell: string) => string {
+function createCellLabeler(headerCell: string): (cell: string) => string {
   const tags = collectTags(tokenizeKey(headerCell));
   const isRequest =
     tags.deadline ||
@@ -129,11 +129,11 @@ function flattenRows(rows: string[][]): string[] {
         !/[\d:]/.test(cell) &&
         !hasDate(cell),
     );
-  const labellers = hasHeader ? first.map(createCellLabeller) : [];
+  const labelers = hasHeader ? first.map(createCellLabeler) : [];
   let spanningCell = '';
   return rows.slice(hasHeader && isLabelRow(first) ? 1 : 0).flatMap(cells => {
     const [key = '', ...rest] = cells.map(
-      (cell, column) => labellers[column]?.(cell) ?? cell,
+      (cell, column) => labelers[column]?.(cell) ?? cell,
     );
     spanningCell = key || (hasDate(spanningCell) ? spanningCell : '');
     return isMonthName(spanningCell)

@@ -15,7 +15,7 @@ function isJoiner(text: string, words: Token[], index: number): boolean {
  * Splits `text` into tokens. The longest vocabulary phrase at each position
  * becomes one tagged token; inside a phrase, a joiner counts as a space.
  */
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const words = splitWords(text);
   const wordCount = words.length;
   const tokens: Token[] = [];

@@ -44,7 +44,7 @@ export interface Audience {
   childIds: string[];
 }
 
-/** A child's profile, normalised for comparison with tokens. */
+/** A child's profile, normalized for comparison with tokens. */
 export interface ChildKeys {
   id: string;
   nameKey: string;

@@ -44,7 +44,7 @@ export function* listLetterValues(
     const { clause, section } = source;
     const sentence = getSentenceText(clause);
     const offset = clause.sentence.start;
-    const locate = <Value>(value: Value, { start, end }: TextRange) => ({
+    const locateValue = <Value>(value: Value, { start, end }: TextRange) => ({
       value,
       range: { start: start - offset, end: end - offset },
     });
@@ -52,10 +52,10 @@ export function* listLetterValues(
       sentence,
       stems: listStems(sentence),
       scope: section.subject.topic ? section.subject : clause.line,
-      dates: clause.dates.map(({ date, token }) => locate(date, token)),
+      dates: clause.dates.map(({ date, token }) => locateValue(date, token)),
       amounts: clause.tokens.flatMap((token, index) =>
         token.mention?.amount && isCharge(clause.tokens, index)
-          ? locate(token.mention.amount, token)
+          ? locateValue(token.mention.amount, token)
           : [],
       ),
       childIds: matchChildren(inheritAudience(source)),

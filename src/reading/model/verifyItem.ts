@@ -2,7 +2,7 @@ import type { IsoDate } from '../../types/dates';
 import type { Draft, DraftWarning, ReadingContext } from '../../types/drafts';
 import type { ModelItem } from '../../types/reading';
 import { fitTitle } from '../drafts/wording';
-import { intersects, listStems } from '../mentions/stems';
+import { hasIntersection, listStems } from '../mentions/stems';
 import type { Task } from '../tasks';
 import { listLetterValues, type ClauseValues } from './listLetterValues';
 
@@ -33,7 +33,7 @@ export function* verifyItem(
     clause?.amounts.find(amount => amount.value.minorUnits === minorUnits);
   const titleStems = listStems(item.title);
   const mentionsTitle = (clause: ClauseValues) =>
-    intersects(titleStems, clause.stems);
+    hasIntersection(titleStems, clause.stems);
 
   const related = listRelatedClauses(clauses, clauses.filter(mentionsTitle));
   const datedClauses = related.filter(findDate);

@@ -31,7 +31,7 @@ const DATELINE_LABEL =
   /^(?:date|sent|from|to|tel|(?:our )?ref|head ?teacher|principal)\b|^\w+ to:/i;
 const SUBJECT_LINE = /^(?:re|subject):\s/i;
 
-/** With no font data, a heading is known by its wording and its neighbours. */
+/** With no font data, a heading is known by its wording and its neighbors. */
 export function isHeading(
   { text, style, hasSpaceBefore }: TextFragment,
   fragments: Fragment[],

@@ -1,10 +1,10 @@
 import { mergeAudiences } from '../mentions/family';
 import { ALL_LEVELS } from '../mentions/parsers/parseLevels';
-import { intersects } from '../mentions/stems';
+import { hasIntersection } from '../mentions/stems';
 import { getToken, hasTag } from '../mentions/tokens';
 import type { Audience, Clause, Token } from '../mentions/types';
 import { hasDeadline } from './mood';
-import { listEarlierInLine } from './neighbours';
+import { listEarlierInLine } from './neighbors';
 import { isProse } from './phrases';
 import type { Source } from './types';
 
@@ -120,7 +120,9 @@ export function canOverlap(
 }
 
 function isDisjoint<Value>(first: Value[], second: Value[]): boolean {
-  return first.length > 0 && second.length > 0 && !intersects(first, second);
+  return (
+    first.length > 0 && second.length > 0 && !hasIntersection(first, second)
+  );
 }
 
 function announcesOwnEvent(clause: Clause): boolean {
@@ -135,7 +137,7 @@ function announcesOwnEvent(clause: Clause): boolean {
 }
 
 /** Whether an undated clause follows a date for each of several classes or years. */
-function followsRota(source: Source): boolean {
+function followsAudienceDates(source: Source): boolean {
   if (source.clause.dates.length > 0 || source.clause.tags.repeat) {
     return false;
   }
@@ -152,7 +154,7 @@ export function inheritAudience(source: Source): Audience | null {
   const isForEveryone =
     clause.tags.everyone &&
     (hasTag(clause.tokens.slice(0, 2), 'everyone') || !isProse(clause.tokens));
-  if (own || isForEveryone || followsRota(source)) {
+  if (own || isForEveryone || followsAudienceDates(source)) {
     return own ?? section.audience;
   }
   // A new event ends the reach of an audience, unless it opens the paragraph.

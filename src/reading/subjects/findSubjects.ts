@@ -43,7 +43,7 @@ function removeScheduleBounds(statements: Statement[]): Statement[] {
 }
 
 /** In a letter about one event, a section with no event of its own is about that one. */
-function adoptSections(
+function assignMainSubject(
   { sections, mainSubject, isNewsletter }: Outline,
   statements: Statement[],
 ): void {
@@ -91,7 +91,7 @@ export function* findSubjects({
   const current = mergeReturnDates(
     removeScheduleBounds(removeNews(stated, baseDate)),
   );
-  adoptSections(outline, current);
+  assignMainSubject(outline, current);
   const linked = yield* linkDeadlines(yield* linkEvents(current));
   return {
     statements: addHolidays(removeRedundancies(linked)),

@@ -6,7 +6,7 @@ import { mapInSlices, type Task } from '../tasks';
 import { findEvents } from './events/events';
 import { isEventWord } from './events/eventWords';
 import { hasDeadline } from './mood';
-import { listBefore } from './neighbours';
+import { listBefore } from './neighbors';
 import { findDemands } from './requests/demands';
 import { findKitList } from './requests/kitLists';
 import { createRequests } from './requests/requests';
@@ -118,12 +118,12 @@ function readClause(
   // "Be at school by 8am on Friday" sets a start time, not a deadline.
   const isStartTime = tags.time && tags.arrival;
   // "You will be notified by Friday" is the school's deadline.
-  const isPromise =
+  const isSchoolDeadline =
     ((tags.nonEvent && !tags.requestCue) || tags.refund) &&
     !tags.deadline &&
     !tags.obligation &&
     !tags.payVerb;
-  const isDeadline = hasDeadline(clause) && !isStartTime && !isPromise;
+  const isDeadline = hasDeadline(clause) && !isStartTime && !isSchoolDeadline;
   let demands = isBareHeading ? [] : findDemands(source, isDeadline);
   if (kitList.length > 0) {
     const objects =

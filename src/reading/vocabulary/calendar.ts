@@ -67,7 +67,7 @@ export const CALENDAR = {
   beforehand: `before, prior to, in advance of, ahead of, in time for`,
   urgent: `asap, as soon as possible, as soon as you can, immediately,
     urgently, straight away, right away, earliest convenience,
-    when you get a chance, when you get a moment, whenever you get a moment,
+    when you get a chance, when you get a moment,
     when you can`,
   /** Advice that always applies. */
   standing: `every day, each day, daily, everyday, at all times, always,

@@ -50,10 +50,10 @@ export const GRAMMAR = {
   /** Negates the words after it: "we will provide lunch". */
   provision: `will provide, will supply, provides, is providing, are providing,
     is paying, are paying, kindly paying, is covering, are covering,
-    will cover, already, centre supplies, center supplies, we supply,
+    will cover, already, we supply,
     we provide, be given, be provided with, agreed to pay, agreed to cover,
     agreed to fund, agreed to contribute, offered to pay, is contributing,
-    are contributing, subsidising, subsidizing`,
+    are contributing, subsidising, subsidizing, centre supplies, center supplies`,
   obligation: `please, pls, plz, kindly, must, should, need to, needs to,
     have to, has to, are to, is to, remember, remember to, dont forget,
     do not forget, make sure, be sure, ensure, ask, asks, asked, asking,

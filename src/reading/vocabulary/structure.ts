@@ -35,7 +35,7 @@ export const STRUCTURE = {
     departure time, return time, reason, comment, trip dates, event date,
     start date, date of session, session date, date of event`,
   /** In a heading with no event noun, names the sender and not the subject. */
-  organisation: `friends of, pta, pto, ptfa, pac, trust, governing body, district`,
+  organization: `friends of, pta, pto, ptfa, pac, trust, governing body, district`,
   /** Says nothing about which outing it modifies. */
   plainModifier: `educational, school, class`,
   /** Over lone weekdays, makes them weekly. */
@@ -67,7 +67,7 @@ export const STRUCTURE = {
   boilerplate: `unsubscribe, uses cookies, do not reply, you are receiving,
     tags, view in browser, sent from my, registered in england,
     registered charity, all rights reserved, intended only for, privacy policy,
-    ©, hesitate, click accept, in error, reply stop, not monitored, automated`,
+    ©, hesitate, in error, reply stop, not monitored, automated, click accept`,
   /** The number after one of these is not a day or a time. */
   counter: `issue, number, vol, volume, term, week, page, paper, unit, period, phase,
     chapter, instalment, installment, payment, newsletter, bulletin, edition`,
@@ -87,13 +87,12 @@ export const STRUCTURE = {
     kind of, this half term, next half term, last half term, each half term,
     per half term, half a term, school day, all day, as normal, first come,
     first aid, why not, cant wait, cannot wait, dont miss, do not miss,
-    dont worry, not yet, not already, havent already, top tips, in time,
-    arrive in time, in due course, hand in hand, up to date, out of date,
-    take part in, not to be missed, no matter, if you can, if possible,
-    if you wish, last call, last call for, day before, night before,
-    week before, be made, same date, same day, by then, by this date,
-    by that date, not yet received, not yet had, issued a, issued an,
-    issued with, records show, not included, bringing it down,
-    bringing the cost, brings the cost, bringing the total, brings the total,
-    paid for by, paid for from`,
+    dont worry, not yet, not already, top tips, in time, in due course,
+    hand in hand, up to date, out of date, take part in, not to be missed,
+    no matter, if you can, if possible, if you wish, last call, last call for,
+    day before, night before, week before, be made, same date, same day,
+    by then, by this date, by that date, not yet received, not yet had,
+    issued a, issued an, issued with, records show, not included,
+    bringing it down, bringing the cost, brings the cost, bringing the total,
+    brings the total, paid for by, paid for from`,
 };

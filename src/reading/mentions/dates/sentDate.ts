@@ -81,7 +81,7 @@ function readDateline(
     return null;
   }
   const tags = collectTags(tokens);
-  const isLabelled = getToken(tokens, 0).tags.sentLabel;
+  const isLabeled = getToken(tokens, 0).tags.sentLabel;
   const isBySalutation = lines
     .slice(index + 1, index + 1 + MAX_SALUTATION_DISTANCE)
     .some(line => getToken(line.tokens, 0).tags.salutation);
@@ -100,14 +100,14 @@ function readDateline(
     (tokens.some(token => token.tags.noun && !token.tags.counter) &&
       !tags.newsletter &&
       !tags.schoolType) ||
-    (!isLabelled && getToken(tokens, dateIndex - 1).tags.preposition);
+    (!isLabeled && getToken(tokens, dateIndex - 1).tags.preposition);
   const hasYear = tokens[dateIndex]!.mention?.date?.first.year !== undefined;
   const isInHeader =
     index <= MAX_DATELINE_INDEX &&
     (hasYear ||
       tags.newsletter ||
       (index <= MAX_SALUTATION_DISTANCE && !tokens.some(isContentWord)));
-  if (isStatement || !(isLabelled || isBySalutation || isInHeader)) {
+  if (isStatement || !(isLabeled || isBySalutation || isInHeader)) {
     return null;
   }
   const date = readDate(tokens[dateIndex]!, order, today);

@@ -1,11 +1,11 @@
 import type { IsoDate } from '../../../types/dates';
 import type { ScheduleChange } from '../../../types/drafts';
 import { findNextWeekday } from '../../mentions/dates/calendarDates';
-import { intersects } from '../../mentions/stems';
+import { hasIntersection } from '../../mentions/stems';
 import { getToken, hasKey } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import { getDateIntroducer } from '../mood';
-import { listAfter, listBefore, measureProximity } from '../neighbours';
+import { listAfter, listBefore, measureProximity } from '../neighbors';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 import { findDeniedEvent } from './eventNames';
 import { classifyTags } from './eventTypes';
@@ -110,14 +110,14 @@ function keepsDate({ sentence: { tags, tokens } }: Clause): boolean {
 /** Moves or cancels `former`. Returns the statements that are now obsolete. */
 function changeEvent(
   former: EventStatement,
-  neighbours: Statement[],
+  neighbors: Statement[],
 ): Statement[] {
   const previousDate = former.date?.date ?? null;
-  const events = neighbours.filter(other => other.kind === 'event');
+  const events = neighbors.filter(other => other.kind === 'event');
   const restatements = events.filter(
     other =>
       other.date?.date === previousDate &&
-      (intersects(other.stems, former.stems) ||
+      (hasIntersection(other.stems, former.stems) ||
         other.clause.line === other.section.heading),
   );
   const successor = events.find(
@@ -140,9 +140,9 @@ function changeEvent(
 /** Gives a request the later date of "extended from 4 May to 11 May". */
 function extendDeadline(
   request: RequestStatement,
-  neighbours: Statement[],
+  neighbors: Statement[],
 ): Statement[] {
-  const successor = neighbours.find(
+  const successor = neighbors.find(
     ({ clause, date }) =>
       date &&
       clause !== request.clause &&
@@ -202,7 +202,7 @@ export function applyScheduleChanges(
   const obsolete = new Set<Statement>();
   statements.forEach((statement, index) => {
     if (formers.has(statement)) {
-      const neighbours = [
+      const neighbors = [
         ...listAfter(statements, index),
         ...listBefore(statements, index),
       ].filter(
@@ -210,8 +210,8 @@ export function applyScheduleChanges(
       );
       const replaced =
         statement.kind === 'event'
-          ? changeEvent(statement, neighbours)
-          : extendDeadline(statement, neighbours);
+          ? changeEvent(statement, neighbors)
+          : extendDeadline(statement, neighbors);
       replaced.forEach(other => obsolete.add(other));
     } else {
       statement.change ??= findMove(statement, baseDate);

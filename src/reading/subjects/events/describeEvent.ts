@@ -1,8 +1,8 @@
-import { intersects, listStems } from '../../mentions/stems';
-import { tokenize } from '../../mentions/tokenize';
+import { hasIntersection, listStems } from '../../mentions/stems';
+import { tokenizeText } from '../../mentions/tokenize';
 import type { Clause } from '../../mentions/types';
 import { hasDeadline } from '../mood';
-import { listBefore } from '../neighbours';
+import { listBefore } from '../neighbors';
 import { isProse, renderPhrase } from '../phrases';
 import type { EventName, EventStatement, EventType, Source } from '../types';
 import { nameEvent } from './eventNames';
@@ -17,7 +17,7 @@ export type EventDescription = Pick<
 
 /** "Performances" heads several events, and is part of the name of none. */
 export function isPluralEvent(topic: string): boolean {
-  return /^\S+s$/.test(topic) && tokenize(topic).some(isEventWord);
+  return /^\S+s$/.test(topic) && tokenizeText(topic).some(isEventWord);
 }
 
 /** Describes a closure, an early finish, or the start or end of a term. */
@@ -175,7 +175,7 @@ export function describeEvent(source: Source): EventDescription {
     topic &&
     name &&
     needsTopic(source, name) &&
-    !intersects(listStems(topic), listStems(name.text));
+    !hasIntersection(listStems(topic), listStems(name.text));
   return {
     type:
       name?.form === 'destination' || name?.form === 'place'

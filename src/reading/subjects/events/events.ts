@@ -4,7 +4,7 @@ import { hasKey } from '../../mentions/tokens';
 import type { Audience, Clause, DateMention } from '../../mentions/types';
 import { findAudience, inheritAudience, WHOLE_SCHOOL } from '../audiences';
 import { getDateIntroducer, isSubmission } from '../mood';
-import { getListTags, listFollowingDetails } from '../neighbours';
+import { getListTags, listFollowingDetails } from '../neighbors';
 import { isProse } from '../phrases';
 import { createStatementId } from '../statementIds';
 import type { EventStatement, EventType, Schedule, Source } from '../types';

@@ -6,7 +6,7 @@ import {
 } from '../../../utils/dates';
 import { FRIDAY } from '../../mentions/dates/resolveDate';
 import { compareDates } from '../links/inheritance';
-import { listAround } from '../neighbours';
+import { listAround } from '../neighbors';
 import type { EventStatement, Statement } from '../types';
 
 /** The longest summer holiday. */
@@ -22,10 +22,10 @@ function findAdjacentWeekday(date: IsoDate, step: 1 | -1): IsoDate {
 
 function findHoliday(
   lastDay: EventStatement,
-  neighbours: EventStatement[],
+  neighbors: EventStatement[],
 ): EventStatement | null {
   const { date } = lastDay;
-  const later = neighbours
+  const later = neighbors
     .filter(event => event.isClear && compareDates(event, lastDay) > 0)
     .sort(compareDates);
   const returnDate = later.find(event => event.type === 'termStart')?.date

@@ -1,9 +1,10 @@
 import { getToken, isSeparator } from '../../mentions/tokens';
-import { listAround, listBefore } from '../neighbours';
+import { listAround, listBefore } from '../neighbors';
 import { isProse, renderPhrase, splitSegments } from '../phrases';
 import type { EventName, Section, Source } from '../types';
-import { nameEventByPosition, nameEventInProse } from './eventNames';
+import { nameEventInProse } from './eventNames';
 import { classifyTags } from './eventTypes';
+import { nameEventByPosition } from './positionalNames';
 
 const UNNAMED_OUTING =
   /^(?:(?:field|school|class) )?(?:trip|visit|excursion|tour)(?! to)\b/i;

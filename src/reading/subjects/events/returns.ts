@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../../../utils/dates';
-import { listBefore, measureProximity } from '../neighbours';
+import { listBefore, measureProximity } from '../neighbors';
 import type { Statement } from '../types';
 import { isSchoolDayType } from './events';
 import { classifyTags } from './eventTypes';

@@ -8,7 +8,7 @@ import type {
   Token,
 } from '../../mentions/types';
 import { hasDeadline, isSubmission } from '../mood';
-import { listEarlierInLine, listFollowingDetails } from '../neighbours';
+import { listEarlierInLine, listFollowingDetails } from '../neighbors';
 import type { Source } from '../types';
 
 /** Returns the time of `date` in a list of dates, else the clause's first time. */

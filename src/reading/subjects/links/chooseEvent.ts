@@ -1,8 +1,8 @@
-import { intersects, listStems } from '../../mentions/stems';
+import { hasIntersection, listStems } from '../../mentions/stems';
 import type { Audience } from '../../mentions/types';
 import { isSpecific } from '../audiences';
 import { nameEventInProse } from '../events/eventNames';
-import { findClosest, measureProximity, SAME_LINE } from '../neighbours';
+import { findClosest, measureProximity, SAME_LINE } from '../neighbors';
 import { isProse } from '../phrases';
 import type { EventStatement, RequestStatement } from '../types';
 import { compareDates } from './inheritance';
@@ -27,7 +27,7 @@ function isOnSameDay(
   event: EventStatement,
 ): boolean {
   return request.schedule
-    ? intersects(request.schedule.weekdays, event.schedule?.weekdays ?? [])
+    ? hasIntersection(request.schedule.weekdays, event.schedule?.weekdays ?? [])
     : request.date !== null && request.date.date === event.date?.date;
 }
 
@@ -47,7 +47,7 @@ function isSelfContained({ kind, date, schedule }: RequestStatement): boolean {
 }
 
 /** Whether an event in another paragraph, under no topic, is what `request` is for. */
-function isSameMatter(
+function hasSameSubject(
   request: RequestStatement,
   event: EventStatement,
   eventCount: number,
@@ -90,7 +90,7 @@ function chooseDistantEvent(
       ({ type }) => type === 'outing' && request.action === 'pack',
     );
     const event = findClosest(request, outings) ?? closest;
-    return isSameMatter(request, event, related.length) ? event : null;
+    return hasSameSubject(request, event, related.length) ? event : null;
   }
   // The request is for the subject's main event, not for an aside such as a meeting.
   const main = clear.filter(

@@ -12,7 +12,7 @@ export function attachEvent(
   return {
     ...request,
     event,
-    // Kit stands in for its repeating event, so it carries the event's change.
+    // Kit replaces its repeating event, so it carries the event's change.
     change:
       request.change ??
       (event.schedule && request.kind === 'kit' ? event.change : null),

@@ -1,6 +1,6 @@
 import { getToken, isContentWord } from '../../mentions/tokens';
 import { hasDirective } from '../mood';
-import { findClosest } from '../neighbours';
+import { findClosest } from '../neighbors';
 import { isLumpSum } from '../requests/charges';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 import { takeDeadline, takeEventDate } from './inheritance';
@@ -16,9 +16,9 @@ function sumMinorUnits(charges: RequestStatement[]): number {
 /** Whether `charge` is a line of a bill: "Ticket £10, coach £5, total £15". */
 export function isLineItem(
   charge: RequestStatement,
-  neighbours: RequestStatement[],
+  neighbors: RequestStatement[],
 ): boolean {
-  const undated = [charge, ...neighbours].filter(
+  const undated = [charge, ...neighbors].filter(
     other => other.amountToken && !other.date,
   );
   const total = undated.find(other => other.clause.tags.total);
@@ -87,7 +87,7 @@ function isAskedFor(
 }
 
 /** Whether `charge` is a rate, such as "£2 a day", that no payment repeats with. */
-function isTariff(
+function isUnusedRate(
   { clause, amountToken, event }: RequestStatement,
   payments: RequestStatement[],
 ): boolean {
@@ -158,7 +158,7 @@ export function linkCharge(
     other => section.subject.topic || (event && other.event === event),
   );
   if (
-    isTariff(charge, payments) ||
+    isUnusedRate(charge, payments) ||
     (!isOnlyAmount && !isAskedFor(charge, hasDatedCharge))
   ) {
     return { ...charge, isClear: false };

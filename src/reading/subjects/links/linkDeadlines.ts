@@ -9,7 +9,7 @@ import {
   measureProximity,
   SAME_LINE,
   SAME_SUBJECT,
-} from '../neighbours';
+} from '../neighbors';
 import type { RequestStatement, Statement } from '../types';
 import { compareDates, takeDeadline, takeEventDate } from './inheritance';
 import { isLineItem, linkCharge } from './linkCharges';
@@ -23,7 +23,7 @@ function isApplication({ action, trigger }: RequestStatement): boolean {
   return action === 'apply' || trigger.key.startsWith('application');
 }
 
-/** Under no topic, separate entries of a list are separate matters. */
+/** Under no topic, separate entries of a list are separate subjects. */
 function isInReach(
   request: RequestStatement,
   other: RequestStatement,
@@ -49,14 +49,14 @@ function isSameDebt(
   request: RequestStatement,
   other: RequestStatement,
 ): boolean {
-  const [charge, plea] = request.amountToken
+  const [charge, paymentRequest] = request.amountToken
     ? [request, other]
     : [other, request];
   return Boolean(
     charge.amountToken &&
-      plea.kind === 'money' &&
-      !plea.amountToken &&
-      plea.clause.tags.urgent &&
+      paymentRequest.kind === 'money' &&
+      !paymentRequest.amountToken &&
+      paymentRequest.clause.tags.urgent &&
       !isDated(other) &&
       measureProximity(request, other) >= SAME_LINE,
   );
@@ -71,12 +71,12 @@ function linkKit(
     request,
     dated.filter(other => other.kind === 'kit' || !hasDeadline(other.clause)),
   );
-  const isSameMatter =
+  const hasSameSubject =
     kit &&
     !request.clause.tags.standing &&
     (measureProximity(request, kit) >= SAME_LINE ||
       request.section.subject.topic);
-  return isSameMatter ? takeDeadline(request, kit) : request;
+  return hasSameSubject ? takeDeadline(request, kit) : request;
 }
 
 /** Whether a request with no deadline is due on the day of its event. */
@@ -108,9 +108,9 @@ function hasOtherPurpose(
 /** Dates a form, homework, or a request to pay that states no amount. */
 function linkSubmission(
   request: RequestStatement,
-  neighbours: RequestStatement[],
+  neighbors: RequestStatement[],
 ): RequestStatement | null {
-  const restatement = neighbours.find(
+  const restatement = neighbors.find(
     other =>
       other.kind === request.kind && (isDated(other) || other.amountToken),
   );
@@ -122,7 +122,7 @@ function linkSubmission(
     return null;
   }
   // A form goes with the first of several payments.
-  const deadlines = neighbours
+  const deadlines = neighbors
     .filter(
       other =>
         isDated(other) &&
@@ -144,22 +144,22 @@ function linkSubmission(
 /** Returns `null` if another request already covers `request`. */
 function linkRequest(
   request: RequestStatement,
-  neighbours: RequestStatement[],
+  neighbors: RequestStatement[],
   absorbed: Set<Statement>,
 ): RequestStatement | null {
-  const debt = neighbours.find(other => isSameDebt(request, other));
+  const debt = neighbors.find(other => isSameDebt(request, other));
   if (debt || request.clause.tags.urgent) {
     return debt ? linkDebt(request, debt) : request;
   }
-  const dated = neighbours.filter(isDated);
+  const dated = neighbors.filter(isDated);
   if (request.amountToken) {
-    return isLineItem(request, neighbours)
+    return isLineItem(request, neighbors)
       ? null
       : linkCharge(request, dated, absorbed);
   }
   return request.kind === 'kit'
     ? linkKit(request, dated)
-    : linkSubmission(request, neighbours);
+    : linkSubmission(request, neighbors);
 }
 
 /**
@@ -172,7 +172,7 @@ export function* linkDeadlines(statements: Statement[]): Task<Statement[]> {
     if (statement.kind === 'event' || isDated(statement)) {
       return statement;
     }
-    const neighbours = [
+    const neighbors = [
       ...listAfter(statements, index),
       ...listBefore(statements, index),
     ]
@@ -183,7 +183,7 @@ export function* linkDeadlines(statements: Statement[]): Task<Statement[]> {
           isApplication(other) === isApplication(statement) &&
           canOverlap(statement.audience, other.audience),
       );
-    return linkRequest(statement, neighbours, absorbed) ?? [];
+    return linkRequest(statement, neighbors, absorbed) ?? [];
   });
   return linked.flat().filter(statement => !absorbed.has(statement));
 }

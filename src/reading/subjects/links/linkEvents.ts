@@ -1,4 +1,4 @@
-import { intersects } from '../../mentions/stems';
+import { hasIntersection } from '../../mentions/stems';
 import { hasKey } from '../../mentions/tokens';
 import { mapInSlices, type Task } from '../../tasks';
 import { canOverlap } from '../audiences';
@@ -8,7 +8,7 @@ import {
   measureProximity,
   SAME_LINE,
   SAME_SENTENCE,
-} from '../neighbours';
+} from '../neighbors';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 import { chooseEvent } from './chooseEvent';
 import { attachEvent, compareDates, takeEventDate } from './inheritance';
@@ -46,7 +46,7 @@ function isVariant(
   ) {
     return false;
   }
-  const hasSameName = intersects(event.stems, other.stems);
+  const hasSameName = hasIntersection(event.stems, other.stems);
   if (proximity === SAME_LINE) {
     return (
       other.clause.line === event.clause.line &&
@@ -88,7 +88,7 @@ function isSentAhead(
     next.date !== null &&
     next.clause.line.index - request.clause.line.index <= 1 &&
     !request.clause.tags.sameDay &&
-    (intersects(next.objects, request.objects) ||
+    (hasIntersection(next.objects, request.objects) ||
       /^(?:costume|outfit|kit|item|suppl|donation|cloth)/i.test(
         next.objects[0] ?? '',
       ))

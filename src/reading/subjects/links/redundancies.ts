@@ -1,17 +1,17 @@
 import { addDaysToDate } from '../../../utils/dates';
 import { isTitleLike } from '../../mentions/lines';
-import { intersects } from '../../mentions/stems';
-import { tokenize } from '../../mentions/tokenize';
+import { hasIntersection } from '../../mentions/stems';
+import { tokenizeText } from '../../mentions/tokenize';
 import { collectTags } from '../../mentions/tokens';
-import { listAround } from '../neighbours';
+import { listAround } from '../neighbors';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 
 /** Whether the kit for `event` says all that a parent needs: "Wear PJs for Pajama Day". */
 function isCoveredByKit(
   event: EventStatement,
-  neighbours: Statement[],
+  neighbors: Statement[],
 ): boolean {
-  const kit = neighbours
+  const kit = neighbors
     .filter(other => other.kind !== 'event')
     .filter(
       other =>
@@ -22,7 +22,7 @@ function isCoveredByKit(
     return !event.time && kit.some(request => request.schedule);
   }
   const nameTags = collectTags(
-    kit.length > 0 ? tokenize(event.name?.text ?? '') : [],
+    kit.length > 0 ? tokenizeText(event.name?.text ?? '') : [],
   );
   const isThemeDay =
     event.type === 'occasion' &&
@@ -41,7 +41,10 @@ function isCoveredByKit(
 }
 
 /** Whether `event` is the week of other statements, as "Spirit Week" is of its days. */
-function isUmbrella(event: EventStatement, neighbours: Statement[]): boolean {
+function containsOtherEvents(
+  event: EventStatement,
+  neighbors: Statement[],
+): boolean {
   const { date, clause, type } = event;
   if (
     !date ||
@@ -51,7 +54,7 @@ function isUmbrella(event: EventStatement, neighbours: Statement[]): boolean {
     return false;
   }
   const endDate = date.endDate ?? addDaysToDate(date.date, 6);
-  const days = neighbours.filter(
+  const days = neighbors.filter(
     other =>
       other.kind === 'event' &&
       other.date &&
@@ -59,7 +62,8 @@ function isUmbrella(event: EventStatement, neighbours: Statement[]): boolean {
       other.date.precision !== 'week' &&
       other.date.date >= date.date &&
       other.date.date <= endDate &&
-      (clause.line.type === 'heading' || intersects(event.stems, other.stems)),
+      (clause.line.type === 'heading' ||
+        hasIntersection(event.stems, other.stems)),
   );
   return days.length >= (date.precision === 'week' ? 1 : 2);
 }
@@ -67,11 +71,11 @@ function isUmbrella(event: EventStatement, neighbours: Statement[]): boolean {
 /** Whether a deadline that names nothing repeats that of a request, as a slip's title does. */
 function isRepeatedDeadline(
   { action, date }: RequestStatement,
-  neighbours: Statement[],
+  neighbors: Statement[],
 ): boolean {
   return (
     action === 'meetDeadline' &&
-    neighbours.some(
+    neighbors.some(
       other =>
         other.kind !== 'event' &&
         other.action !== action &&
@@ -83,10 +87,10 @@ function isRepeatedDeadline(
 /** Removes the statements that others already put on the list. */
 export function removeRedundancies(statements: Statement[]): Statement[] {
   return statements.filter((statement, index) => {
-    const neighbours = listAround(statements, index);
+    const neighbors = listAround(statements, index);
     return statement.kind === 'event'
-      ? !isCoveredByKit(statement, neighbours) &&
-          !isUmbrella(statement, neighbours)
-      : !isRepeatedDeadline(statement, neighbours);
+      ? !isCoveredByKit(statement, neighbors) &&
+          !containsOtherEvents(statement, neighbors)
+      : !isRepeatedDeadline(statement, neighbors);
   });
 }

@@ -6,7 +6,7 @@ import {
 } from '../../mentions/tokens';
 import type { Line, Token } from '../../mentions/types';
 import { isEventWord } from '../events/eventWords';
-import { takeWhile } from '../neighbours';
+import { takeWhile } from '../neighbors';
 import {
   getNounPhrase,
   isProse,
@@ -60,7 +60,7 @@ function isGeneric(phrase: Token[]): boolean {
           tags.diaryHeading ||
           tags.timetable ||
           namesSchool ||
-          ((tags.organisation || tags.paymentMethod) && !tags.noun))),
+          ((tags.organization || tags.paymentMethod) && !tags.noun))),
   );
 }
 
@@ -71,7 +71,7 @@ function getSubjectPhrase(segment: Token[]): Token[] {
   );
   const subject = verbIndex > 0 ? segment.slice(0, verbIndex) : segment;
   const tags = collectTags(subject);
-  const isChatter =
+  const isNonTopic =
     isProse(subject) ||
     (!tags.noun &&
       (tags.honorific ||
@@ -82,10 +82,10 @@ function getSubjectPhrase(segment: Token[]): Token[] {
         (tags.preposition && hasKey(subject, 'our', 'your'))));
   const eventIndex = segment.findIndex(isEventWord);
   const isAboutEvent =
-    eventIndex >= 0 && (isChatter || eventIndex >= subject.length);
+    eventIndex >= 0 && (isNonTopic || eventIndex >= subject.length);
   const phrase = isAboutEvent
     ? getNounPhrase(segment, eventIndex)
-    : trimPhrase(isChatter ? [] : subject);
+    : trimPhrase(isNonTopic ? [] : subject);
   // "Camp information" and "Disco reminder" are about the camp and the disco.
   const suffix = takeWhile(
     [...phrase].reverse(),

@@ -1,7 +1,7 @@
 import { getToken, hasKey, hasTag } from '../../mentions/tokens';
 import type { Clause, Sentence, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/tags';
-import { takeWhile } from '../neighbours';
+import { takeWhile } from '../neighbors';
 
 export const COPULAS = new Set(['is', 'are', 'cost', 'costs', 'costing']);
 const ESTIMATE_MARKERS = new Set(['from', 'about']);
@@ -11,7 +11,7 @@ const UNIT_PRICE_MARKERS = new Set(['at', '@']);
 const CUE_WINDOW = 4;
 
 /** Whether the words after the amount at `index` deny a charge: "£4 in credit". */
-function isExcusedAfter(tokens: Token[], index: number): boolean {
+function hasNonChargeCueAfter(tokens: Token[], index: number): boolean {
   const phrase = takeWhile(
     tokens.slice(index + 1, index + 1 + CUE_WINDOW),
     ({ tags, key }) =>
@@ -25,7 +25,7 @@ function isExcusedAfter(tokens: Token[], index: number): boolean {
 }
 
 /** Whether the nearest cue before the amount at `index` denies a charge: "we raised £86". */
-function isExcusedBefore(tokens: Token[], index: number): boolean {
+function hasNonChargeCueBefore(tokens: Token[], index: number): boolean {
   for (let cursor = index - 1; cursor >= 0; cursor--) {
     const { tags, key } = tokens[cursor]!;
     const previous = getToken(tokens, cursor - 1);
@@ -58,8 +58,8 @@ export function isCharge(tokens: Token[], index: number): boolean {
     Boolean(mention?.amount?.minorUnits) &&
     !isNegated &&
     !ESTIMATE_MARKERS.has(getToken(tokens, index - 1).key) &&
-    !isExcusedAfter(tokens, index) &&
-    !isExcusedBefore(tokens, index)
+    !hasNonChargeCueAfter(tokens, index) &&
+    !hasNonChargeCueBefore(tokens, index)
   );
 }
 

@@ -1,7 +1,7 @@
 import { getToken, hasKey, isContentWord } from '../../mentions/tokens';
 import type { Clause } from '../../mentions/types';
 import { hasDirective } from '../mood';
-import { listBefore } from '../neighbours';
+import { listBefore } from '../neighbors';
 import type { Demand, Source } from '../types';
 import { describeForm, findFormDemand, findWorkDemand } from './formDemand';
 import { findKitDemand } from './kitDemand';

@@ -1,16 +1,12 @@
-import { intersects } from '../../mentions/stems';
-import { findTagIndex, getToken, hasKey } from '../../mentions/tokens';
+import { hasIntersection } from '../../mentions/stems';
+import { findTagIndex } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/tags';
 import { findDirective, hasDeadline, isConditional } from '../mood';
-import { getPhraseIntroducer, isProse, renderPhrase } from '../phrases';
+import { getPhraseIntroducer, renderPhrase } from '../phrases';
 import type { Action, Demand } from '../types';
-import {
-  findDirectObject,
-  isClothing,
-  isKit,
-  listKitPhrases,
-} from './kitPhrases';
+import { impliesRequest, isDated } from './impliedKit';
+import { findDirectObject, isClothing, listKitPhrases } from './kitPhrases';
 
 interface KitVerb {
   tag: Tag;
@@ -20,15 +16,8 @@ interface KitVerb {
 }
 
 const MAX_ALTERNATIVES_LENGTH = 28;
-const MIN_LIST_LENGTH = 3;
 /** Is carried to school unless a verb says to wear it. */
 const CARRIED_CLOTHING = /kits?$|^swim/;
-
-function isDated({ dates, tags }: Clause): boolean {
-  return Boolean(
-    dates.length > 0 || tags.repeat || tags.sameDay || tags.urgent,
-  );
-}
 
 function hasChildSubject({ tokens }: Clause, verb: Token): boolean {
   const subject = tokens.slice(0, tokens.indexOf(verb));
@@ -125,62 +114,6 @@ function createKitDemand(
   return { kind: 'kit', action, trigger, objects, wornObjects };
 }
 
-/** Whether a clause is only the names of kit: "4 May: tins", "Full uniform". */
-function isKitFragment(
-  { tags, tokens, line, dates }: Clause,
-  kitCount: number,
-): boolean {
-  const isFragment =
-    !isProse(tokens) &&
-    !tags.amount &&
-    !tags.past &&
-    !tags.generalVerb &&
-    !hasKey(tokens, 'by');
-  const namesEvent =
-    tags.eventNoun ||
-    tags.outingNoun ||
-    tags.periodNoun ||
-    tags.nonEvent ||
-    tags.time;
-  const isLabel = tags.detailLabel && kitCount === 1;
-  const isInstruction =
-    line.type !== 'heading' &&
-    (tags.clothingNoun || kitCount >= MIN_LIST_LENGTH);
-  return (
-    isFragment && !namesEvent && !isLabel && (dates.length > 0 || isInstruction)
-  );
-}
-
-/** Whether kit is asked for with no verb: "Wellies, please", "hats are welcome". */
-function impliesRequest(clause: Clause): boolean {
-  const { tags, tokens } = clause;
-  const first = tokens[0]!.tags;
-  const kitCount = tokens.filter(isKit).length;
-  const isField =
-    first.detailLabel &&
-    first.noun &&
-    getToken(tokens, 1).key === ':' &&
-    tokens.slice(1).some(isKit);
-  const isPlea =
-    tags.obligation &&
-    !tags.generalVerb &&
-    !first.negator &&
-    (isDated(clause) || !tags.auxiliary || tags.possession);
-  const isList =
-    hasKey(tokens, ':') &&
-    kitCount > MIN_LIST_LENGTH &&
-    !tags.past &&
-    !tags.amount;
-  const isDressCode = tags.clothingNoun && tags.permission;
-  return (
-    isField ||
-    isPlea ||
-    isList ||
-    isDressCode ||
-    isKitFragment(clause, kitCount)
-  );
-}
-
 /** Returns the objects of the verb at `index`, among and beyond the known `phrases`. */
 function listVerbObjects(
   clause: Clause,
@@ -217,7 +150,8 @@ function listVerbObjects(
   return [costume, object]
     .filter(
       other =>
-        other.length > 0 && !after.some(phrase => intersects(phrase, other)),
+        other.length > 0 &&
+        !after.some(phrase => hasIntersection(phrase, other)),
     )
     .concat(after);
 }

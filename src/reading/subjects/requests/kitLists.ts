@@ -1,7 +1,7 @@
 import { isTitleLike } from '../../mentions/lines';
 import { getToken } from '../../mentions/tokens';
 import type { Clause, Line } from '../../mentions/types';
-import { takeWhile } from '../neighbours';
+import { takeWhile } from '../neighbors';
 import { isProse } from '../phrases';
 import type { Source } from '../types';
 import { isKit } from './kitPhrases';
@@ -10,7 +10,7 @@ const MAX_LIST_CLAUSE_COUNT = 80;
 
 function isListEntry(line: Line): boolean {
   const { type, tokens } = line;
-  const isOtherMatter = tokens.some(
+  const hasOtherSubject = tokens.some(
     ({ tags }, index) =>
       (tags.date && getToken(tokens, index - 1).key !== 'for') ||
       tags.repeat ||
@@ -19,7 +19,7 @@ function isListEntry(line: Line): boolean {
       tags.formNoun,
   );
   return (
-    !isOtherMatter &&
+    !hasOtherSubject &&
     (type === 'listItem' ||
       type === 'tableRow' ||
       !isProse(tokens) ||

@@ -2,7 +2,7 @@ import type { DateMention } from '../../mentions/types';
 import { inheritAudience } from '../audiences';
 import { findClauseTime } from '../events/times';
 import { getDateIntroducer, hasDeadline } from '../mood';
-import { listAfter } from '../neighbours';
+import { listAfter } from '../neighbors';
 import { createStatementId } from '../statementIds';
 import type { Demand, RequestStatement, Schedule, Source } from '../types';
 import { findTheme } from './themes';

@@ -2,7 +2,7 @@ import type { Clause, Token } from '../../mentions/types';
 import { nameEventInProse } from '../events/eventNames';
 import { classifyTags } from '../events/eventTypes';
 import { isEventWord } from '../events/eventWords';
-import { listEarlierInLine } from '../neighbours';
+import { listEarlierInLine } from '../neighbors';
 import {
   getNounPhrase,
   getObjectPhrase,

@@ -4,7 +4,7 @@ import { isProse } from './phrases';
 import type { Source } from './types';
 
 /** Rules look no further than this, so reading time is linear in the text. */
-const MAX_NEIGHBOUR_COUNT = 16;
+const MAX_NEIGHBOR_COUNT = 16;
 
 /** Returns the elements before `index`, nearest first. */
 export function listBefore<Element>(
@@ -12,7 +12,7 @@ export function listBefore<Element>(
   index: number,
 ): Element[] {
   return elements
-    .slice(Math.max(0, index - MAX_NEIGHBOUR_COUNT), index)
+    .slice(Math.max(0, index - MAX_NEIGHBOR_COUNT), index)
     .reverse();
 }
 
@@ -20,7 +20,7 @@ export function listAfter<Element>(
   elements: Element[],
   index: number,
 ): Element[] {
-  return elements.slice(index + 1, index + 1 + MAX_NEIGHBOUR_COUNT);
+  return elements.slice(index + 1, index + 1 + MAX_NEIGHBOR_COUNT);
 }
 
 /** Returns the elements before `index` and then those after it, each nearest first. */
