@@ -70,7 +70,7 @@ describe('a one-off item that a later letter restates', () => {
 test.each([
   ['Pay for swimming hats', 'Pay for swimming'],
   ['Pay for football club', 'Pay for football trip'],
-  ['Send money to school', 'Send money to school'],
+  ['Make payment', 'Make payment'],
 ])(
   '"%s" keeps its amount when a later letter adds "%s"',
   async (title, laterTitle) => {

@@ -2,7 +2,7 @@ const toWordSet = (words: string) => new Set(words.trim().split(/\s+/));
 
 const STOP_WORDS = toWordSet(`
   a an and at back by for from in is its of on our s the to with your
-  bring complete fill hand pack pay remember return send sign signed take wear
+  bring complete fill hand make pack pay remember return send sign signed take wear
   child children class due please reminder school year
   canceled cancelled date moved new no postponed rearranged rescheduled
 `);
