@@ -9,6 +9,10 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 async function findSeriousViolations(preview) {
   await preview.waitUntilIdle();
+  // A closed sheet stays mounted until its exit animation ends.
+  if ((await preview.sheet.count()) === 0) {
+    await expect(preview.app.locator('[role=dialog]')).toHaveCount(0);
+  }
   const { violations } = await new AxeBuilder({ page: preview.page })
     .include('#phone')
     // Runs every rule in this page, instead of opening another for each scan.
