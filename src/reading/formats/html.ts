@@ -51,7 +51,12 @@ export async function parseHtml(
 
 /** Embedded pictures and fonts can be most of a saved page. */
 function removeDataUrls(html: string): string {
-  return html.replace(/;base64,[\w+/=]+/g, '');
+  // Matching megabytes with a quantifier can overflow the backtracking stack.
+  const [head, ...parts] = html.split(';base64,');
+  return [
+    head,
+    ...parts.map(part => part.slice(part.search(/[^\w+/=]|$/))),
+  ].join('');
 }
 
 interface InheritedStyle {
