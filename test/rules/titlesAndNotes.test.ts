@@ -20,6 +20,11 @@ test.each([
     'Bring ingredients',
   ],
   ['Please let Mrs Jones know by 18 January.', 'Reply to school'],
+  [
+    'Please sign and return Sam’s reading record by Friday.',
+    'Return reading record',
+  ],
+  ['Please pay £3 for the zoo by 3 March.', 'Pay for zoo'],
   ['Please email the office by 20 January.', 'Reply to school'],
   [
     'Arbor: your meal account balance is -£4.20. Please top up as soon as possible.',

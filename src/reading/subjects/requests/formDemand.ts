@@ -66,6 +66,15 @@ export function describeForm(
   };
 }
 
+/** Returns the object of "sign and return Sam's planner", if it has one. */
+function listReturnedObjects({ tokens, line }: Clause): string[] {
+  const verbIndex = findTagIndex(tokens, 'deliverVerb');
+  const ownerLength = getToken(tokens, verbIndex + 1).tags.audience ? 1 : 0;
+  const object =
+    verbIndex < 0 ? [] : getObjectPhrase(tokens, verbIndex + ownerLength);
+  return object.length > 0 ? [renderPhrase(line, object)] : [];
+}
+
 /** Finds a request to sign, return, book, order, register, apply or reply. */
 export function findFormDemand(
   clause: Clause,
@@ -118,7 +127,7 @@ export function findFormDemand(
       kind: 'form',
       action: 'return',
       trigger: tokens[signIndex]!,
-      objects: [],
+      objects: listReturnedObjects(clause),
     };
   }
   for (const [tag, action] of ACTION_BY_NOUN) {

@@ -29,7 +29,9 @@ function findStatedPurpose({ tokens, line }: Clause): string | null {
     .find(object =>
       object.some(
         token =>
-          (isEventWord(token) && token.key !== 'session') || isThemeNoun(token),
+          (isEventWord(token) && token.key !== 'session') ||
+          isThemeNoun(token) ||
+          (token.tags.placeNoun && !token.tags.venueNoun),
       ),
     );
   return phrase ? renderPhrase(line, phrase) : null;
