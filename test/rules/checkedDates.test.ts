@@ -23,6 +23,14 @@ test.each([
     'Your appointment is confirmed for 9 February at 16:20.',
     ['event 02-09 16:20'],
   ],
+  [
+    'Swimming is every Friday. Don’t forget goggles + £1 for the locker!',
+    ['money 01-08', 'kit 01-08'],
+  ],
+  [
+    'Photos are on 27 January. If you have a child in Nursery, come early. Orders must be placed by 10 February.',
+    ['event 01-27', 'form 02-10'],
+  ],
   ['The cake sale is 22nd after school.', ['event 01-22']],
   [
     'The exams take place between Monday 7 June and Friday 18 June.',

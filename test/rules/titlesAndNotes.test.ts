@@ -25,6 +25,13 @@ test.each([
     'Return reading record',
   ],
   ['Please pay £3 for the zoo by 3 March.', 'Pay for zoo'],
+  ['Please pay £3 for the flowers fund by 3 March.', 'Pay flowers fund'],
+  ['Please pay £3 for the locker by 3 March.', 'Pay for locker'],
+  ['Robins class assembly is on 3 March.', 'Class assembly'],
+  [
+    'Individual and sibling photographs are on 3 March.',
+    'Individual and sibling photographs',
+  ],
   ['Please email the office by 20 January.', 'Reply to school'],
   [
     'Arbor: your meal account balance is -£4.20. Please top up as soon as possible.',

@@ -16,6 +16,8 @@ const NON_ADDRESSEE_SUFFIXES = new Set([
   'classroom',
   'playground',
   'included',
+  'sibling',
+  'siblings',
   'block',
   'gate',
   'door',
@@ -168,8 +170,12 @@ export function inheritAudience(source: Source): Audience | null {
       earlier.tags.past &&
       !earlier.tags.nonPast &&
       !earlier.line.tokens[0]!.tags.audience;
+    const isAside =
+      earlier.tags.condition &&
+      !opensParagraph &&
+      earlier.sentence !== clause.sentence;
     const audience =
-      earlier.tags.audience && isInReach && !isNews
+      earlier.tags.audience && isInReach && !isNews && !isAside
         ? findAudience(earlier.tokens)
         : null;
     if (audience) {

@@ -148,6 +148,17 @@ export function getNounPhrase(tokens: Token[], index: number): Token[] {
   return tokens.slice(findPhraseStart(tokens, index), endIndex);
 }
 
+/** Extends "dietary forms" to "medical and dietary forms". */
+export function addPairedModifier(tokens: Token[], phrase: Token[]): Token[] {
+  const index = tokens.indexOf(phrase[0]!);
+  const isPaired =
+    phrase.length > 1 &&
+    getToken(tokens, index - 1).key === 'and' &&
+    /(?:al|ary)$/.test(getToken(tokens, index - 2).key) &&
+    !tokens[index - 2]!.tags.noun;
+  return isPaired ? [...tokens.slice(index - 2, index), ...phrase] : phrase;
+}
+
 /** Returns the noun phrase after the verb or preposition at `index`. */
 export function getObjectPhrase(tokens: Token[], index: number): Token[] {
   let startIndex = index + 1;

@@ -170,7 +170,10 @@ function parseName(
   const token = getToken(tokens, index);
   const previous = getToken(tokens, index - 1);
   const next = getToken(tokens, index + 1);
-  const endIndex = index + (next.tags.classWord ? 2 : 1);
+  // In "Robins class assembly", "class" is part of the event's name.
+  const includesClassWord =
+    next.tags.classWord && !getToken(tokens, index + 2).tags.eventNoun;
+  const endIndex = index + (includesClassWord ? 2 : 1);
   const value = names.audienceByKey.get(token.key);
   if (!value) {
     const isClass =

@@ -1,6 +1,11 @@
 import { getToken, hasTag, isContentWord } from '../../mentions/tokens';
 import type { Clause, Token } from '../../mentions/types';
-import { getNounPhrase, getObjectPhrase, renderPhrase } from '../phrases';
+import {
+  addPairedModifier,
+  getNounPhrase,
+  getObjectPhrase,
+  renderPhrase,
+} from '../phrases';
 import type { EventName } from '../types';
 import { isDiaryEntry, nameEntry } from './entryNames';
 import { classifySchoolDay, classifyTags } from './eventTypes';
@@ -98,7 +103,8 @@ function nameEventAt(clause: Clause, index: number): EventName | null {
   ) {
     return null;
   }
-  const phrase = addComplement(tokens, nounPhrase);
+  const phrase = addComplement(tokens, addPairedModifier(tokens, nounPhrase));
+
   if (
     token.key.includes(' ') ||
     phrase.some(word => word !== token && isQualifier(word))

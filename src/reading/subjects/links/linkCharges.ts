@@ -2,6 +2,7 @@ import { getToken, isContentWord } from '../../mentions/tokens';
 import { hasDirective } from '../mood';
 import { findClosest } from '../neighbors';
 import { isLumpSum } from '../requests/charges';
+import { isListedWithKit } from '../requests/kitPhrases';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 import { takeDeadline, takeEventDate } from './inheritance';
 
@@ -128,7 +129,10 @@ function payAtEvent(
   const { rate, weekly } = charge.clause.tags;
   const dated = takeEventDate(charge, event);
   const isPerSession =
-    (rate || weekly) && !isLumpSum(charge.clause, charge.amountToken);
+    (rate ||
+      weekly ||
+      isListedWithKit(charge.clause.tokens, charge.amountToken)) &&
+    !isLumpSum(charge.clause, charge.amountToken);
   return !event.schedule || isPerSession
     ? dated
     : {

@@ -5,6 +5,7 @@ import { listBefore } from '../neighbors';
 import type { Demand, Source } from '../types';
 import { describeForm, findFormDemand, findWorkDemand } from './formDemand';
 import { findKitDemand } from './kitDemand';
+import { isListedWithKit } from './kitPhrases';
 import { findMoneyDemand } from './moneyDemand';
 
 const ANAPHORS = new Set([
@@ -58,7 +59,7 @@ function findOwnDemands(clause: Clause, isDeadline: boolean): Demand[] {
   // Beside a form or a payment, a kit noun is usually what is ordered or paid for.
   const isKitAsked =
     kit &&
-    !kit.isImplied &&
+    (!kit.isImplied || isListedWithKit(clause.tokens, money?.amountToken)) &&
     kit.action !== 'buy' &&
     (!kit.trigger.tags.deliverVerb || kit.action === 'wear') &&
     !(form && isDeadline && kit.trigger.tags.need);

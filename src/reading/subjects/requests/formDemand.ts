@@ -3,6 +3,7 @@ import type { Clause } from '../../mentions/types';
 import type { Tag } from '../../vocabulary/tags';
 import { findDirective, hasDirective } from '../mood';
 import {
+  addPairedModifier,
   getNounPhrase,
   getObjectPhrase,
   getPhraseIntroducer,
@@ -48,21 +49,13 @@ export function describeForm(
       objects: purpose.length > 0 ? [renderPhrase(line, purpose)] : [],
     };
   }
-  // "Medical and dietary forms" is one noun phrase.
-  const startIndex = tokens.indexOf(phrase[0]!);
-  const modifier = getToken(tokens, startIndex - 2);
-  if (
-    phrase.length > 1 &&
-    getToken(tokens, startIndex - 1).key === 'and' &&
-    /(?:al|ary)$/.test(modifier.key)
-  ) {
-    phrase.unshift(modifier, tokens[startIndex - 1]!);
-  }
   return {
     kind: 'form',
     action: isReturned ? 'return' : 'complete',
     trigger,
-    objects: trigger.tags.slipPart ? [] : [renderPhrase(line, phrase)],
+    objects: trigger.tags.slipPart
+      ? []
+      : [renderPhrase(line, addPairedModifier(tokens, phrase))],
   };
 }
 

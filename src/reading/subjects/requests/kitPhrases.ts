@@ -140,3 +140,15 @@ export function findDirectObject(tokens: Token[], verbIndex: number): Token[] {
         !getToken(tokens, index + 2).tags.determiner));
   return isAdjective ? [] : object;
 }
+
+/** Whether `amountToken` ends a list of kit: "goggles and £1 for the locker". */
+export function isListedWithKit(
+  tokens: Token[],
+  amountToken: Token | undefined,
+): boolean {
+  const index = amountToken ? tokens.indexOf(amountToken) : -1;
+  return (
+    getToken(tokens, index - 1).tags.conjunction === true &&
+    isKit(getToken(tokens, index - 2))
+  );
+}

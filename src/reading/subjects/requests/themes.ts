@@ -1,7 +1,7 @@
 import type { Clause, Token } from '../../mentions/types';
 import { nameEventInProse } from '../events/eventNames';
 import { classifyTags } from '../events/eventTypes';
-import { isEventWord } from '../events/eventWords';
+import { isEventWord, isNameWord } from '../events/eventWords';
 import { listEarlierInLine } from '../neighbors';
 import {
   getNounPhrase,
@@ -21,25 +21,25 @@ function isThemeNoun({ tags, isNegated }: Token): boolean {
 }
 
 /** Returns what a request is for in its own words: "the deposit for the ski trip". */
-function findStatedPurpose({ tokens, line }: Clause): string | null {
+function findStatedPurpose(
+  { tokens, line }: Clause,
+  isPurposeWord: (token: Token) => boolean,
+): string | null {
   const phrase = tokens
     .map(({ key }, index) =>
       key === 'for' || key === 'towards' ? getObjectPhrase(tokens, index) : [],
     )
-    .find(object =>
-      object.some(
-        token =>
-          (isEventWord(token) && token.key !== 'session') ||
-          isThemeNoun(token) ||
-          (token.tags.placeNoun && !token.tags.venueNoun),
-      ),
-    );
+    .find(object => object.some(isPurposeWord));
   return phrase ? renderPhrase(line, phrase) : null;
 }
 
 /** Returns the nearest event or thing that the paragraph of a request names. */
 export function findTheme(source: Source): string | null {
-  const stated = findStatedPurpose(source.clause);
+  const stated = findStatedPurpose(
+    source.clause,
+    token =>
+      (isEventWord(token) && token.key !== 'session') || isThemeNoun(token),
+  );
   if (stated) {
     return stated;
   }
@@ -68,5 +68,8 @@ export function findTheme(source: Source): string | null {
       return theme;
     }
   }
-  return null;
+  return findStatedPurpose(
+    source.clause,
+    token => isNameWord(token) && source.clause.tags.amount === true,
+  );
 }
