@@ -42,6 +42,7 @@ test.each([
   'A packed lunch is not needed.',
   'Please do not send any money.',
   'Lunch will be provided.',
+  'The zoo supplies helmets, boots and gloves.',
   'The Friends are paying £300 for the coach.',
 ])('"%s" asks for nothing', sentence => {
   expect(

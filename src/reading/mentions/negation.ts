@@ -1,7 +1,9 @@
+import { getTokenTags } from '../vocabulary/tags';
 import { getToken, isContentWord, isHyphen, isSeparator } from './tokens';
 import type { Token } from './types';
 
 const SCOPE_PUNCTUATION = new Set([',', '(', ')']);
+const PROVISION_TAGS = getTokenTags('functionWord', 'provision');
 
 function endsScope(tokens: Token[], index: number): boolean {
   const token = tokens[index]!;
@@ -21,6 +23,11 @@ function endsScope(tokens: Token[], index: number): boolean {
       key === 'we' ||
       (key === 'and' && !getToken(tokens, index + 1).tags.noun),
   );
+}
+
+function precedesKit(tokens: Token[], index: number): boolean {
+  const { kitNoun, clothingNoun } = getToken(tokens, index + 1).tags;
+  return Boolean(kitNoun || clothingNoun);
 }
 
 /** Negates the subject of the waiver at `index`: "lunch and drinks are provided". */
@@ -58,6 +65,9 @@ export function markNegation(sentence: Token[]): void {
   let scopeStart = 0;
   let isNegating = false;
   sentence.forEach((token, index) => {
+    if (token.tags.supplyWord && precedesKit(sentence, index)) {
+      token.tags = PROVISION_TAGS;
+    }
     if (endsScope(sentence, index)) {
       scopeStart = index + 1;
       isNegating = false;

@@ -78,6 +78,8 @@ export const EVENT_CUES = {
   /** Something other than the school that can be closed. */
   facilityNoun: `road, lane, gate, gates, car park, parking lot, entrance, portal,
     kitchen, canteen, tuckshop, shop, pool, library, office`,
+  /** A noun, but a verb of providing before kit: "the club supplies helmets". */
+  supplyWord: `supplies`,
   /** Can be sent or needed, but is not kit. */
   nonKitNoun: `email, message, text, help, helper, helpers, volunteer,
     volunteers, time, access, friend, friends, family, details, information,

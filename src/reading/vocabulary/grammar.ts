@@ -53,7 +53,7 @@ export const GRAMMAR = {
     will cover, already, we supply,
     we provide, be given, be provided with, agreed to pay, agreed to cover,
     agreed to fund, agreed to contribute, offered to pay, is contributing,
-    are contributing, subsidising, subsidizing, centre supplies, center supplies`,
+    are contributing, subsidising, subsidizing`,
   obligation: `please, pls, plz, kindly, must, should, need to, needs to,
     have to, has to, are to, is to, remember, remember to, dont forget,
     do not forget, make sure, be sure, ensure, ask, asks, asked, asking,

@@ -53,11 +53,11 @@ export const AMOUNT_CUES = {
     prize, prizes, win, voucher, vouchers, worth, in credit, refund, refunded,
     fine, fines, fined, penalty, reduction, discount, saving, more than, up to,
     maximum, max, subsidy, put in, thanks to, thank you for, last year,
-    last years, was, were, spent, paid so far, come through, rrp, in the shops,
+    last years, was, were, spent, paid so far, come through, rrp,
     less, budget, has paid, have paid, you paid, income, earn, late fee,
     late collection, contributed, off, lost, cleared,
     gift of, valued, refunds, reimbursed, remains, put, receives,
-    likely, estimated, replacement, to replace, comes back, token, who paid,
+    likely, estimated, replacement, to replace, token, who paid,
     already paid, already received, rather than, received, after which,
     after this date, postage`,
   /** Stands between a full price and the price to pay. */

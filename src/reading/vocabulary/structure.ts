@@ -93,6 +93,6 @@ export const STRUCTURE = {
     day before, night before, week before, be made, same date, same day,
     by then, by this date, by that date, not yet received, not yet had,
     issued a, issued an, issued with, records show, not included,
-    bringing it down, bringing the cost, brings the cost, bringing the total,
+    bringing the cost, brings the cost, bringing the total,
     brings the total, paid for by, paid for from`,
 };

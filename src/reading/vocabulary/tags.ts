@@ -75,7 +75,7 @@ const GROUP_TAGS = {
     'wholeSchool',
     'commonClassName',
   ],
-  negation: ['negator', 'waiver', 'provision'],
+  negation: ['negator', 'waiver', 'provision', 'supplyWord'],
   requestCue: [
     ...(Object.keys({ ...REQUEST_NOUNS, ...REQUEST_VERBS }) as BasicTag[]),
     'need',
