@@ -9,7 +9,7 @@ import { assessCandidate } from './confidence';
 import { groupDuplicates, mergeGroup } from './duplicates';
 import { createEventTitle } from './eventTitles';
 import { createNotes, getSentenceText } from './notes';
-import { listRequestTitles } from './requestTitles';
+import { generateRequestTitles } from './requestTitles';
 import { getSubjectName } from './subjectNames';
 import { fitTitle, MAX_DRAFT_TITLE_LENGTH } from './wording';
 
@@ -57,8 +57,8 @@ export function* createDrafts(
       id,
       title: fitTitle(
         isEvent
-          ? [() => createEventTitle(statement)]
-          : listRequestTitles(statement, subject),
+          ? [createEventTitle(statement)]
+          : generateRequestTitles(statement, subject),
       ),
       kind: statement.kind,
       subject,

@@ -4,12 +4,12 @@ import { isClothing, isKit } from '../subjects/requests/kitPhrases';
 import type { Action, RequestStatement } from '../subjects/types';
 import { quoteClause } from './eventTitles';
 import { getSentenceText } from './notes';
-import { listSubjectForms } from './subjectNames';
+import { generateSubjectForms } from './subjectNames';
 import { fillTemplate } from './templates';
 import { sharesStem, uncapitalizePhrase } from './wording';
 
-/** Builds a title only when the more informative ones before it are too long. */
-type TitleBuilder = () => string;
+/** Lazy, so that a title is built only when those before it are too long. */
+type Titles = Generator<string, void, void>;
 type Template = Action | 'payFor' | 'dressAs' | 'placeOrder';
 
 const MAX_TITLE_OBJECT_COUNT = 3;
@@ -83,40 +83,37 @@ function describeObjects(
 }
 
 /** Drops words of the subject before objects, and objects before the whole subject. */
-function listObjectTitles(
+function* generateObjectTitles(
   request: RequestStatement,
-  subjects: string[],
-): TitleBuilder[] {
-  const titles = request.objects
-    .slice(0, MAX_TITLE_OBJECT_COUNT)
-    .map((_, index) => describeObjects(request, index + 1))
-    .reverse();
+  subjectName: string | null,
+): Titles {
+  const maxCount = Math.min(request.objects.length, MAX_TITLE_OBJECT_COUNT);
   // A title keeps one thing to wear and one to bring, even if its subject must go.
   const wornCount = request.wornObjects?.length ?? 0;
-  const isMixed = wornCount > 0 && wornCount < request.objects.length;
-  return [
-    ...(isMixed ? titles.slice(0, -1) : titles).flatMap(title =>
-      subjects.map(subject => () => addSubject(title, subject)),
-    ),
-    ...titles.map(title => () => title),
-  ];
+  const minCount = wornCount > 0 && wornCount < request.objects.length ? 2 : 1;
+  for (let count = maxCount; count >= minCount; count--) {
+    for (const subject of generateSubjectForms(subjectName)) {
+      yield addSubject(describeObjects(request, count), subject);
+    }
+  }
+  for (let count = maxCount; count >= 1; count--) {
+    yield describeObjects(request, count);
+  }
 }
 
-function listCompoundTitles(
+function* generateCompoundTitles(
   template: Template,
   object: string,
-  subjects: string[],
-): TitleBuilder[] {
-  const combineWithSubject = (subject: string) => () =>
-    COMPOUNDABLE_SUBJECT.test(subject) &&
+  subjectName: string | null,
+): Titles {
+  for (const subject of generateSubjectForms(subjectName)) {
+    yield COMPOUNDABLE_SUBJECT.test(subject) &&
     PLAIN_OBJECT.test(object) &&
     !sharesStem(object, subject)
       ? describeAction(template, `${subject} ${object}`)
       : addSubject(describeAction(template, object), subject);
-  return [
-    ...subjects.map(combineWithSubject),
-    () => describeAction(template, object),
-  ];
+  }
+  yield describeAction(template, object);
 }
 
 /** Names one payment of "the remainder, in three instalments". */
@@ -132,7 +129,10 @@ function namePayment({ clause }: RequestStatement, object: string): string {
     : object.replace(PAYMENT_FOR_GOODS, '$1');
 }
 
-function listPaymentTitles(object: string, subjects: string[]): TitleBuilder[] {
+function* generatePaymentTitles(
+  object: string,
+  subjectName: string | null,
+): Titles {
   const tokens = tokenizeText(object);
   const { moneyNoun, instalmentNoun, ticketNoun } = collectTags(tokens);
 
@@ -141,20 +141,25 @@ function listPaymentTitles(object: string, subjects: string[]): TitleBuilder[] {
     ticketNoun ||
     (moneyNoun && tokens.length === 1 && !object.includes(' '))
   ) {
-    return listCompoundTitles(ticketNoun ? 'payFor' : 'pay', object, subjects);
+    yield* generateCompoundTitles(
+      ticketNoun ? 'payFor' : 'pay',
+      object,
+      subjectName,
+    );
+    return;
   }
   const isSubjectFuller =
-    subjects[0] &&
-    subjects[0].length > object.length &&
-    (sharesStem(object, subjects[0]) ||
+    subjectName &&
+    subjectName.length > object.length &&
+    (sharesStem(object, subjectName) ||
       (!moneyNoun &&
         (!tokens.some(isKit) || /^(?:book|gift|item)s$/.test(object))));
-  return [
-    ...(isSubjectFuller ? subjects : []).map(
-      subject => () => describeAction('payFor', subject),
-    ),
-    () => describeAction(moneyNoun ? 'pay' : 'payFor', object),
-  ];
+  if (isSubjectFuller) {
+    for (const subject of generateSubjectForms(subjectName)) {
+      yield describeAction('payFor', subject);
+    }
+  }
+  yield describeAction(moneyNoun ? 'pay' : 'payFor', object);
 }
 
 /** A title that named only the first of a recipe's ingredients would mislead. */
@@ -163,62 +168,55 @@ function listsIngredients({ clause, listEntries }: RequestStatement): boolean {
   return (text.match(MEASURE)?.length ?? 0) > 1;
 }
 
-/** Returns the titles that `request` could have, most informative first. */
-export function listRequestTitles(
+/** Yields the titles that `request` could have, most informative first. */
+export function* generateRequestTitles(
   request: RequestStatement,
   subjectName: string | null,
-): TitleBuilder[] {
+): Titles {
   const { action, kind, clause } = request;
   const object = request.objects[0] && uncapitalizePhrase(request.objects[0]);
-  const subjects = subjectName ? listSubjectForms(subjectName) : [];
   const describeAlone = () => fillTemplate(`drafts.withoutObject.${action}`);
-  if (action === 'meetDeadline') {
-    return [
-      () => describeAction(action, uncapitalizePhrase(quoteClause(clause))),
-    ];
-  }
-  if (kind === 'kit' && listsIngredients(request)) {
-    const objects = [fillTemplate('drafts.ingredients')];
-    return listObjectTitles({ ...request, action: 'bring', objects }, subjects);
-  }
-  if (
-    action === 'consent' ||
-    (!object && (kind === 'kit' || action === 'return'))
-  ) {
-    return [
-      ...(object && !subjectName ? [object] : subjects).map(
-        subject => () => addSubject(describeAlone(), subject),
-      ),
-      describeAlone,
-    ];
-  }
   const isSubjectEnough =
     action === 'register' ||
     action === 'reply' ||
     (action === 'book' &&
       (clause.tags.bookingNoun || /^places?$/.test(object ?? '')));
-  if (!object || (isSubjectEnough && subjectName)) {
-    return [
-      ...subjects.map(
-        subject => () =>
-          describeAction(
-            action === 'pay' &&
-              !tokenizeText(subject).every(({ tags }) => tags.moneyNoun)
-              ? 'payFor'
-              : action,
-            subject,
-          ),
-      ),
-      describeAlone,
-    ];
+  if (action === 'meetDeadline') {
+    yield describeAction(action, uncapitalizePhrase(quoteClause(clause)));
+  } else if (kind === 'kit' && listsIngredients(request)) {
+    const objects = [fillTemplate('drafts.ingredients')];
+    yield* generateObjectTitles(
+      { ...request, action: 'bring', objects },
+      subjectName,
+    );
+  } else if (
+    action === 'consent' ||
+    (!object && (kind === 'kit' || action === 'return'))
+  ) {
+    const subjects =
+      object && !subjectName ? [object] : generateSubjectForms(subjectName);
+    for (const subject of subjects) {
+      yield addSubject(describeAlone(), subject);
+    }
+    yield describeAlone();
+  } else if (!object || (isSubjectEnough && subjectName)) {
+    for (const subject of generateSubjectForms(subjectName)) {
+      const isPurpose =
+        action === 'pay' &&
+        !tokenizeText(subject).every(({ tags }) => tags.moneyNoun);
+      yield describeAction(isPurpose ? 'payFor' : action, subject);
+    }
+    yield describeAlone();
+  } else if (action === 'order' && request.trigger.key.endsWith('s')) {
+    yield describeAction('placeOrder', object);
+  } else if (kind === 'money') {
+    yield* generatePaymentTitles(namePayment(request, object), subjectName);
+  } else if (
+    kind === 'form' &&
+    (action === 'return' || action === 'complete')
+  ) {
+    yield* generateCompoundTitles(action, object, subjectName);
+  } else {
+    yield* generateObjectTitles(request, subjectName);
   }
-  if (action === 'order' && request.trigger.key.endsWith('s')) {
-    return [() => describeAction('placeOrder', object)];
-  }
-  if (kind === 'money') {
-    return listPaymentTitles(namePayment(request, object), subjects);
-  }
-  return kind === 'form' && (action === 'return' || action === 'complete')
-    ? listCompoundTitles(action, object, subjects)
-    : listObjectTitles(request, subjects);
 }

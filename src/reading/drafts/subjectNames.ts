@@ -72,25 +72,26 @@ export function getSubjectName(statement: Statement): string | null {
   );
 }
 
-/** Returns `subject` and its shorter forms: "Hill Farm trip", "farm trip", "trip". */
-export function listSubjectForms(subject: string): string[] {
+/** Yields `subject` and its shorter forms: "Hill Farm trip", "farm trip", "trip". */
+export function* generateSubjectForms(
+  subject: string | null,
+): Generator<string, void, void> {
+  if (!subject) {
+    return;
+  }
+  yield subject;
   // "Children in Need" is one phrase of the vocabulary, with no complement.
   const head =
     COMPLEMENT.test(subject) && hasTag(tokenizeText(subject), 'preposition')
       ? subject.replace(COMPLEMENT, '')
       : subject;
+  yield uncapitalizePhrase(head);
   const ending = head.split(' ').slice(-2).join(' ');
   const endingTokens = tokenizeText(ending);
   const isKindOfPlace = endingTokens[0]?.tags.placeNoun;
+  yield isKindOfPlace
+    ? ending.toLowerCase().replace(/^cent(?:re|er) /, '')
+    : head;
   const lastWord = endingTokens.at(-1);
-  return [
-    ...new Set([
-      subject,
-      uncapitalizePhrase(head),
-      isKindOfPlace
-        ? ending.toLowerCase().replace(/^cent(?:re|er) /, '')
-        : head,
-      lastWord?.tags.outingNoun ? lastWord.key : head,
-    ]),
-  ];
+  yield lastWord?.tags.outingNoun ? lastWord.key : head;
 }

@@ -23,10 +23,9 @@ export function uncapitalizePhrase(phrase: string): string {
 }
 
 /** Returns the first candidate that fits a title, else the last, shortened. */
-export function fitTitle(candidates: (() => string)[]): string {
+export function fitTitle(candidates: Iterable<string>): string {
   let title = '';
-  for (const createCandidate of candidates) {
-    title = createCandidate();
+  for (title of candidates) {
     if (title.length <= MAX_DRAFT_TITLE_LENGTH) {
       return capitalizePhrase(title);
     }

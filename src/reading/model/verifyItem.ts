@@ -78,7 +78,7 @@ export function* verifyItem(
 
   return {
     id,
-    title: fitTitle([() => item.title]),
+    title: fitTitle([item.title]),
     kind: item.kind,
     subject: null,
     childIds: source?.childIds ?? [],
