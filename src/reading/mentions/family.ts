@@ -2,6 +2,7 @@ import type { ChildProfile } from '../../types/drafts';
 import { parseLevels } from './parsers/parseLevels';
 import { splitWords } from './splitWords';
 import { tokenizeText } from './tokenize';
+import { replaceTokens } from './tokens';
 import type { Audience, ChildKeys, Line } from './types';
 
 const CLASS_NAME_FILLER =
@@ -47,10 +48,10 @@ export function removeSchoolLabel(line: Line, children: ChildKeys[]): Line {
       `${schoolName ?? ''} `.toLowerCase().startsWith(`${label} `),
     );
   return isSchool
-    ? {
-        ...line,
-        tokens: line.tokens.filter(({ start }) => start > labelLength),
-      }
+    ? replaceTokens(
+        line,
+        line.tokens.filter(({ start }) => start > labelLength),
+      )
     : line;
 }
 

@@ -13,7 +13,7 @@ import {
 import { markMentions, type ParserOptions } from './markMentions';
 import { collectAudienceNames } from './parsers/parseAudience';
 import { createDateScope, readClauses } from './readClauses';
-import { getToken } from './tokens';
+import { getToken, replaceTokens } from './tokens';
 import type { LetterMentions, Line } from './types';
 
 function markLines(lines: Line[], options: ParserOptions): Task<Line[]> {
@@ -31,7 +31,7 @@ function markLines(lines: Line[], options: ParserOptions): Task<Line[]> {
     ) {
       options.isUnderMonthHeading = false;
     }
-    return { index: line.index, type: line.type, text: line.text, tokens };
+    return replaceTokens(line, tokens);
   });
 }
 

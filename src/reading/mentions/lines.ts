@@ -4,7 +4,13 @@ import type { Task } from '../tasks';
 import { isYear } from './parsers/parseNumericDate';
 import { flattenTable, isMonthName } from './tables';
 import { tokenizeText } from './tokenize';
-import { CELL_SEPARATOR, getToken, hasKey, hasTag } from './tokens';
+import {
+  CELL_SEPARATOR,
+  createToken,
+  getToken,
+  hasKey,
+  hasTag,
+} from './tokens';
 import type { DateParts, Line, Token } from './types';
 
 /** Bounds the work between two yields. A page of prose is about this long. */
@@ -38,7 +44,9 @@ function flattenBlocks(blocks: Block[]): LineText[] {
       addText(block.type, block.text);
     }
   }
-  endTable();
+  if (rows.length > 0) {
+    endTable();
+  }
   return texts;
 }
 
@@ -56,17 +64,17 @@ export function* toLines(blocks: Block[]): Task<Line[]> {
   return lines;
 }
 
+function isMonthFiller(token: Token): boolean {
+  const { diaryHeading, preposition, punctuation } = token.tags;
+  return diaryHeading || preposition || punctuation || isYear(token);
+}
+
 /** Returns the month of a line such as "October 2027" or "Dates for October". */
 export function parseMonthHeading({ tokens }: Line): DateParts | null {
   const month =
     tokens.length <= MAX_MONTH_HEADING_TOKEN_COUNT &&
     tokens.find(token => token.tags.month);
-  const isFiller = (token: Token) =>
-    token.tags.diaryHeading ||
-    token.tags.preposition ||
-    token.tags.punctuation ||
-    isYear(token);
-  return month && tokens.every(token => token === month || isFiller(token))
+  return month && tokens.every(token => token === month || isMonthFiller(token))
     ? { month: month.value, year: tokens.find(isYear)?.value }
     : null;
 }
@@ -80,35 +88,39 @@ export function isTitleLike({ tokens, type }: Line): boolean {
   );
 }
 
+function isDay({ mention }: Token): boolean {
+  return mention?.date?.isWeek === false;
+}
+
 function isDateOnly({ tokens, text }: Line): boolean {
-  const isDay = ({ mention }: Token) => mention?.date?.isWeek === false;
   return (
     text.length <= MAX_DATE_HEADING_LENGTH &&
-    tokens.some(isDay) &&
-    tokens.every(token => isDay(token) || token.tags.punctuation)
+    tokens.every(token => isDay(token) || token.tags.punctuation) &&
+    tokens.some(isDay)
   );
 }
 
-/** Whether `line` is "Wed · Thu", whose columns did not survive extraction. */
-function isColumnHeader(line: Line): boolean {
-  const weekdays = line.tokens.filter(
+/** Whether a line of dates is "Wed · Thu", whose columns did not survive extraction. */
+function isColumnHeader({ tokens }: Line): boolean {
+  const weekdays = tokens.filter(
     ({ mention }) => mention?.date && !mention.date.first.day,
   );
-  return (
-    weekdays.length > 1 &&
-    isDateOnly(line) &&
-    !hasKey(line.tokens, ',', '/', '(')
-  );
+  return weekdays.length > 1 && !hasKey(tokens, ',', '/', '(');
+}
+
+function shiftToken(token: Token, offset: number): Token {
+  const { start, end, key, tags } = token;
+  const shifted = createToken(start + offset, end + offset, key, tags);
+  shifted.value = token.value;
+  shifted.isCapitalized = token.isCapitalized;
+  shifted.mention = token.mention;
+  return shifted;
 }
 
 function prefixLine(prefix: Line, line: Line): Line {
   const separator = ` ${CELL_SEPARATOR} `;
   const shiftTokens = (tokens: Line['tokens'], offset: number) =>
-    tokens.map(token => ({
-      ...token,
-      start: token.start + offset,
-      end: token.end + offset,
-    }));
+    tokens.map(token => shiftToken(token, offset));
   return {
     index: line.index,
     type: line.type === 'heading' ? 'heading' : 'listItem',
@@ -151,18 +163,19 @@ export function joinDateHeadings(lines: Line[]): Line[] {
     const isEntry =
       dateLine === lines[index - 1] ||
       (line.type === 'listItem' && !hasTag(line.tokens, 'date'));
+    const isDateLine = isDateOnly(line);
     const isWeekdayOfNext =
       next &&
-      isDateOnly(line) &&
+      isDateLine &&
       line.tokens[0]!.mention?.date?.first.day === undefined &&
       isDateOnly(next);
-    if (isWeekdayOfNext || isColumnHeader(line)) {
+    if (isWeekdayOfNext || (isDateLine && isColumnHeader(line))) {
       return;
     }
     if (dateLine && isEntry) {
       joined.push(prefixLine(dateLine, line));
     } else if (
-      isDateOnly(line) &&
+      isDateLine &&
       next &&
       !hasTag(next.tokens, 'date') &&
       !(previous && awaitsDate(previous, line))

@@ -4,7 +4,7 @@ import { parseAudience, type AudienceNames } from './parsers/parseAudience';
 import { parseDate } from './parsers/parseDate';
 import { parseRepeat } from './parsers/parseRepeat';
 import { parseTime } from './parsers/parseTime';
-import { getToken, isAttached } from './tokens';
+import { createToken, getToken, isAttached } from './tokens';
 import type { Line, Match, MentionValue, Token } from './types';
 
 export interface ParserOptions {
@@ -30,13 +30,19 @@ function toMention<Type extends keyof MentionValue>(
   type: Type,
   match: Match<MentionValue[Type]> | null,
 ): MentionMatch | null {
-  return (
-    match && {
-      value: { [type]: match.value },
-      endIndex: match.endIndex,
-      tags: TAGS_BY_MENTION_TYPE[type],
-    }
-  );
+  if (!match) {
+    return null;
+  }
+  // Every field is present, so that engines give all values one shape.
+  const value: MentionValue = {
+    date: undefined,
+    time: undefined,
+    amount: undefined,
+    audience: undefined,
+    repeat: undefined,
+  };
+  value[type] = match.value;
+  return { value, endIndex: match.endIndex, tags: TAGS_BY_MENTION_TYPE[type] };
 }
 
 /** Whether the number at `index` only counts something: "Issue 17". */
@@ -103,16 +109,14 @@ export function markMentions(line: Line, options: ParserOptions): Token[] {
     }
     if (match) {
       index = match.endIndex - 1;
-      marked.push({
-        start: token.start,
-        end: tokens[index]!.end,
-        key: '',
-        tags: match.tags,
-        value: 0,
-        isCapitalized: false,
-        isNegated: false,
-        mention: match.value,
-      });
+      const collapsed = createToken(
+        token.start,
+        tokens[index]!.end,
+        '',
+        match.tags,
+      );
+      collapsed.mention = match.value;
+      marked.push(collapsed);
     } else {
       marked.push(token);
     }

@@ -1,5 +1,6 @@
-import { getTokenTags, NO_TAGS } from '../vocabulary/tags';
+import { getTokenTags, NO_TAGS, type TokenTags } from '../vocabulary/tags';
 import { removeAccents } from './removeAccents';
+import { createToken } from './tokens';
 import type { Token } from './types';
 
 const LETTER = 'a-zß-öø-ž';
@@ -10,16 +11,16 @@ const ACCESS_CODE = String.raw`(?=[a-z\d]{6})(?:[a-z]{1,6}\d{1,4}){2,6}[a-z]{1,6
 const DOTTED_ABBREVIATION = String.raw`[a-z](?:\.[a-z]\b){1,4}`;
 const CONTRACTION = String.raw`['’](?:re|ll|ve|m)\b`;
 const WORD = String.raw`[${LETTER}]{1,40}(?:(?!${CONTRACTION})['’](?:[a-z]{1,20}|(?<=s.)))?|${CONTRACTION}`;
-/** Matches most words without trying the slower alternatives. */
-const PLAIN_WORD = String.raw`[a-z]{1,20}(?=[ ,]|\.? |\.?$)`;
 
+// These two match most tokens without the slower alternatives of WORD_PATTERN.
+const PLAIN_WORD_PATTERN = /[a-z]{1,20}(?=[ ,!?;)]|[.:]?(?: |$))/y;
+const PUNCTUATION_PATTERN = /[,.:;!?()/£$·]/y;
 const WORD_PATTERN = new RegExp(
-  `${PLAIN_WORD}|${LINK}|${ACCESS_CODE}|${DOTTED_ABBREVIATION}|${WORD}|\\d{1,20}|\\S`,
-  'g',
+  `${LINK}|${ACCESS_CODE}|${DOTTED_ABBREVIATION}|${WORD}|\\d{1,20}|\\S`,
+  'y',
 );
 const LINK_PATTERN = new RegExp(`^${LINK}`);
 const LETTER_PATTERN = new RegExp(`[${LETTER}]`);
-const PLAIN_WORD_PATTERN = /^[a-z]+$/;
 const DASHES = '‐‑‒–—―−';
 
 const NUMBER_TAGS = getTokenTags('number');
@@ -32,8 +33,8 @@ const VERB_BY_CONTRACTION: Record<string, string> = {
   m: 'am',
 };
 
-/** Sets the key and tags of a token that is not a plain word. */
-function classifyToken(token: Token): void {
+/** Sets the key and tags of a match of `WORD_PATTERN`. */
+function classifyToken(token: Token): Token {
   const { key } = token;
   if (
     key[0]! >= '0' &&
@@ -52,31 +53,54 @@ function classifyToken(token: Token): void {
     const letters = removeAccents(key).replace(/['’.]/g, '');
     token.key = /^['’]/.test(key) ? VERB_BY_CONTRACTION[letters]! : letters;
   }
+  return token;
+}
+
+/** Returns the token that the sticky `pattern` matches at `start`. */
+function matchToken(
+  text: string,
+  start: number,
+  pattern: RegExp,
+  tags: TokenTags,
+): Token | null {
+  pattern.lastIndex = start;
+  if (!pattern.test(text)) {
+    return null;
+  }
+  const end = pattern.lastIndex;
+  return createToken(start, end, text.slice(start, end), tags);
+}
+
+/** Returns `null` if the character at `start` is white space. */
+function readToken(lowerCaseText: string, start: number): Token | null {
+  const plain =
+    matchToken(lowerCaseText, start, PLAIN_WORD_PATTERN, NO_TAGS) ??
+    matchToken(lowerCaseText, start, PUNCTUATION_PATTERN, PUNCTUATION_TAGS);
+  if (plain) {
+    return plain;
+  }
+  const token = matchToken(lowerCaseText, start, WORD_PATTERN, NO_TAGS);
+  return token && classifyToken(token);
 }
 
 /** Splits `text` into links, words, runs of digits and single symbols. */
 export function splitWords(text: string): Token[] {
   // "İ" is the one letter whose lower case is longer, which would shift offsets.
   const lowerCaseText = text.replaceAll('İ', 'I').toLowerCase();
-  let end = 0;
-  return (lowerCaseText.match(WORD_PATTERN) ?? []).map(key => {
-    const start = lowerCaseText.indexOf(key, end);
-    end = start + key.length;
-    const token: Token = {
-      start,
-      end,
-      key,
-      tags: NO_TAGS,
-      value: 0,
-      isCapitalized:
-        text[start] !== key[0] &&
-        (key.length === 1 || text[start + 1] === key[1]),
-      isNegated: false,
-      mention: null,
-    };
-    if (!PLAIN_WORD_PATTERN.test(key)) {
-      classifyToken(token);
+  const words: Token[] = [];
+  let start = 0;
+  while (start < text.length) {
+    const initial = text[start];
+    const token = initial === ' ' ? null : readToken(lowerCaseText, start);
+    if (!token) {
+      start++;
+      continue;
     }
-    return token;
-  });
+    token.isCapitalized =
+      initial !== lowerCaseText[start] &&
+      (token.end === start + 1 || text[start + 1] === lowerCaseText[start + 1]);
+    words.push(token);
+    start = token.end;
+  }
+  return words;
 }

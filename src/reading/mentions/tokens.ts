@@ -4,8 +4,9 @@ import {
   NO_TAGS,
   type Tag,
   type Tags,
+  type TokenTags,
 } from '../vocabulary/tags';
-import type { Token } from './types';
+import type { Line, Token } from './types';
 
 /** Separates the cells of a table row in a line's text. */
 export const CELL_SEPARATOR = '·';
@@ -22,17 +23,35 @@ const RANGE_CONNECTORS = new Set([
 const LIST_CONNECTORS = new Set([',', 'and', '&', '+', 'or', '/']);
 const ORDINAL_SUFFIX = /^(?:st|nd|rd|th){1,2}$/;
 
+/** Every token is created here, so that engines give all tokens one shape. */
+export function createToken(
+  start: number,
+  end: number,
+  key: string,
+  tags: TokenTags,
+): Token {
+  return {
+    start,
+    end,
+    key,
+    tags,
+    value: 0,
+    isCapitalized: false,
+    isNegated: false,
+    mention: null,
+  };
+}
+
 /** Stands for the position before the first token or after the last. */
-export const BOUNDARY: Token = {
-  start: -1,
-  end: -1,
-  key: '',
-  tags: getTokenTags('punctuation'),
-  value: 0,
-  isCapitalized: false,
-  isNegated: false,
-  mention: null,
-};
+export const BOUNDARY = createToken(-1, -1, '', getTokenTags('punctuation'));
+
+/** Returns a copy of `line` with `tokens`. A spread would give it another shape. */
+export function replaceTokens(
+  { index, type, text }: Line,
+  tokens: Token[],
+): Line {
+  return { index, type, text, tokens };
+}
 
 /** Returns `BOUNDARY` if `index` is out of range. */
 export function getToken(tokens: Token[], index: number): Token {

@@ -9,5 +9,6 @@ export function splitLongText(text: string, maxLength: number): string[] {
     parts.push(part.slice(0, length).trim());
     start += length;
   }
-  return [...parts, text.slice(start).trim()];
+  parts.push(text.slice(start).trim());
+  return parts;
 }

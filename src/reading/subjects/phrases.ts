@@ -10,6 +10,7 @@ import type { Line, Token } from '../mentions/types';
 
 const MAX_MODIFIER_COUNT = 4;
 const MAX_ACRONYM_LENGTH = 4;
+const LOWER_CASE_LETTER = /[a-z]/;
 const LEADING_ACRONYM = /^(?:p\.?[ade]\.?|inset|mlk)(?= )/i;
 
 const SEGMENT_PUNCTUATION = new Set([...'·|•:-,;().!?[]']);
@@ -20,6 +21,11 @@ function toTitleCase(text: string): string {
     .replace(/(^|\s)(?!of |the |and |in |or |to )\S/g, initial =>
       initial.toUpperCase(),
     );
+}
+
+/** Tests for a common lower-case letter first, which is cheaper than converting. */
+function isUpperCase(text: string): boolean {
+  return !LOWER_CASE_LETTER.test(text) && text === text.toUpperCase();
 }
 
 function renderToken(
@@ -33,7 +39,7 @@ function renderToken(
     return key.toUpperCase();
   }
   const isEmphasis =
-    word === word.toUpperCase() &&
+    isUpperCase(word) &&
     !tags.mention &&
     (isUpperCasePhrase ||
       tags.functionWord ||
@@ -58,8 +64,7 @@ export function renderPhrase(line: Line, tokens: Token[]): string {
     tokens[tokens.length - 1]?.end ?? 0,
   );
   const isUpperCasePhrase =
-    source === source.toUpperCase() &&
-    (tokens.length > 1 || tokens[0]?.tags.noun === true);
+    isUpperCase(source) && (tokens.length > 1 || tokens[0]?.tags.noun === true);
   let phrase = '';
   tokens.forEach((token, index) => {
     const previous = getToken(tokens, index - 1);

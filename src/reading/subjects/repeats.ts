@@ -104,7 +104,7 @@ function isTimetable(
       (precision === 'weekday' &&
         (isHomeworkCycle(clause) || isInWeeklyList(source))) ||
       (precision === 'weekday' && section.headingTags.timetable) ||
-      (precision === 'weekday' && isRoutine(source) && isHabit),
+      (precision === 'weekday' && isHabit && isRoutine(source)),
   );
 }
 
@@ -114,7 +114,15 @@ function startsCourse(
   { date, endDate, precision }: DateMention,
 ): boolean {
   const { clause, section, index } = source;
-  if (!isRoutine(source) || precision === 'week' || hasDeadline(clause)) {
+  const isStart =
+    clause.tags.start ||
+    getDateIntroducer(clause, clause.dates[0]!).key === 'from';
+  if (
+    !(endDate || isStart) ||
+    precision === 'week' ||
+    !isRoutine(source) ||
+    hasDeadline(clause)
+  ) {
     return false;
   }
   if (endDate) {
@@ -124,11 +132,7 @@ function startsCourse(
     );
   }
   const nearby = section.clauses.slice(Math.max(0, index - 2), index + 4);
-  const isStart =
-    clause.tags.start ||
-    getDateIntroducer(clause, clause.dates[0]!).key === 'from';
   return (
-    isStart &&
     !nearby.some(other => other.tags.standing) &&
     nearby.some(
       other =>

@@ -1,6 +1,13 @@
 import type { IsoDate } from '../../../types/dates';
 import { addDaysToDate } from '../../../utils/dates';
-import { collectTags, findTagIndex, getToken, isContentWord } from '../tokens';
+import {
+  collectTags,
+  findTagIndex,
+  getToken,
+  hasTag,
+  isContentWord,
+  replaceTokens,
+} from '../tokens';
 import type { DateOrder, Line, Token } from '../types';
 import {
   applyDateOrder,
@@ -80,11 +87,20 @@ function readDateline(
   if (dateIndex < 0) {
     return null;
   }
-  const tags = collectTags(tokens);
   const isLabeled = getToken(tokens, 0).tags.sentLabel;
   const isBySalutation = lines
     .slice(index + 1, index + 1 + MAX_SALUTATION_DISTANCE)
     .some(line => getToken(line.tokens, 0).tags.salutation);
+  const hasYear = tokens[dateIndex]!.mention?.date?.first.year !== undefined;
+  const isInHeader =
+    index <= MAX_DATELINE_INDEX &&
+    (hasYear ||
+      hasTag(tokens, 'newsletter') ||
+      (index <= MAX_SALUTATION_DISTANCE && !tokens.some(isContentWord)));
+  if (!(isLabeled || isBySalutation || isInHeader)) {
+    return null;
+  }
+  const tags = collectTags(tokens);
   const isStatement =
     tags.deadline ||
     tags.obligation ||
@@ -101,13 +117,7 @@ function readDateline(
       !tags.newsletter &&
       !tags.schoolType) ||
     (!isLabeled && getToken(tokens, dateIndex - 1).tags.preposition);
-  const hasYear = tokens[dateIndex]!.mention?.date?.first.year !== undefined;
-  const isInHeader =
-    index <= MAX_DATELINE_INDEX &&
-    (hasYear ||
-      tags.newsletter ||
-      (index <= MAX_SALUTATION_DISTANCE && !tokens.some(isContentWord)));
-  if (isStatement || !(isLabeled || isBySalutation || isInHeader)) {
+  if (isStatement) {
     return null;
   }
   const date = readDate(tokens[dateIndex]!, order, today);
@@ -138,15 +148,15 @@ export function extractSentDate(
         order,
         today,
       );
-      return { ...line, tokens: tokens.slice(prefixLength) };
+      return replaceTokens(line, tokens.slice(prefixLength));
     }
     const date = readDateline(lines, index, order, today);
     sentDate ??= date;
     return date
-      ? {
-          ...line,
-          tokens: tokens.filter(({ tags }) => !tags.date && !tags.time),
-        }
+      ? replaceTokens(
+          line,
+          tokens.filter(({ tags }) => !tags.date && !tags.time),
+        )
       : line;
   });
   return { sentDate, lines: remaining.filter(line => line.tokens.length > 0) };

@@ -241,10 +241,9 @@ export function parseAudience(
   names: AudienceNames,
 ): Match<Audience> | null {
   const match = parseAudienceFields(line, index, names);
-  return (
-    match && {
-      value: { levels: [], classKeys: [], childIds: [], ...match.value },
-      endIndex: match.endIndex,
-    }
-  );
+  if (!match) {
+    return null;
+  }
+  const { levels = [], classKeys = [], childIds = [] } = match.value;
+  return { value: { levels, classKeys, childIds }, endIndex: match.endIndex };
 }

@@ -54,8 +54,9 @@ function appendYear(
 ): Match<DateParts> {
   const yearIndex = skipPunctuation(tokens, match.endIndex, ',•-');
   const year = getToken(tokens, yearIndex);
+  const { day, month } = match.value;
   return isYear(year)
-    ? { value: { ...match.value, year: year.value }, endIndex: yearIndex + 1 }
+    ? { value: { day, month, year: year.value }, endIndex: yearIndex + 1 }
     : match;
 }
 
@@ -75,8 +76,8 @@ function parseDayAndMonth(
     return (
       day &&
       appendYear(tokens, {
-        ...day,
-        value: { month: first.value, day: day.value },
+        value: { day: day.value, month: first.value },
+        endIndex: day.endIndex,
       })
     );
   }
@@ -130,8 +131,9 @@ export function parseDateParts(
     return { value: { weekday, modifier }, endIndex: index + 1 };
   }
   const isBracketed = getToken(tokens, nameEnd).key === '(';
+  rest.value.weekday = weekday;
   return {
-    value: { ...rest.value, weekday },
+    value: rest.value,
     endIndex: isBracketed ? skipKey(tokens, rest.endIndex, ')') : rest.endIndex,
   };
 }

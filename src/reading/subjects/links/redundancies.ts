@@ -6,6 +6,13 @@ import { collectTags } from '../../mentions/tokens';
 import { listAround } from '../neighbors';
 import type { EventStatement, RequestStatement, Statement } from '../types';
 
+function isThemeDay(name: string): boolean {
+  const tags = collectTags(tokenizeText(name));
+  return Boolean(
+    !tags.eventNoun && (tags.periodNoun || tags.clothingNoun || tags.styleNoun),
+  );
+}
+
 /** Whether the kit for `event` says all that a parent needs: "Wear PJs for Pajama Day". */
 function isCoveredByKit(
   event: EventStatement,
@@ -21,22 +28,15 @@ function isCoveredByKit(
   if (event.schedule) {
     return !event.time && kit.some(request => request.schedule);
   }
-  const nameTags = collectTags(
-    kit.length > 0 ? tokenizeText(event.name?.text ?? '') : [],
-  );
-  const isThemeDay =
+  return (
     event.type === 'occasion' &&
     !event.time &&
     !event.change &&
-    !nameTags.eventNoun &&
-    (nameTags.periodNoun || nameTags.clothingNoun || nameTags.styleNoun) ===
-      true;
-  return (
-    isThemeDay &&
     kit.some(
       request =>
         request.action === 'wear' && request.date?.date === event.date?.date,
-    )
+    ) &&
+    isThemeDay(event.name?.text ?? '')
   );
 }
 

@@ -41,6 +41,9 @@ export function isLabelWord(token: Token): boolean {
 
 /** Whether `phrase` names a part of a letter, a person or a school, and no subject. */
 function isGeneric(phrase: Token[]): boolean {
+  if (phrase.every(isLabelWord)) {
+    return true;
+  }
   const tags = collectTags(phrase);
   const namesEvent = tags.eventNoun || tags.outingNoun || tags.routineNoun;
   const namesSchool =
@@ -50,8 +53,7 @@ function isGeneric(phrase: Token[]): boolean {
     !phrase[0]!.tags.schoolType &&
     (!tags.noun || phrase[phrase.length - 1]!.tags.schoolType);
   return Boolean(
-    phrase.every(isLabelWord) ||
-      tags.salutation ||
+    tags.salutation ||
       tags.signOff ||
       tags.kitListLabel ||
       tags.bringVerb ||
@@ -109,7 +111,8 @@ export function findTopic(line: Line, tokens: Token[]): string | null {
   if (
     tokens[0]!.tags.deliverVerb ||
     (tokens[0]!.tags.completeVerb && !tokens[0]!.tags.noun) ||
-    tokens[0]!.tags.payVerb
+    tokens[0]!.tags.payVerb ||
+    tokens.every(isLabelWord)
   ) {
     return null;
   }

@@ -50,6 +50,9 @@ function chooseWorkOrKit(
 }
 
 function findOwnDemands(clause: Clause, isDeadline: boolean): Demand[] {
+  if (!clause.tags.requestCue && !isDeadline) {
+    return [];
+  }
   const form = findFormDemand(clause, isDeadline);
   const money = findMoneyDemand(clause, isDeadline);
   const kit = findKitDemand(clause, isDeadline);
