@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { createTestCore } from '../support/createTestCore';
 import { renderApp } from '../support/renderApp';
+import { isWriteStatement } from '../support/testDatabase';
 
 jest.useFakeTimers();
 
@@ -18,13 +19,27 @@ async function renderWeek() {
       fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }),
     );
   const setTime = time => runAndSettle(() => app.setTime(time));
-  return { haptics, runAccessibilityAction, setTime };
+  return { app, haptics, runAccessibilityAction, setTime };
 }
 
 test('the "complete" accessibility action completes the item', async () => {
   const { runAccessibilityAction } = await renderWeek();
   await runAccessibilityAction('complete');
   expect(screen.getByRole('checkbox', { name: 'PE kit' })).toBeChecked();
+});
+
+test('the checkbox is checked before the command settles', async () => {
+  const { app } = await renderWeek();
+  app.core.items.setItemsDone = () => new Promise(() => {});
+  fireEvent.press(screen.getByRole('checkbox', { name: 'PE kit' }));
+  expect(screen.getByRole('checkbox', { name: 'PE kit' })).toBeChecked();
+});
+
+test('the checkbox is cleared again when the write fails', async () => {
+  const { app, runAccessibilityAction } = await renderWeek();
+  app.database.failStatements(isWriteStatement);
+  await runAccessibilityAction('complete');
+  expect(screen.getByRole('checkbox', { name: 'PE kit' })).not.toBeChecked();
 });
 
 test('completing an item plays one haptic', async () => {

@@ -49,19 +49,21 @@ export function ChecklistRow({
 }: ChecklistRowProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const [isRemoving, setIsRemoving] = useState(false);
-  const isChecked = state === 'done' || isRemoving;
+  // Shown from the tap until the command settles, so that the row responds at once.
+  const [pendingChecked, setPendingChecked] = useState<boolean | null>(null);
+  const isChecked = pendingChecked ?? state === 'done';
   const isMuted = isChecked || state === 'projected';
 
   async function toggleRow() {
-    if (state !== 'overdue') {
-      await onToggle();
-    } else if (!isRemoving) {
-      setIsRemoving(true);
-      await new Promise<void>(resolve => setTimeout(resolve, REMOVAL_DELAY_MS));
-      await onToggle();
-      setIsRemoving(false);
+    if (pendingChecked !== null) {
+      return;
     }
+    setPendingChecked(!isChecked);
+    if (state === 'overdue') {
+      await new Promise<void>(resolve => setTimeout(resolve, REMOVAL_DELAY_MS));
+    }
+    await onToggle();
+    setPendingChecked(null);
   }
 
   const createAction = (
