@@ -1,5 +1,4 @@
 import {
-  createEmptyTags,
   getTokenTags,
   NO_TAGS,
   type Tag,
@@ -129,7 +128,8 @@ export function hasKey(tokens: Token[], ...keys: string[]): boolean {
 
 /** Returns the union of the tags of the tokens that are not negated. */
 export function collectTags(tokens: Token[]): Tags {
-  const tags = createEmptyTags();
+  // Holds only the tags that are present: Hermes copies a full set key by key.
+  const tags: Tags = Object.create(null);
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;
     const { list } = token.isNegated ? NO_TAGS : token.tags;

@@ -94,16 +94,12 @@ export interface TokenTags extends Tags {
   list: Tag[];
 }
 
-// Every set has every key, so engines give all sets one shape and cache lookups.
-const EMPTY_TAGS = Object.fromEntries(
-  [...Object.keys({ ...TABLES, ...GROUP_TAGS }), ...CLASS_TAGS, 'list'].map(
-    key => [key, undefined],
-  ),
-) as Tags;
-
-export function createEmptyTags(): Tags {
-  return { ...EMPTY_TAGS };
-}
+// Every token's set has every key, so V8 gives them one shape and caches lookups.
+const EMPTY_ENTRIES = [
+  ...Object.keys({ ...TABLES, ...GROUP_TAGS }),
+  ...CLASS_TAGS,
+  'list',
+].map(key => [key, undefined]);
 
 const tokenTagsByKey = new Map<string, TokenTags>();
 
@@ -115,7 +111,7 @@ export function getTokenTags(...members: Tag[]): TokenTags {
     const groups = Object.entries(GROUP_TAGS).filter(([, group]) =>
       group.some(tag => members.includes(tag)),
     );
-    tags = createEmptyTags() as TokenTags;
+    tags = Object.fromEntries(EMPTY_ENTRIES) as TokenTags;
     tags.list = [
       ...new Set([...members, ...groups.map(([group]) => group as Tag)]),
     ];
