@@ -142,6 +142,9 @@ function listNotes(statement: Statement): string[] {
       : [getSentenceText(statement.clause)];
   }
   const clauses = listInstructions(statement);
+  if (clauses.length === 0) {
+    return [];
+  }
   return [
     ...(statement.kind === 'money'
       ? labelFirstValue('paymentMethod', clauses.map(findPaymentMethod))
@@ -165,9 +168,8 @@ function listNotes(statement: Statement): string[] {
 
 /** Returns the kit list, place, way to pay, links and code of merged statements. */
 export function createNotes(statements: Statement[]): string | null {
-  return (
-    [...new Set(statements.flatMap(listNotes))]
-      .join('\n')
-      .slice(0, MAX_NOTES_LENGTH) || null
-  );
+  const notes = statements.flatMap(listNotes);
+  return notes.length > 0
+    ? [...new Set(notes)].join('\n').slice(0, MAX_NOTES_LENGTH)
+    : null;
 }

@@ -4,8 +4,20 @@ import type { Statement } from '../types';
 import { isSchoolDayType } from './events';
 import { classifyTags } from './eventTypes';
 
-const RETURN_WORDS =
-  /^(?:return|returns|returning|back|be back|come back|until|finish|finishes|finishing|ends|ending)$/;
+const RETURN_WORDS = new Set([
+  'return',
+  'returns',
+  'returning',
+  'back',
+  'be back',
+  'come back',
+  'until',
+  'finish',
+  'finishes',
+  'finishing',
+  'ends',
+  'ending',
+]);
 const MAX_STAY_DAY_COUNT = 21;
 
 /** Turns "and return on Sunday 25th" into the last day of the event before it. */
@@ -20,7 +32,7 @@ export function mergeReturnDates(statements: Statement[]): Statement[] {
       // "On Friday we walk to church, returning at noon" is an outing of its own.
       clause.tokens.some(
         ({ key, start }) =>
-          RETURN_WORDS.test(key) &&
+          RETURN_WORDS.has(key) &&
           (start < date.token.start || !classifyTags(clause.tags)),
       );
     const departure =

@@ -80,6 +80,9 @@ export function listSittings(source: Source): Sitting[] {
     .flatMap(clause =>
       clause.tokens.filter(({ tags }) => tags.audience || tags.time),
     );
+  if (mentions.length === 0) {
+    return [];
+  }
   const times = mentions.flatMap(token => token.mention?.time ?? []);
   const groups: Audience[][] = [];
   mentions.forEach(({ mention }, index) => {
