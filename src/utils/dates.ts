@@ -1,8 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { DateRange, IsoDate, TimeOfDay, Weekday } from '../types/dates';
 
@@ -34,17 +32,38 @@ export function toTimeOfDay(instant: Date): TimeOfDay {
   return lightFormat(instant, 'HH:mm');
 }
 
+/**
+ * Returns the timestamp of `date` at midnight UTC. Arithmetic on dates uses UTC,
+ * where all days have one length and Hermes needs no time zone lookups.
+ */
+function toUtcTimestamp(date: IsoDate): number {
+  return Date.UTC(
+    Number(date.slice(0, 4)),
+    Number(date.slice(5, 7)) - 1,
+    Number(date.slice(8, 10)),
+  );
+}
+
+/** Returns the date of `instant` in UTC. */
+export function toUtcIsoDate(instant: Date): IsoDate {
+  return instant.toISOString().slice(0, 10);
+}
+
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDays(toLocalDate(date), dayCount));
+  return toUtcIsoDate(
+    new Date(toUtcTimestamp(date) + dayCount * millisecondsInDay),
+  );
 }
 
 /** Returns a negative count when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+  return (
+    (toUtcTimestamp(endDate) - toUtcTimestamp(startDate)) / millisecondsInDay
+  );
 }
 
 export function getWeekday(date: IsoDate): Weekday {
-  return getISODay(toLocalDate(date)) as Weekday;
+  return (new Date(toUtcTimestamp(date)).getUTCDay() || 7) as Weekday;
 }
 
 /** Returns the Monday of the week that contains `date`. */

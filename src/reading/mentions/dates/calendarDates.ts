@@ -4,7 +4,7 @@ import {
   addDaysToDate,
   countDaysBetween,
   getWeekday,
-  toIsoDate,
+  toUtcIsoDate,
 } from '../../../utils/dates';
 import type { DateOrder, DateParts } from '../types';
 
@@ -30,8 +30,8 @@ export function createDate(
   month: number,
   day: number,
 ): IsoDate | null {
-  const instant = new Date(year, month - 1, day);
-  return instant.getDate() === day ? toIsoDate(instant) : null;
+  const instant = new Date(Date.UTC(year, month - 1, day));
+  return instant.getUTCDate() === day ? toUtcIsoDate(instant) : null;
 }
 
 export function applyDateOrder(parts: DateParts, order: DateOrder): DateParts {
