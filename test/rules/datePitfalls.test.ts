@@ -105,3 +105,9 @@ test('"next Friday" is in next week, and the nearer Friday is offered', () => {
     },
   ]);
 });
+
+test('a payment term too long to be a date leaves the payment undated', () => {
+  expect(
+    readDrafts('Payment of £5 is due within 99999999999 days.'),
+  ).toMatchObject([{ kind: 'money', dueDate: null }]);
+});

@@ -9,6 +9,7 @@ import {
 } from '../types';
 
 const COMMON_YEAR = 2001;
+const MAX_PAYMENT_TERM_DAY_COUNT = 365;
 
 function createMatch(
   first: DateParts,
@@ -44,7 +45,8 @@ function parsePaymentTerm(
     (deadline || payVerb) &&
     !getToken(tokens, index - 3).tags.condition &&
     getToken(tokens, index - 1).key === 'within' &&
-    getToken(tokens, index + 1).key === 'days';
+    getToken(tokens, index + 1).key === 'days' &&
+    tokens[index]!.value <= MAX_PAYMENT_TERM_DAY_COUNT;
   return isTerm
     ? createMatch(
         { relative: 'today', dayOffset: tokens[index]!.value },
