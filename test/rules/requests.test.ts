@@ -96,3 +96,13 @@ test('the source line highlights the date, amount and audience', () => {
     highlights.map(({ start, end }) => sourceLine.slice(start, end)),
   ).toEqual(['Year 4', '£6', '4 February']);
 });
+
+test.each(['(See the map.)', 'She said “well done.”'])(
+  'a source line leaves out the closing mark of %s',
+  previousSentence => {
+    const sourceLine = 'Please pay £6 by 4 February.';
+    expect(readDrafts(`${previousSentence} ${sourceLine}`)).toMatchObject([
+      { sourceLine },
+    ]);
+  },
+);

@@ -3,6 +3,7 @@ import type { Line, Sentence } from './types';
 
 /** Bounds the work that rules do for each sentence of unpunctuated text. */
 const MAX_SENTENCE_TOKEN_COUNT = 150;
+const CLOSING_MARKS = new Set(')]’”"\'');
 
 /** Whether the full stop at `index` ends a sentence, and not an abbreviation. */
 function isFinalStop({ tokens, text }: Line, index: number): boolean {
@@ -46,6 +47,13 @@ function endsSentence(line: Line, index: number): boolean {
     : !isEnclosed;
 }
 
+/** Whether the token at `index` closes a quote or bracket after a full stop. */
+function isClosingMark({ tokens }: Line, index: number): boolean {
+  return (
+    CLOSING_MARKS.has(getToken(tokens, index).key) && isAttached(tokens, index)
+  );
+}
+
 export function splitSentences(line: Line): Sentence[] {
   const sentences: Sentence[] = [];
   const lastIndex = line.tokens.length - 1;
@@ -57,6 +65,9 @@ export function splitSentences(line: Line): Sentence[] {
       index - startIndex >= MAX_SENTENCE_TOKEN_COUNT ||
       (token.tags.punctuation && endsSentence(line, index))
     ) {
+      if (isClosingMark(line, index + 1)) {
+        index++;
+      }
       const tokens = line.tokens.slice(startIndex, index + 1);
       sentences.push({
         start: tokens[0]!.start,
