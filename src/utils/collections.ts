@@ -36,3 +36,10 @@ export function splitIntoChunks<Value>(
 export function compareStrings(left: string, right: string): number {
   return left === right ? 0 : left < right ? -1 : 1;
 }
+
+/** Returns `undefined` if `values` is empty. */
+export function getMedian(values: number[]): number | undefined {
+  return [...values].sort((first, second) => first - second)[
+    Math.floor(values.length / 2)
+  ];
+}

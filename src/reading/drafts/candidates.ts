@@ -1,5 +1,6 @@
 import type { IsoDate } from '../../types/dates';
 import type { Recurrence, RecurrenceRule } from '../../types/items';
+import { getLatestDate } from '../../utils/dateOrder';
 import { addDaysToDate, countDaysBetween } from '../../utils/dates';
 import {
   findNextWeekday,
@@ -23,7 +24,7 @@ function findFirstOccurrence(
   startDate: IsoDate,
   today: IsoDate,
 ): IsoDate {
-  const earliestDate = startDate > today ? startDate : today;
+  const earliestDate = getLatestDate([startDate, today]);
   if (rule.frequency === 'monthly') {
     return (
       listMonthDays(earliestDate, rule.monthDay, [0, 1, 2]).find(

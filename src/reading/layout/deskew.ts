@@ -1,5 +1,5 @@
 import type { TextPage, TextRun } from '../../services/reader';
-import { getMedian } from './geometry';
+import { getMedian } from '../../utils/collections';
 import { fitLineHeights } from './lineMetrics';
 
 const MAX_SKEW_DEGREES = 12;

@@ -139,13 +139,6 @@ function groupByOverlap<Item extends Box>(
   return groups;
 }
 
-/** Returns `undefined` if `values` is empty. */
-export function getMedian(values: number[]): number | undefined {
-  return [...values].sort((first, second) => first - second)[
-    Math.floor(values.length / 2)
-  ];
-}
-
 /** Returns the median of `getValue`, counting each segment once per character. */
 export function getTypicalValue<Item extends { text: string }>(
   segments: Item[],

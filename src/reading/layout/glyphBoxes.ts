@@ -1,4 +1,5 @@
-import { getHeight, getMedian, type Segment } from './geometry';
+import { getMedian } from '../../utils/collections';
+import { getHeight, type Segment } from './geometry';
 
 /** Typical Latin font metrics, in ems. */
 const CAP_HEIGHT = 0.73;

@@ -1,9 +1,9 @@
+import { getMedian } from '../../utils/collections';
 import { startsInLowerCase } from '../structure/textShape';
 import {
   getCenterY,
   getHeight,
   getHorizontalOverlap,
-  getMedian,
   type Segment,
 } from './geometry';
 
