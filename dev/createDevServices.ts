@@ -1,12 +1,13 @@
 import type { Services } from '../src/services';
 import { openBrowserDatabase } from './database/browserDatabase';
 import { createBrowserReader } from './reader/browserReader';
-import { createDevBilling } from './services/billing';
+import { createDevBilling, INITIAL_BILLING_STATE } from './services/billing';
 import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
 import { createDevCalendar } from './services/calendar';
 import { createDevClock } from './services/clock';
 import { createDevDevice } from './services/device';
 import { createDevLetterServices } from './services/letterServices';
+import { createPersistedStore } from './services/persistedStore';
 import { createDevPurchaseVerifier } from './services/purchaseVerifier';
 import { createDevReminders } from './services/reminders';
 import { createDevWidget } from './services/widget';
@@ -16,7 +17,10 @@ export type DevServices = ReturnType<typeof createDevServices>;
 
 export function createDevServices() {
   const clock = createDevClock();
-  const billing = createDevBilling(clock, localStorage);
+  const billing = createDevBilling(
+    clock,
+    createPersistedStore('billing', INITIAL_BILLING_STATE),
+  );
   const letters = createDevLetterServices(clock);
   const { files, incomingShares, pickers, PdfViewer } = letters;
 

@@ -16,7 +16,6 @@ import {
 import { createEmitter } from './emitter';
 import { encodeFakeReceipt } from './fakeReceipt';
 
-const STORAGE_KEY = 'dev.billing';
 const PRICES: Record<ProductType, string> = {
   weekly: '£0.99',
   lifetime: '£24.99',
@@ -52,21 +51,18 @@ export interface DevBilling extends Billing {
   refundPurchases(): void;
 }
 
-/** A fake store. With `storage`, its state survives a page reload. */
+export const INITIAL_BILLING_STATE: DevBillingState = {
+  outcome: 'success',
+  isOffline: false,
+  orders: [],
+};
+
+/** A fake app store that keeps its orders in `state`. */
 export function createDevBilling(
   clock: Pick<Clock, 'now'>,
-  storage?: Pick<Storage, 'getItem' | 'setItem'>,
+  state: StoreApi<DevBillingState> = createStore(() => INITIAL_BILLING_STATE),
 ): DevBilling {
   const changes = createEmitter();
-  const state = createStore<DevBillingState>(() => ({
-    outcome: 'success',
-    isOffline: false,
-    orders: [],
-    ...JSON.parse(storage?.getItem(STORAGE_KEY) ?? '{}'),
-  }));
-  state.subscribe(value =>
-    storage?.setItem(STORAGE_KEY, JSON.stringify(value)),
-  );
 
   function assertOnline() {
     if (state.getState().isOffline) {
