@@ -4,7 +4,7 @@ import { test as base, expect } from '@playwright/test';
 const DEFAULT_NOW = '2027-01-07T18:00';
 
 /** The page object for the browser preview: the app and the panel beside it. */
-export class Preview {
+class Preview {
   constructor(page) {
     this.page = page;
     this.app = page.locator('#phone');

@@ -33,7 +33,7 @@ export async function undoLastAction(preview) {
   await preview.waitUntilIdle();
 }
 
-export async function openActionSheet(preview, title, container) {
+async function openActionSheet(preview, title, container) {
   await getItemRow(preview, title, container).hover();
   await preview.page.mouse.down();
   await expect(preview.sheet).toBeVisible();
